@@ -1,0 +1,31 @@
+// These packages publish ES modules or Flow, which Jest must transform.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'd3-[^/]+',
+  'immer',
+  'internmap',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'victory[^/]*',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/(server|e2e|\\.cache)/'],
+  testTimeout: 30_000,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};

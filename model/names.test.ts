@@ -1,0 +1,5 @@
+import { normalizeName } from './names';
+
+it('removes accents', () => {
+  expect(normalizeName('Sigur Rós')).toBe('sigur ros');
+});

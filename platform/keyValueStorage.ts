@@ -1,0 +1,8 @@
+/** Durable string storage. A failed read rejects; it never resolves as absent. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes every entry or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}

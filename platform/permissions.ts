@@ -1,0 +1,6 @@
+export type PermissionResult = 'granted' | 'denied' | 'unavailable';
+
+export interface Permissions {
+  requestCamera(): Promise<PermissionResult>;
+  openSettings(): Promise<void>;
+}
