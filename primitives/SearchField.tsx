@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends TextFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      isLabelHidden
+      icon="magnify"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      onClear={() => props.onChangeText('')}
+      {...props}
+    />
+  );
+}
