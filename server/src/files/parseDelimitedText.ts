@@ -68,21 +68,19 @@ function detectDelimiter(text: string): string {
   return bestScore > 0 ? (DELIMITERS[scores.indexOf(bestScore)] ?? ',') : ',';
 }
 
-/** The number of rows that the delimiter splits, plus the share that have its most common width. */
+/** Higher when more rows split into the same number of cells, and into more cells. */
 function scoreDelimiter(sample: string, delimiter: string): number {
-  const widths = parse(sample, {
+  const records = parse(sample, {
     ...PARSE_OPTIONS,
     delimiter,
     skip_empty_lines: true,
     skip_records_with_error: true,
     to: DELIMITER_SAMPLE_ROW_COUNT,
-  })
-    .map(cells => cells.length)
-    .filter(width => width > 1);
-  const groupSizes = [...Map.groupBy(widths, width => width).values()].map(
-    group => group.length,
+  });
+  const scores = [...Map.groupBy(records, cells => cells.length)].map(
+    ([width, group]) => (group.length / records.length) * Math.log2(width),
   );
-  return widths.length + Math.max(0, ...groupSizes) / (widths.length + 1);
+  return Math.max(0, ...scores);
 }
 
 /** Spreadsheets write formatted but empty rows, up to a million of them. */
