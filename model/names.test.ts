@@ -1,5 +1,6 @@
+import cases from '../server/test/fixtures/names.json';
 import { normalizeName } from './names';
 
-it('removes accents', () => {
-  expect(normalizeName('Sigur Rós')).toBe('sigur ros');
+it.each(cases)('$title', ({ name, expected }) => {
+  expect(normalizeName(name)).toBe(expected);
 });

@@ -1,0 +1,99 @@
+import { hash } from 'node:crypto';
+import { DrizzleQueryError, type SQL } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DatabaseConfig } from '../config.ts';
+
+/** Drizzle over the pool, or over the one connection of a transaction. */
+export type Database = Omit<NodePgDatabase, 'transaction'> & {
+  $client: pg.Pool | pg.PoolClient;
+};
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const casing = 'snake_case';
+const dialect = new PgDialect({ casing });
+
+export function createPool(config: DatabaseConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling takes longer than any of the server's queries.
+    options: '-c jit=off',
+    types: createTypeParsers(),
+  });
+  // A lost connection emits "error", which ends the process when unhandled.
+  const logError = (err: Error): void =>
+    logger.warn({ err }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+/** Dates stay `YYYY-MM-DD` and instants become ISO strings, as in the API. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, text => text);
+  parsers.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
+  return parsers;
+}
+
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing });
+}
+
+/** Commits when `work` resolves, and rolls back when it rejects. */
+export async function runInTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    const result = await work(createDatabase(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+/**
+ * Runs SQL as a prepared statement, which each connection plans once. The
+ * text must not vary with the data: pass an array as `sql.param(array)`.
+ */
+export async function queryRows<Row extends object>(
+  db: Database,
+  query: SQL,
+): Promise<Row[]> {
+  const { sql: text, params: values } = dialect.sqlToQuery(query);
+  const result = await db.$client.query<Row>({
+    name: hash('sha1', text),
+    text,
+    values,
+  });
+  return result.rows;
+}
+
+/** `queryRows` for a statement that always returns a row. */
+export async function queryRow<Row extends object>(
+  db: Database,
+  query: SQL,
+): Promise<Row> {
+  const [row] = await queryRows<Row>(db, query);
+  if (!row) {
+    throw new Error('Expected the statement to return a row, received none');
+  }
+  return row;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError && cause.code === '23505';
+}

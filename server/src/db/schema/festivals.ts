@@ -1,0 +1,52 @@
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { users } from './users.ts';
+
+export const festivalEditions = pgTable(
+  'festival_editions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    year: integer().notNull(),
+    city: text().notNull(),
+    venueName: text().notNull(),
+    timeZone: text().notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    /** When the last festival day ends. */
+    endsAt: instant().notNull(),
+    /** An operator's import, which everyone sees. */
+    isOfficial: boolean().notNull().default(false),
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Whether the author's followers see the edition before it has ended. */
+    isShared: boolean().notNull().default(false),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  table => [index().on(table.authorId)],
+);
+
+export const festivalSets = pgTable(
+  'festival_sets',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    editionId: uuid()
+      .notNull()
+      .references(() => festivalEditions.id, { onDelete: 'cascade' }),
+    artistName: text().notNull(),
+    stage: text(),
+    /** The festival day, which is also the date of the set's tickets. */
+    date: date().notNull(),
+    startsAt: instant(),
+    /** When the festival day ends, and its tickets can be published. */
+    dayEndsAt: instant().notNull(),
+  },
+  table => [index().on(table.editionId)],
+);

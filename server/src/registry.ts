@@ -1,0 +1,32 @@
+import { accountJobs } from './features/account/jobs.ts';
+import { accountRoutes } from './features/account/routes.ts';
+import { exportJobs } from './features/exports/jobs.ts';
+import { exportRoutes } from './features/exports/routes.ts';
+import { festivalJobs } from './features/festivals/jobs.ts';
+import { festivalRoutes } from './features/festivals/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { importJobs } from './features/imports/jobs.ts';
+import { importRoutes } from './features/imports/routes.ts';
+import { setlistJobs } from './features/setlists/jobs.ts';
+import { setlistRoutes } from './features/setlists/routes.ts';
+import type { Route } from './http/route.ts';
+import { deleteExpiredRowsJob } from './jobs/deleteExpiredRows.ts';
+import type { Job } from './jobs/job.ts';
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...setlistRoutes,
+  ...festivalRoutes,
+  ...importRoutes,
+  ...exportRoutes,
+];
+
+export const jobs: Job[] = [
+  deleteExpiredRowsJob,
+  ...accountJobs,
+  ...setlistJobs,
+  ...festivalJobs,
+  ...importJobs,
+  ...exportJobs,
+];
