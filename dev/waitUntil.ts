@@ -16,5 +16,7 @@ export async function waitUntil<Value>(
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for ${description}`);
+  throw new Error(
+    `Timed out after ${TIMEOUT_MS} ms waiting for ${description}`,
+  );
 }

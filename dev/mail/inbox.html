@@ -13,7 +13,9 @@
         margin: 0;
         background: #18191b;
         color: #f6f3ec;
-        font: 14px/20px system-ui, sans-serif;
+        font:
+          14px/20px system-ui,
+          sans-serif;
       }
       nav {
         overflow-y: auto;
@@ -59,7 +61,10 @@
       <h1>Inbox</h1>
       <div id="list"></div>
     </nav>
-    <iframe title="Mail" sandbox="allow-popups allow-popups-to-escape-sandbox"></iframe>
+    <iframe
+      title="Mail"
+      sandbox="allow-popups allow-popups-to-escape-sandbox"
+    ></iframe>
     <script type="module">
       const POLL_INTERVAL_MS = 1000;
       const list = document.querySelector('#list');
@@ -77,7 +82,8 @@
           for (const sibling of list.children) {
             sibling.ariaCurrent = String(sibling === item);
           }
-          document.querySelector('iframe').srcdoc = `<base target="_blank">${mail.html}`;
+          document.querySelector('iframe').srcdoc =
+            `<base target="_blank">${mail.html}`;
         };
         return item;
       }

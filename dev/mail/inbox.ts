@@ -2,7 +2,10 @@ import { waitUntil } from '../waitUntil';
 import type { Mail } from './startMailSink';
 
 /** Resolves the mails to one address, newest first. */
-export async function listMails(inboxUrl: string, email: string): Promise<Mail[]> {
+export async function listMails(
+  inboxUrl: string,
+  email: string,
+): Promise<Mail[]> {
   const response = await fetch(
     `${inboxUrl}/messages?to=${encodeURIComponent(email)}`,
   );

@@ -59,7 +59,9 @@ export async function startMailSink({
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const mail = {
           id: mails.length + 1,
-          recipients: envelope.rcptTo.map(({ address }) => address.toLowerCase()),
+          recipients: envelope.rcptTo.map(({ address }) =>
+            address.toLowerCase(),
+          ),
           subject,
           text,
           html: html || '',

@@ -7,9 +7,13 @@ export async function runServerScript(
   serverEnvironment: Record<string, string>,
   nodeArguments: string[],
 ): Promise<string> {
-  const { stdout } = await promisify(execFile)(process.execPath, nodeArguments, {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...serverEnvironment },
-  });
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    nodeArguments,
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, ...serverEnvironment },
+    },
+  );
   return stdout;
 }

@@ -20,7 +20,9 @@ export interface RunningProcess {
 }
 
 /** Starts a Node program that serves HTTP, and waits until it is ready. */
-export async function startProcess(options: ProcessOptions): Promise<RunningProcess> {
+export async function startProcess(
+  options: ProcessOptions,
+): Promise<RunningProcess> {
   const child = spawn(process.execPath, options.nodeArguments, {
     cwd: options.workingDirectory,
     env: { ...process.env, ...options.environment },
@@ -41,7 +43,9 @@ export async function startProcess(options: ProcessOptions): Promise<RunningProc
     await waitUntil(options.healthUrl, async () => {
       const exitStatus = child.exitCode ?? child.signalCode;
       if (exitStatus !== null) {
-        throw new Error(`${options.name} exited with ${exitStatus} while starting`);
+        throw new Error(
+          `${options.name} exited with ${exitStatus} while starting`,
+        );
       }
       const response = await fetch(options.healthUrl).catch(() => undefined);
       return response?.ok ? response : undefined;

@@ -37,7 +37,9 @@ function CalendarDialog(props: DatePickerProps): ReactElement {
         <select
           aria-label="Month"
           value={selected.month()}
-          onChange={event => selectDate(selected.month(Number(event.target.value)))}
+          onChange={event =>
+            selectDate(selected.month(Number(event.target.value)))
+          }
         >
           {createRange(0, 11).map(monthIndex => (
             <option key={monthIndex} value={monthIndex}>
@@ -48,7 +50,9 @@ function CalendarDialog(props: DatePickerProps): ReactElement {
         <select
           aria-label="Year"
           value={selected.year()}
-          onChange={event => selectDate(selected.year(Number(event.target.value)))}
+          onChange={event =>
+            selectDate(selected.year(Number(event.target.value)))
+          }
         >
           {createRange(FIRST_YEAR, maximum.year()).map(year => (
             <option key={year}>{year}</option>

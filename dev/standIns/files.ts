@@ -27,7 +27,9 @@ function createDirectory(databaseName: string): Directory {
     },
     async getUri(name) {
       const content = await get<Blob>(name, store);
-      return content ? (urisByName.get(name) ?? createUri(name, content)) : null;
+      return content
+        ? (urisByName.get(name) ?? createUri(name, content))
+        : null;
     },
     remove: name => del(name, store),
     removeAll: () => clear(store),

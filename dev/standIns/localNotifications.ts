@@ -22,7 +22,10 @@ export const localNotifications: LocalNotifications = {
   async displayNotification(notification) {
     if (deviceSettings.get().notificationPermission === 'granted') {
       dismissNotification(notification.id);
-      displayedNotifications.set([notification, ...displayedNotifications.get()]);
+      displayedNotifications.set([
+        notification,
+        ...displayedNotifications.get(),
+      ]);
     }
   },
   cancelAll: async () => displayedNotifications.set([]),

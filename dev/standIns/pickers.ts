@@ -19,7 +19,8 @@ function chooseFile(acceptedTypes = ''): Promise<File | null> {
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
     const { cameraPermission, photosPermission } = deviceSettings.get();
-    const permission = source === 'camera' ? cameraPermission : photosPermission;
+    const permission =
+      source === 'camera' ? cameraPermission : photosPermission;
     if (permission !== 'granted') {
       return { status: permission };
     }

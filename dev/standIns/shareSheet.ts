@@ -3,8 +3,7 @@ import type { ShareSheet } from '../../platform/shareSheet';
 import { createObservable } from '../preview/device/createObservable';
 
 type SharedContent =
-  | { type: 'file'; file: LocalFile }
-  | { type: 'sms'; message: string };
+  { type: 'file'; file: LocalFile } | { type: 'sms'; message: string };
 
 interface PendingShare {
   content: SharedContent;

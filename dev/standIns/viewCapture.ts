@@ -11,7 +11,12 @@ export const viewCapture: ViewCapture = {
       canvasHeight: height,
       pixelRatio: 1,
       // A phone captures the view alone, wherever it is, also off the screen.
-      style: { position: 'relative', inset: '0', margin: '0', transform: 'none' },
+      style: {
+        position: 'relative',
+        inset: '0',
+        margin: '0',
+        transform: 'none',
+      },
     });
   },
 };

@@ -51,7 +51,12 @@ export function Desktop(): ReactElement {
           <DeviceSettingsForm onRestartRequired={restartApp} />
         </div>
         <form className="link-form" action={openLink}>
-          <input name="url" aria-label="Link" placeholder="houselights://" required />
+          <input
+            name="url"
+            aria-label="Link"
+            placeholder="houselights://"
+            required
+          />
           <button>Open</button>
         </form>
         <button onClick={restartApp}>Restart the app</button>

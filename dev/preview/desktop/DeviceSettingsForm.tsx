@@ -41,13 +41,17 @@ export function DeviceSettingsForm({
         label="Camera"
         options={['granted', 'denied', 'unavailable']}
         value={settings.cameraPermission}
-        onChange={cameraPermission => updateDeviceSettings({ cameraPermission })}
+        onChange={cameraPermission =>
+          updateDeviceSettings({ cameraPermission })
+        }
       />
       <Menu
         label="Photos"
         options={['granted', 'denied']}
         value={settings.photosPermission}
-        onChange={photosPermission => updateDeviceSettings({ photosPermission })}
+        onChange={photosPermission =>
+          updateDeviceSettings({ photosPermission })
+        }
       />
       <Menu
         label="Notifications"

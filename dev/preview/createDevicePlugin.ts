@@ -1,15 +1,16 @@
 import path from 'node:path';
 import express from 'express';
 import type { Connect, Plugin } from 'vite';
+import { PACKAGES_DIRECTORY } from '../paths';
 import {
   AIRPLANE_MODE_COOKIE,
   API_PATH,
   INBOX_PATH,
   OCR_PATHS,
-} from '../constants';
+} from './constants';
 
-function serveDirectoryOf(moduleId: string): express.Handler {
-  return express.static(path.dirname(require.resolve(moduleId)));
+function servePackageFiles(directory: string): express.Handler {
+  return express.static(path.join(PACKAGES_DIRECTORY, directory));
 }
 
 /** Serves what the stand-ins need from outside the page: airplane mode and the OCR engine's files. */
@@ -25,11 +26,11 @@ export function createDevicePlugin(inboxUrl: string): Plugin {
     }
   });
   app.get(INBOX_PATH, (_request, response) => response.redirect(inboxUrl));
-  app.use(OCR_PATHS.worker, serveDirectoryOf('tesseract.js/dist/worker.min.js'));
-  app.use(OCR_PATHS.core, serveDirectoryOf('tesseract.js-core'));
+  app.use(OCR_PATHS.worker, servePackageFiles('tesseract.js/dist'));
+  app.use(OCR_PATHS.core, servePackageFiles('tesseract.js-core'));
   app.use(
     OCR_PATHS.language,
-    serveDirectoryOf('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+    servePackageFiles('@tesseract.js-data/eng/4.0.0_best_int'),
   );
 
   function addMiddleware(server: { middlewares: Connect.Server }): void {
