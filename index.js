@@ -1,9 +1,18 @@
-/**
- * @format
- */
-
+import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { config } from './platform/native/config';
+import { createNativePlatform } from './platform/native/createNativePlatform';
+import { handleNotificationEvent } from './platform/native/localNotifications';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+function Root() {
+  return <App platform={platform} config={config} />;
+}
+
+// Registered outside React, because Android delivers these events without a mounted view.
+notifee.onBackgroundEvent(handleNotificationEvent);
+
+AppRegistry.registerComponent(appName, () => Root);

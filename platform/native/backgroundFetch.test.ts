@@ -1,0 +1,32 @@
+import NativeBackgroundFetch from 'react-native-background-fetch';
+import { backgroundFetch } from './backgroundFetch';
+
+jest.mock('react-native-background-fetch', () => ({
+  STATUS_DENIED: 1,
+  STATUS_AVAILABLE: 2,
+  configure: jest.fn(),
+  finish: jest.fn(),
+  status: jest.fn(async () => 2),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('finishes the system task when the task rejects', async () => {
+  await backgroundFetch.registerTask(() =>
+    Promise.reject(new Error('offline')),
+  );
+  const [, onEvent] = NativeBackgroundFetch.configure.mock.lastCall;
+
+  await expect(onEvent('task')).rejects.toThrow('offline');
+  expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('task');
+});
+
+test('registers nothing when background refresh is denied', async () => {
+  NativeBackgroundFetch.status.mockResolvedValueOnce(
+    NativeBackgroundFetch.STATUS_DENIED,
+  );
+
+  await backgroundFetch.registerTask(jest.fn());
+
+  expect(NativeBackgroundFetch.configure).not.toHaveBeenCalled();
+});
