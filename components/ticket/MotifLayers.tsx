@@ -19,7 +19,7 @@ export function MotifLayers({
       d={layer.path}
       fill={design.palette[layer.color]}
       fillOpacity={layer.opacity ?? 1}
-      fillRule="evenodd"
+      fillRule={layer.fillRule ?? 'evenodd'}
     />
   ));
 }

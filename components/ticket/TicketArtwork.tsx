@@ -49,9 +49,9 @@ export const TicketArtwork = memo(function TicketArtworkView({
         d={paper.path}
         fill={background}
         fillRule="evenodd"
-        stroke={foreground}
-        strokeOpacity={0.16}
-        strokeWidth={0.8}
+        stroke="black"
+        strokeOpacity={0.2}
+        strokeWidth={1}
       />
       <G clipPath={`url(#${clipId})`}>
         <MotifLayers

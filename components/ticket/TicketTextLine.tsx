@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { MARGIN } from '../../model/ticket/dimensions';
-import { getBaselineOffset, measureText } from '../../model/ticket/fontMetrics';
+import {
+  getBaselineOffset,
+  isSystemFont,
+  measureText,
+} from '../../model/ticket/fontMetrics';
 import type { TextLine } from '../../model/ticket/lettering';
 
 interface TicketTextLineProps {
@@ -42,7 +46,7 @@ export function TicketTextLine({
       ellipsizeMode="clip"
       style={[
         styles.line,
-        line.font === 'system' ? styles.systemFont : { fontFamily: line.font },
+        isSystemFont(line.font) ? styles[line.font] : { fontFamily: line.font },
         line.align === 'left' ? { left: margin - indent } : { right: margin },
         { top, color, fontSize, lineHeight, textAlign: line.align },
       ]}
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     writingDirection: 'ltr',
   },
-  systemFont: { fontWeight: '800' },
+  system: { fontWeight: '400' },
+  systemBold: { fontWeight: '800' },
 });

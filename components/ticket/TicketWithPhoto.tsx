@@ -38,11 +38,11 @@ export function TicketWithPhoto({
         <Pressable
           role={onPressPhoto ? 'button' : 'img'}
           aria-label={onPressPhoto ? 'View photo' : 'Photo from the night'}
-          disabled={!onPressPhoto}
+
           onPress={onPressPhoto}
           style={({ pressed }) => [
             getPlacementStyle(width * 0.485, width * 0.16, 6),
-            pressed && styles.pressed,
+            pressed && onPressPhoto && styles.pressed,
           ]}
         >
           <PhotoPrint

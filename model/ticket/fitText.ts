@@ -60,7 +60,7 @@ function splitWord(word: string, box: TextBox): string[] {
 }
 
 function splitSegments(text: string, box: TextBox): Segment[] {
-  const words = text.normalize('NFC').match(/\S+/g) ?? [];
+  const words = text.match(/\S+/g) ?? [];
   return words.flatMap(word =>
     splitWord(word, box).map((part, index) => ({
       text: part,
@@ -95,19 +95,27 @@ function stackLines(
   box: TextBox,
   fontSize: number,
 ): FittedText {
-  let baseline = 0;
+  let firstAscent = 0;
   let descent = 0;
-  const lines = texts.map((text, index) => {
+  let lineHeight = box.lineHeight;
+  texts.forEach((text, index) => {
     const metrics = measureText(text, box.font);
-    const distance =
-      index === 0
-        ? metrics.ascent
-        : Math.max(box.lineHeight, descent + MIN_LINE_GAP_EM + metrics.ascent);
-    baseline += distance * fontSize;
+    if (index === 0) {
+      firstAscent = metrics.ascent;
+    } else {
+      lineHeight = Math.max(
+        lineHeight,
+        descent + MIN_LINE_GAP_EM + metrics.ascent,
+      );
+    }
     descent = metrics.descent;
-    return { text, baseline };
   });
-  return { fontSize, lines, height: baseline, descent: descent * fontSize };
+  const lines = texts.map((text, index) => ({
+    text,
+    baseline: (firstAscent + index * lineHeight) * fontSize,
+  }));
+  const height = lines[lines.length - 1]?.baseline ?? 0;
+  return { fontSize, lines, height, descent: descent * fontSize };
 }
 
 function fitAtSize(
@@ -151,10 +159,7 @@ function truncateSegments(segments: Segment[], box: TextBox): FittedText {
     ;
     lineCount -= 1
   ) {
-    const lastLine = appendEllipsis(
-      texts.slice(lineCount - 1, lineCount + 1).join(' '),
-      box,
-    );
+    const lastLine = appendEllipsis(texts[lineCount - 1] ?? '', box);
     const fitted = stackLines(
       [...texts.slice(0, lineCount - 1), lastLine],
       box,

@@ -3,8 +3,10 @@ import fontTables from './fontMetrics.json';
 /** The PostScript name of a bundled font that tickets use. */
 export type FontFamily = keyof typeof fontTables;
 
-/** A bundled font, or the phone's own bold font for the scripts that those lack. */
-export type TicketFont = FontFamily | 'system';
+/** The phone's own font, for the scripts that the bundled fonts lack. */
+export type SystemFont = 'system' | 'systemBold';
+
+export type TicketFont = FontFamily | SystemFont;
 
 /** In em. `ascent` and `descent` are the ink's extent from the baseline. */
 export interface TextMetrics {
@@ -31,6 +33,10 @@ const FULL_WIDTH_CHARACTER =
 const ZERO_WIDTH_CHARACTER = /[\p{Mn}\p{Cf}]/u;
 
 const glyphsByFont = new Map<TicketFont, Map<string, TextMetrics>>();
+
+export function isSystemFont(font: TicketFont): font is SystemFont {
+  return font === 'system' || font === 'systemBold';
+}
 
 /** Turns `{"58": "ab"}`, in hundredths of an em, into a value per character. */
 function expandGroups(groups: Record<string, string>): Map<string, number> {
@@ -63,8 +69,9 @@ function readGlyphs(fontFamily: FontFamily): Map<string, TextMetrics> {
 function getGlyphs(font: TicketFont): Map<string, TextMetrics> {
   let glyphs = glyphsByFont.get(font);
   if (!glyphs) {
-    glyphs =
-      font === 'system' ? new Map([[' ', SPACE_METRICS]]) : readGlyphs(font);
+    glyphs = isSystemFont(font)
+      ? new Map([[' ', SPACE_METRICS]])
+      : readGlyphs(font);
     glyphsByFont.set(font, glyphs);
   }
   return glyphs;
@@ -106,7 +113,7 @@ export function measureText(text: string, font: TicketFont): TextMetrics {
 
 /** The baseline's distance below the middle of a line box, in em. */
 export function getBaselineOffset(font: TicketFont): number {
-  return font === 'system'
+  return isSystemFont(font)
     ? SYSTEM_BASELINE_OFFSET
     : fontTables[font].baselineOffset;
 }

@@ -28,7 +28,7 @@ export interface TextLine {
 }
 
 const TEXT_WIDTH = TICKET_WIDTH - 2 * MARGIN;
-const TITLE_TOP = MOTIF_HEIGHT + 8;
+const TITLE_TOP = MOTIF_HEIGHT + 11;
 const BODY_BOTTOM = 196;
 const DETAIL_GAP = 6;
 const TITLE_GAP = 11;
@@ -102,7 +102,14 @@ function positionLines(
 /** Unbounded is the bundled bold font with the most scripts. */
 function selectTitleFont(typeface: Typeface, title: string): TicketFont {
   const fonts: TicketFont[] = [typeface.fontFamily, 'Unbounded-Bold'];
-  return fonts.find(font => hasEveryLetter(font, title)) ?? 'system';
+  return fonts.find(font => hasEveryLetter(font, title)) ?? 'systemBold';
+}
+
+function selectDetailFont(font: TicketFont, text: string): TicketFont {
+  if (hasEveryLetter(font, text)) {
+    return font;
+  }
+  return font === 'SpaceMono-Bold' ? 'systemBold' : 'system';
 }
 
 function layOutTitle(
@@ -138,10 +145,12 @@ function layOutBody(content: TicketContent, typeface: Typeface): TextLine[] {
   ];
   const lines: TextLine[] = [];
   let baseline = BODY_BOTTOM;
-  for (const [text, box] of details) {
-    const fitted = fitText(text.toUpperCase(), box);
+  for (const [detail, box] of details) {
+    const text = detail.toUpperCase().normalize('NFC');
+    const font = selectDetailFont(box.font, text);
+    const fitted = fitText(text, { ...box, font });
     if (fitted.lines.length > 0) {
-      lines.unshift(...positionLines(fitted, box.font, baseline));
+      lines.unshift(...positionLines(fitted, font, baseline));
       baseline -= fitted.height + DETAIL_GAP;
     }
   }

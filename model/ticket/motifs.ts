@@ -13,18 +13,20 @@ import {
 } from './paths';
 import { createRandom, pickItem, pickNumber, type Random } from './random';
 
-/** Every shape of one color, as one path to be filled with the even-odd rule. */
+/** Every shape of one color, as one path. */
 export interface MotifLayer {
   color: keyof Palette;
   path: string;
   opacity?: number;
+  /** The default is even-odd, under which a nested shape cuts a hole. */
+  fillRule?: 'nonzero';
 }
 
 // Saved tickets depend on each function's constants and on the order of its draws.
 // Shapes overflow `size`, and the caller clips them.
 type MotifFactory = (random: Random, size: Size) => MotifLayer[];
 
-/** Deals `count` shapes to the primary and secondary ink, one layer each. */
+/** Assigns `count` shapes to the primary or secondary ink, one layer each. */
 function createTwoInkLayers(
   count: number,
   isSecondary: (index: number) => boolean,
@@ -156,40 +158,34 @@ const createWaves: MotifFactory = (random, { width, height }) => {
 };
 
 const createChecker: MotifFactory = (random, { width, height }) => {
-  const cellSize = 21;
-  const columnCount = Math.ceil(width / cellSize);
-  const left = (width - columnCount * cellSize) / 2;
+  const columnCount = Math.round(width / 21);
+  const rowCount = Math.round(height / 21);
+  const cellWidth = width / columnCount;
+  const cellHeight = height / rowCount;
   const firstParity = pickItem(random, [0, 1]);
-  const paths = { primary: '', secondary: '' };
-  for (let rowIndex = 0; rowIndex < height / cellSize; rowIndex += 1) {
-    for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
-      const x = left + columnIndex * cellSize;
-      const y = rowIndex * cellSize;
-      if (isOdd(rowIndex + columnIndex + firstParity)) {
-        paths.primary += createRectanglePath(x, y, cellSize, cellSize);
-      } else if (random() < 0.4) {
-        paths.secondary += createCirclePath(
-          x + cellSize / 2,
-          y + cellSize / 2,
-          7.4,
-        );
-      }
+  const isGap = (index: number): boolean =>
+    isOdd(
+      Math.floor(index / columnCount) + (index % columnCount) + firstParity,
+    );
+  return createTwoInkLayers(rowCount * columnCount, isGap, index => {
+    const x = (index % columnCount) * cellWidth;
+    const y = Math.floor(index / columnCount) * cellHeight;
+    if (!isGap(index)) {
+      return createRectanglePath(x, y, cellWidth, cellHeight);
     }
-  }
-  return [
-    { color: 'primary', path: paths.primary },
-    { color: 'secondary', path: paths.secondary },
-  ];
+    return random() < 0.4
+      ? createCirclePath(x + cellWidth / 2, y + cellHeight / 2, 7.4)
+      : '';
+  });
 };
 
 const createBeams: MotifFactory = (random, { width, height }) => {
   const beamCount = Math.round(width / 34);
   const pitch = width / beamCount;
   const layers = createTwoInkLayers(beamCount, isOdd, index => {
-    const lampX = (index + 0.5) * pitch;
-    // The two inks lean opposite ways, so that beams cross only the other ink.
-    const floorX = lampX + (isOdd(index) ? -1 : 1) * pickNumber(random, 2, 20);
-    const spread = pickNumber(random, 17, 24);
+    const lampX = (index + pickNumber(random, 0.3, 0.7)) * pitch;
+    const floorX = lampX + height * pickNumber(random, -0.42, 0.42);
+    const spread = height * pickNumber(random, 0.19, 0.28);
     return createPolygonPath([
       [lampX - 3, 0],
       [lampX + 3, 0],
@@ -197,7 +193,9 @@ const createBeams: MotifFactory = (random, { width, height }) => {
       [floorX - spread, height],
     ]);
   });
-  return layers.map(layer => ({ ...layer, opacity: 0.82 }));
+  return layers
+    .reverse()
+    .map(layer => ({ ...layer, opacity: 0.82, fillRule: 'nonzero' }));
 };
 
 const MOTIF_FACTORIES: Record<Motif, MotifFactory> = {

@@ -59,7 +59,8 @@ export function getTicketContent(
     supportingArtists: show.supportingArtists,
     venue: show.venueName,
     city: show.city,
-    date: formatShowDate(show.date, show.datePrecision),
+    // A one-digit day is padded, so that dates align across a grid.
+    date: formatShowDate(show.date, show.datePrecision).replace(/^\d /, '0$&'),
     stars: isUpcoming ? undefined : (show.stars ?? undefined),
     status: getStatus(show, isUpcoming),
     caption: show.kind ? KIND_CAPTIONS[show.kind] : 'admit one',
