@@ -4,6 +4,7 @@ import {
   formatLongShowDate,
   formatShowDate,
 } from '../../formatters/dates';
+import { joinParts } from '../../formatters/names';
 import type { TicketContent } from './lettering';
 import { MAX_STARS } from './stubMarks';
 
@@ -43,13 +44,6 @@ function getStatus(show: TicketFacts, isUpcoming: boolean): string | undefined {
   return show.stars === null ? 'unrated' : undefined;
 }
 
-function joinPhrases(
-  phrases: (string | undefined)[],
-  separator: string,
-): string {
-  return phrases.filter(Boolean).join(separator);
-}
-
 export function getTicketContent(
   show: TicketFacts,
   isUpcoming = false,
@@ -71,9 +65,9 @@ export function getTicketContent(
 export function describeTicket(show: TicketFacts, isUpcoming = false): string {
   const support = show.supportingArtists?.join(', ');
   const rating = show.stars ? `${show.stars} of ${MAX_STARS} stars` : undefined;
-  return joinPhrases(
+  return joinParts(
     [
-      joinPhrases([show.artistName, show.venueName], ' at '),
+      joinParts([show.artistName, show.venueName], ' at '),
       show.city,
       formatLongShowDate(show.date, show.datePrecision),
       support && `with ${support}`,
@@ -106,5 +100,5 @@ export function getFestivalContent(festival: FestivalFacts): TicketContent {
 
 export function describeFestivalTicket(festival: FestivalFacts): string {
   const { title, city, date, status } = getFestivalContent(festival);
-  return joinPhrases([title, 'festival', city, date, status], ', ');
+  return joinParts([title, 'festival', city, date, status], ', ');
 }
