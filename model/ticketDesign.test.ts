@@ -30,17 +30,13 @@ function getLuminance(color) {
 // A failure in this group means that saved tickets would change their look.
 describe('released designs', () => {
   it('selects the same design for fixed seeds', () => {
-    expect(
-  [0, 1, 11842, 2 ** 31, 2 ** 32 - 1].map(summarizeDesign)
-).toEqual(
-[
-  "#F6CB3C Anton-Regular dotted rings",
-  "#FF9650 Anton-Regular diamond beams",
-  "#16235A DMSerifDisplay-Regular dotted rings",
-  "#DDE8B8 DMSerifDisplay-Regular slotted stripes",
-  "#571A2C ArchivoBlack-Regular diamond beams",
-]
-);
+    expect([0, 1, 11842, 2 ** 31, 2 ** 32 - 1].map(summarizeDesign)).toEqual([
+      '#F6CB3C Anton-Regular dotted rings',
+      '#FF9650 Anton-Regular diamond beams',
+      '#16235A DMSerifDisplay-Regular dotted rings',
+      '#DDE8B8 DMSerifDisplay-Regular slotted stripes',
+      '#571A2C ArchivoBlack-Regular diamond beams',
+    ]);
   });
 
   it('draws the same colors, paper, motif and barcode for the first 500 seeds', () => {
@@ -61,13 +57,15 @@ describe('released designs', () => {
       .update(JSON.stringify(drawings))
       .digest('hex');
 
-    expect(digest).toEqual("735ef7d59a14d3165e6587214b5092e5785def6eede1cf28cf4cdefec0de539d");
+    expect(digest).toEqual(
+      '735ef7d59a14d3165e6587214b5092e5785def6eede1cf28cf4cdefec0de539d',
+    );
   });
 
   it('derives the same seed from an edition id', () => {
     expect(
-  getFestivalDesignSeed('6f1c2b9e-4d3a-4c58-9a7b-0e5d8f2c1a34')
-).toEqual(4264893928);
+      getFestivalDesignSeed('6f1c2b9e-4d3a-4c58-9a7b-0e5d8f2c1a34'),
+    ).toEqual(4264893928);
   });
 });
 

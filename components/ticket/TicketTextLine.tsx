@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { MARGIN } from '../../model/ticket/dimensions';
-import {
-  getBaselineOffset,
-  isSystemFont,
-  measureText,
-} from '../../model/ticket/fontMetrics';
+import { getBaselineOffset, measureText } from '../../model/ticket/fontMetrics';
 import type { TextLine } from '../../model/ticket/lettering';
+import { getFontStyle, LINE_BOX_EM } from './fontStyle';
 
 interface TicketTextLineProps {
   line: TextLine;
@@ -15,9 +12,6 @@ interface TicketTextLineProps {
   scale: number;
 }
 
-// Every platform centers a font in a line box that is taller than the font, which
-// fixes the baseline and leaves room for stacked accents.
-const LINE_HEIGHT_EM = 2;
 // Android clips ink left of the line's start, such as the tail of an italic J.
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -31,7 +25,7 @@ export function TicketTextLine({
   scale,
 }: TicketTextLineProps): ReactElement {
   const fontSize = line.fontSize * scale;
-  const lineHeight = fontSize * LINE_HEIGHT_EM;
+  const lineHeight = fontSize * LINE_BOX_EM;
   const top =
     line.baseline * scale -
     lineHeight / 2 -
@@ -46,7 +40,7 @@ export function TicketTextLine({
       ellipsizeMode="clip"
       style={[
         styles.line,
-        isSystemFont(line.font) ? styles[line.font] : { fontFamily: line.font },
+        getFontStyle(line.font),
         line.align === 'left' ? { left: margin - indent } : { right: margin },
         { top, color, fontSize, lineHeight, textAlign: line.align },
       ]}
@@ -64,6 +58,4 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     writingDirection: 'ltr',
   },
-  system: { fontWeight: '400' },
-  systemBold: { fontWeight: '800' },
 });
