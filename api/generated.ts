@@ -1,5 +1,13 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Health"] as const;
+export const addTagTypes = [
+  "Health",
+  "Auth",
+  "Pages",
+  "Account",
+  "Friends",
+  "Shows",
+  "Media",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -10,6 +18,143 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["Health"],
       }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/signup`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      confirmCode: build.mutation<ConfirmCodeApiResponse, ConfirmCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/confirm`,
+          method: "POST",
+          body: queryArg.confirmation,
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Auth"],
+      }),
+      getConfirmPage: build.query<
+        GetConfirmPageApiResponse,
+        GetConfirmPageApiArg
+      >({
+        query: () => ({ url: `/confirm` }),
+        providesTags: ["Pages"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/account` }),
+        providesTags: ["Account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "PATCH",
+          body: queryArg.accountChanges,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Account", "Friends"],
+      }),
+      pullShows: build.query<PullShowsApiResponse, PullShowsApiArg>({
+        query: (queryArg) => ({
+          url: `/shows`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Shows"],
+      }),
+      getShow: build.query<GetShowApiResponse, GetShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Shows"],
+      }),
+      createShow: build.mutation<CreateShowApiResponse, CreateShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.newShow,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      updateShow: build.mutation<UpdateShowApiResponse, UpdateShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.showChanges,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      deleteShow: build.mutation<DeleteShowApiResponse, DeleteShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      replaceFavorites: build.mutation<
+        ReplaceFavoritesApiResponse,
+        ReplaceFavoritesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favorites`,
+          method: "PUT",
+          body: queryArg.favoritesChange,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Media"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.key))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ["Media"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -18,6 +163,73 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   isHealthy: boolean;
 };
 export type GetHealthApiArg = void;
+export type SignUpApiResponse = /** status 202 Success */ CodeReceipt;
+export type SignUpApiArg = {
+  codeRequest: CodeRequest;
+};
+export type LogInApiResponse = /** status 202 Success */ CodeReceipt;
+export type LogInApiArg = {
+  codeRequest: CodeRequest;
+};
+export type ConfirmCodeApiResponse = /** status 200 Success */ Session;
+export type ConfirmCodeApiArg = {
+  confirmation: Confirmation;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = {
+  "Idempotency-Key"?: string;
+};
+export type GetConfirmPageApiResponse = /** status 200 Success */ string;
+export type GetConfirmPageApiArg = void;
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = {
+  "Idempotency-Key"?: string;
+  accountChanges: AccountChanges;
+};
+export type PullShowsApiResponse = /** status 200 Success */ ShowPull;
+export type PullShowsApiArg = {
+  /** From the previous pull; omitted or empty for the first. */
+  cursor?: string;
+};
+export type GetShowApiResponse = /** status 200 Success */ Show;
+export type GetShowApiArg = {
+  id: string;
+};
+export type CreateShowApiResponse = /** status 201 Success */ Show;
+export type CreateShowApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  newShow: NewShow;
+};
+export type UpdateShowApiResponse = /** status 200 Success */ Show;
+export type UpdateShowApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  showChanges: ShowChanges;
+};
+export type DeleteShowApiResponse = unknown;
+export type DeleteShowApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+};
+export type ReplaceFavoritesApiResponse = /** status 200 Success */ Favorites;
+export type ReplaceFavoritesApiArg = {
+  "Idempotency-Key"?: string;
+  favoritesChange: FavoritesChange;
+};
+export type UploadPhotoApiResponse = /** status 201 Success */ UploadedPhoto;
+export type UploadPhotoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPhotoApiArg = {
+  key: string;
+  size?: "full" | "thumbnail";
+};
 export type ErrorResponse = {
   error: {
     /** Stable and snake_case. */
@@ -29,4 +241,170 @@ export type ErrorResponse = {
     };
   };
 };
-export const { useGetHealthQuery, useLazyGetHealthQuery } = injectedRtkApi;
+export type CodeReceipt = {
+  resendAfterSeconds: number;
+};
+export type CodeRequest = {
+  email: string;
+};
+export type Account = {
+  id: string;
+  handle: string;
+  /** A path on this server; it needs the bearer token. */
+  avatarUrl: string | null;
+  email: string;
+  status: "active";
+  avatarKey: string | null;
+  hasChosenHandle: boolean;
+  requiresFollowApproval: boolean;
+  createdAt: string;
+};
+export type Session = {
+  token: string;
+  user: Account;
+};
+export type Confirmation = {
+  email: string;
+  code: string;
+};
+export type AccountChanges = {
+  /** Sending the current handle keeps it and sets hasChosenHandle. */
+  handle?: string;
+  /** A photoKey from POST /media. */
+  avatarKey?: string | null;
+  requiresFollowApproval?: boolean;
+};
+export type DatePrecision = "day" | "month" | "year";
+export type ShowFestival = {
+  name: string;
+  year: number;
+  city: string;
+  startDate: string;
+  endDate: string;
+  stage: string | null;
+  /** The set's start, or the end of its day when it has no time. */
+  upcomingUntil: string;
+};
+export type ShowKind = "first" | "repeat" | "surprise";
+export type ShowVisibility = "followers" | "private";
+export type MatchState = "matched" | "unmatched";
+export type Show = {
+  id: string;
+  userId: string;
+  artistName: string;
+  artistMbid: string | null;
+  venueName: string;
+  city: string;
+  date: string;
+  datePrecision: DatePrecision;
+  setlistId: string | null;
+  setlistUrl: string | null;
+  festivalEditionId: string | null;
+  festivalSetId: string | null;
+  designSeed: number;
+  festival: ShowFestival | null;
+  supportingArtists: string[];
+  stars: number | null;
+  review: string | null;
+  kind: ShowKind;
+  photoKey: string | null;
+  visibility: ShowVisibility;
+  /** Empty in the shows of other users. */
+  taggedUserIds: string[];
+  matchState: MatchState;
+  publishedAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+};
+export type Favorites = {
+  showIds: (string | null)[];
+  updatedAt: string;
+};
+export type ShowPull = {
+  shows: Show[];
+  deletedIds: string[];
+  cursor: string;
+  hasMore: boolean;
+  /** Null when unchanged. */
+  favorites: Favorites | null;
+};
+export type NewShow = {
+  artistName: string;
+  artistMbid?: string | null;
+  venueName: string;
+  city: string;
+  date: string;
+  datePrecision?: DatePrecision;
+  setlistId?: string | null;
+  setlistUrl?: string | null;
+  festivalEditionId?: string | null;
+  festivalSetId?: string | null;
+  supportingArtists?: string[];
+  stars?: number | null;
+  review?: string | null;
+  kind: ShowKind;
+  photoKey?: string | null;
+  visibility?: ShowVisibility;
+  /** Empty in the shows of other users. */
+  taggedUserIds?: string[];
+  designSeed: number;
+  /** The friend's show, when this one accepts its suggestion. */
+  suggestedShowId?: string | null;
+  updatedAt: string;
+};
+export type ShowChanges = {
+  artistName?: string;
+  artistMbid?: string | null;
+  venueName?: string;
+  city?: string;
+  date?: string;
+  datePrecision?: DatePrecision;
+  setlistId?: string | null;
+  setlistUrl?: string | null;
+  festivalEditionId?: string | null;
+  festivalSetId?: string | null;
+  supportingArtists?: string[];
+  stars?: number | null;
+  review?: string | null;
+  kind?: ShowKind;
+  photoKey?: string | null;
+  visibility?: ShowVisibility;
+  /** Empty in the shows of other users. */
+  taggedUserIds?: string[];
+  updatedAt: string;
+  /** The server's updatedAt of the version that was edited. */
+  baseUpdatedAt?: string | null;
+};
+export type FavoritesChange = {
+  showIds: (string | null)[];
+  updatedAt: string;
+  /** The server's updatedAt of the version that was edited. */
+  baseUpdatedAt?: string | null;
+};
+export type UploadedPhoto = {
+  photoKey: string;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useSignUpMutation,
+  useLogInMutation,
+  useConfirmCodeMutation,
+  useLogOutMutation,
+  useGetConfirmPageQuery,
+  useLazyGetConfirmPageQuery,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  usePullShowsQuery,
+  useLazyPullShowsQuery,
+  useGetShowQuery,
+  useLazyGetShowQuery,
+  useCreateShowMutation,
+  useUpdateShowMutation,
+  useDeleteShowMutation,
+  useReplaceFavoritesMutation,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+} = injectedRtkApi;

@@ -1,0 +1,90 @@
+/**
+ * Who may see what, as SQL conditions that every query composes. A parameter
+ * named `…Alias` is a table alias in the caller's query, never user input.
+ *
+ * Blocking deletes the follows and tags between two users, so the rules that
+ * rest on a follow or a tag need no block check of their own.
+ */
+import { type SQL, sql } from 'drizzle-orm';
+
+/** A user id, or an SQL expression that yields one. */
+export type UserReference = string | SQL;
+
+/** For everyone but its owner, an unpublished show does not exist. */
+export function isPublished(showAlias: string): SQL {
+  return sql.raw(
+    `(${showAlias}.visibility = 'followers' and ${showAlias}.published_at is not null)`,
+  );
+}
+
+export function isNotSuspended(userId: UserReference): SQL {
+  return sql`${userId} not in (select id from users where status = 'suspended')`;
+}
+
+/** Whether a row of `follows` lets its follower see the followee's published shows. */
+export function grantsAccess(followAlias: string): SQL {
+  const follow = sql.raw(followAlias);
+  return sql`(${follow}.state = 'accepted' and ${isNotSuspended(sql`${follow}.followee_id`)})`;
+}
+
+export function isFollowing(
+  followerId: UserReference,
+  followeeId: UserReference,
+): SQL {
+  return sql`exists (
+    select from follows access_follow
+    where access_follow.follower_id = ${followerId} and access_follow.followee_id = ${followeeId}
+      and ${grantsAccess('access_follow')})`;
+}
+
+/** Whether either user follows the other. */
+export function isConnected(
+  userId: UserReference,
+  otherUserId: UserReference,
+): SQL {
+  return sql`((${isFollowing(userId, otherUserId)} or ${isFollowing(otherUserId, userId)})
+    and ${isNotSuspended(otherUserId)})`;
+}
+
+export function isBlocked(
+  userId: UserReference,
+  otherUserId: UserReference,
+): SQL {
+  return sql`(exists (select from blocks where blocker_id = ${userId} and blocked_id = ${otherUserId})
+    or exists (select from blocks where blocker_id = ${otherUserId} and blocked_id = ${userId}))`;
+}
+
+/** Covers the handle and the avatar. */
+export function canViewUser(viewerId: UserReference, userAlias: string): SQL {
+  const user = sql.raw(userAlias);
+  return sql`(${user}.status = 'active' and not ${isBlocked(viewerId, sql`${user}.id`)})`;
+}
+
+/** Covers the show's photo, and every count and list that includes the show. */
+export function canViewShow(viewerId: UserReference, showAlias: string): SQL {
+  const ownerId = sql.raw(`${showAlias}.user_id`);
+  return sql`(${ownerId} = ${viewerId} or (${isPublished(showAlias)} and ${isFollowing(viewerId, ownerId)}))`;
+}
+
+/** Whether a row of `show_mates` lets the mate see the event, though not the rest, of its show. */
+export function isTagInEffect(tagAlias: string, showAlias: string): SQL {
+  return sql`(${sql.raw(`not ${tagAlias}.is_removed and ${tagAlias}.state <> 'dismissed'`)}
+    and ${isPublished(showAlias)} and ${isNotSuspended(sql.raw(`${showAlias}.user_id`))})`;
+}
+
+export function canViewEdition(
+  viewerId: UserReference,
+  editionAlias: string,
+): SQL {
+  const edition = sql.raw(editionAlias);
+  return sql`(${edition}.is_official
+    or ${edition}.author_id is not distinct from ${viewerId}
+    or ((${edition}.is_shared or ${edition}.ends_at <= now()) and ${isFollowing(viewerId, sql`${edition}.author_id`)})
+    or exists (
+      select from shows access_ticket
+      where access_ticket.festival_edition_id = ${edition}.id
+        and (${canViewShow(viewerId, 'access_ticket')} or exists (
+          select from show_mates access_tag
+          where access_tag.show_id = access_ticket.id and access_tag.mate_user_id = ${viewerId}
+            and ${isTagInEffect('access_tag', 'access_ticket')}))))`;
+}
