@@ -1,0 +1,112 @@
+import { normalizeName } from '../names';
+import { findDates } from '../query/findDates';
+import { MONTH_PATTERN } from '../query/calendarNames';
+import { removeRegion } from '../query/splitPlace';
+import { hasVenueWord } from '../query/vocabulary';
+import type { LineFrame, RecognizedLine } from '../recognizedLine';
+import * as patterns from './linePatterns';
+import { repairDateText, repairWords } from './repairText';
+
+export type LineRole =
+  | 'name'
+  | 'artist'
+  | 'venue'
+  | 'city'
+  | 'address'
+  | 'date'
+  | 'tour'
+  | 'support'
+  | 'presenter'
+  | 'personal'
+  | 'noise';
+
+/** The role "name" is a line that can be the artist or the venue; "artist" and "venue" are labelled as such. */
+export interface TicketLine {
+  text: string;
+  role: LineRole;
+  frame?: LineFrame;
+}
+
+const MAX_NAME_WORD_COUNT = 12;
+const MONTH_ALONE = new RegExp(`^(?:${MONTH_PATTERN})\\.?$`, 'i');
+
+/** The role that each label gives to the line below it. */
+const LABELS: [RegExp, LineRole][] = [
+  [patterns.PERSON_LABEL, 'personal'],
+  [patterns.ORGANIZER_LABEL, 'presenter'],
+  [patterns.VENUE_LABEL, 'venue'],
+  [patterns.ARTIST_LABEL, 'artist'],
+  [patterns.SUPPORT_LABEL, 'support'],
+];
+
+function getLabelledRole(text: string): LineRole | undefined {
+  const key = normalizeName(repairWords(text));
+  return LABELS.find(([pattern]) => pattern.test(key))?.[1];
+}
+
+export function isLabel(text: string): boolean {
+  return getLabelledRole(text) !== undefined || patterns.ORDER_DATE_LABEL.test(normalizeName(text));
+}
+
+function isDateLine(text: string, today: string): boolean {
+  const repaired = repairDateText(text);
+  return MONTH_ALONE.test(repaired) || findDates(repaired, today).some(({ kind }) => kind === 'full' || kind === 'yearless' || kind === 'month');
+}
+
+function isNoise(text: string): boolean {
+  const keys = [normalizeName(text), normalizeName(repairWords(text))];
+  return text.split(' ').length > MAX_NAME_WORD_COUNT || patterns.NOISE.some(pattern => keys.some(key => pattern.test(key)));
+}
+
+function isCityLine(text: string): boolean {
+  const city = removeRegion(text.replace(/ \d{5}$/, ''));
+  return city !== text && !/,| - /.test(city) && !hasVenueWord(city.replace(/ park$/i, ''));
+}
+
+function getOwnRole(text: string, today: string): LineRole {
+  const key = normalizeName(repairWords(text));
+  if (patterns.PERSONAL.test(key)) {
+    return 'personal';
+  }
+  if (isLabel(text)) {
+    return 'noise';
+  }
+  if (patterns.PRESENTER.test(key) || patterns.INTRODUCTION.test(key) || patterns.ORGANIZER.test(key)) {
+    return 'presenter';
+  }
+  if (isDateLine(text, today)) {
+    return 'date';
+  }
+  if (patterns.ADDRESS.test(normalizeName(text.split(/,| - /)[0] ?? ''))) {
+    return 'address';
+  }
+  if (isNoise(text.split(/,| - /).length > 2 ? text.replace(/(?:,| - ).*/, '') : text)) {
+    return 'noise';
+  }
+  if (patterns.SUPPORT.test(key)) {
+    return 'support';
+  }
+  if (patterns.TOUR.test(key)) {
+    return 'tour';
+  }
+  return isCityLine(text) ? 'city' : 'name';
+}
+
+function classifyLine(line: RecognizedLine, previous: string, next: string, today: string): TicketLine {
+  if (patterns.LABELLED_VENUE.test(line.text)) {
+    return { ...line, text: line.text.replace(patterns.LABELLED_VENUE, ''), role: 'venue' };
+  }
+  if (patterns.LABELLED_ARTIST.test(line.text)) {
+    return { ...line, text: line.text.replace(patterns.LABELLED_ARTIST, ''), role: 'artist' };
+  }
+  const role = getOwnRole(line.text, today);
+  if (role !== 'name') {
+    return { ...line, role };
+  }
+  const isAboveBarePresents = normalizeName(repairWords(next)).search(patterns.PRESENTER) === 0;
+  return { ...line, role: isAboveBarePresents ? 'presenter' : (getLabelledRole(previous) ?? 'name') };
+}
+
+export function classifyLines(lines: RecognizedLine[], today: string): TicketLine[] {
+  return lines.map((line, index) => classifyLine(line, lines[index - 1]?.text ?? '', lines[index + 1]?.text ?? '', today));
+}
