@@ -7,6 +7,8 @@ export const addTagTypes = [
   "Friends",
   "Shows",
   "Media",
+  "SetlistSearch",
+  "Setlists",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -155,6 +157,37 @@ const injectedRtkApi = api
         }),
         providesTags: ["Media"],
       }),
+      searchSetlists: build.mutation<
+        SearchSetlistsApiResponse,
+        SearchSetlistsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/setlists/search`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["SetlistSearch"],
+      }),
+      getLineup: build.query<GetLineupApiResponse, GetLineupApiArg>({
+        query: (queryArg) => ({
+          url: `/setlists/lineup`,
+          params: {
+            venueName: queryArg.venueName,
+            city: queryArg.city,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["Setlists"],
+      }),
+      getSetlistSongs: build.query<
+        GetSetlistSongsApiResponse,
+        GetSetlistSongsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/setlists/${encodeURIComponent(String(queryArg.id))}/songs`,
+        }),
+        providesTags: ["Setlists"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -229,6 +262,34 @@ export type GetPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetPhotoApiArg = {
   key: string;
   size?: "full" | "thumbnail";
+};
+export type SearchSetlistsApiResponse =
+  /** status 200 Success */ SetlistSearchResult;
+export type SearchSetlistsApiArg = {
+  body: {
+    text: string;
+    /** The interpretations of `text`, most likely first. */
+    queries: {
+      artistName?: string;
+      venueName?: string;
+      cityName?: string;
+      date?: string;
+      year?: number;
+      /** Ranks the results of `year`; it does not filter. */
+      month?: number;
+    }[];
+    page?: number;
+  };
+};
+export type GetLineupApiResponse = /** status 200 Success */ Lineup;
+export type GetLineupApiArg = {
+  venueName: string;
+  city?: string;
+  date: string;
+};
+export type GetSetlistSongsApiResponse = /** status 200 Success */ SetlistSongs;
+export type GetSetlistSongsApiArg = {
+  id: string;
 };
 export type ErrorResponse = {
   error: {
@@ -384,6 +445,46 @@ export type FavoritesChange = {
 export type UploadedPhoto = {
   photoKey: string;
 };
+export type SetlistCandidate = {
+  setlistId: string;
+  setlistUrl: string;
+  artistName: string;
+  artistMbid: string;
+  venueName: string;
+  city: string;
+  region: string;
+  date: string;
+  tourName: string | null;
+  info: string | null;
+};
+export type SetlistSearchResult = {
+  candidates: SetlistCandidate[];
+  hasMore: boolean;
+  /** The query that the first candidate fits best. */
+  queryIndex: number;
+  /** True when no candidate fits all of a query. */
+  isApproximate: boolean;
+};
+export type Lineup = {
+  artistNames: string[];
+};
+export type Song = {
+  /** Empty for an unidentified song. */
+  name: string;
+  coverArtistName: string | null;
+  guestArtistName: string | null;
+  info: string | null;
+  isTape: boolean;
+};
+export type SongSet = {
+  name: string | null;
+  encore: number | null;
+  songs: Song[];
+};
+export type SetlistSongs = {
+  setlistUrl: string;
+  sets: SongSet[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -407,4 +508,9 @@ export const {
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
+  useSearchSetlistsMutation,
+  useGetLineupQuery,
+  useLazyGetLineupQuery,
+  useGetSetlistSongsQuery,
+  useLazyGetSetlistSongsQuery,
 } = injectedRtkApi;

@@ -22,16 +22,33 @@ export const MAX_RECOGNIZED_LINE_LENGTH = 140;
 export function cleanLines(lines: RecognizedLine[]): RecognizedLine[] {
   return lines
     .slice(0, MAX_LINE_COUNT)
-    .map(line => ({ ...line, text: cleanLineText(line.text.slice(0, MAX_RECOGNIZED_LINE_LENGTH)) }))
+    .map(line => ({
+      ...line,
+      text: cleanLineText(line.text.slice(0, MAX_RECOGNIZED_LINE_LENGTH)),
+    }))
     .filter(({ text }) => text !== '');
 }
 
 /** Extracts the show from the lines of a ticket, a poster or a confirmation email. */
-export function parseTicketText(recognizedLines: RecognizedLine[], today: string): TicketSearch {
-  const lines = expandSentences(orderLines(cleanLines(recognizedLines), isLabel), today);
+export function parseTicketText(
+  recognizedLines: RecognizedLine[],
+  today: string,
+): TicketSearch {
+  const lines = expandSentences(
+    orderLines(cleanLines(recognizedLines), isLabel),
+    today,
+  );
   const { artistNames, place } = findTicketNames(classifyLines(lines, today));
   const dates = findTicketDates(lines, today);
   const artists = artistNames.length > 0 ? artistNames : [undefined];
-  const queries = limitQueries(artists.flatMap(artistName => (dates.length > 0 ? dates : [{}]).map(date => ({ artistName, ...place, ...date }))));
+  const queries = limitQueries(
+    artists.flatMap(artistName =>
+      (dates.length > 0 ? dates : [{}]).map(date => ({
+        artistName,
+        ...place,
+        ...date,
+      })),
+    ),
+  );
   return { text: formatQuery(queries[0] ?? {}), queries };
 }

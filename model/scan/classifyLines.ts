@@ -45,22 +45,37 @@ function getLabelledRole(text: string): LineRole | undefined {
 }
 
 export function isLabel(text: string): boolean {
-  return getLabelledRole(text) !== undefined || patterns.ORDER_DATE_LABEL.test(normalizeName(text));
+  return (
+    getLabelledRole(text) !== undefined ||
+    patterns.ORDER_DATE_LABEL.test(normalizeName(text))
+  );
 }
 
 function isDateLine(text: string, today: string): boolean {
   const repaired = repairDateText(text);
-  return MONTH_ALONE.test(repaired) || findDates(repaired, today).some(({ kind }) => kind === 'full' || kind === 'yearless' || kind === 'month');
+  return (
+    MONTH_ALONE.test(repaired) ||
+    findDates(repaired, today).some(
+      ({ kind }) => kind === 'full' || kind === 'yearless' || kind === 'month',
+    )
+  );
 }
 
 function isNoise(text: string): boolean {
   const keys = [normalizeName(text), normalizeName(repairWords(text))];
-  return text.split(' ').length > MAX_NAME_WORD_COUNT || patterns.NOISE.some(pattern => keys.some(key => pattern.test(key)));
+  return (
+    text.split(' ').length > MAX_NAME_WORD_COUNT ||
+    patterns.NOISE.some(pattern => keys.some(key => pattern.test(key)))
+  );
 }
 
 function isCityLine(text: string): boolean {
   const city = removeRegion(text.replace(/ \d{5}$/, ''));
-  return city !== text && !/,| - /.test(city) && !hasVenueWord(city.replace(/ park$/i, ''));
+  return (
+    city !== text &&
+    !/,| - /.test(city) &&
+    !hasVenueWord(city.replace(/ park$/i, ''))
+  );
 }
 
 function getOwnRole(text: string, today: string): LineRole {
@@ -71,7 +86,11 @@ function getOwnRole(text: string, today: string): LineRole {
   if (isLabel(text)) {
     return 'noise';
   }
-  if (patterns.PRESENTER.test(key) || patterns.INTRODUCTION.test(key) || patterns.ORGANIZER.test(key)) {
+  if (
+    patterns.PRESENTER.test(key) ||
+    patterns.INTRODUCTION.test(key) ||
+    patterns.ORGANIZER.test(key)
+  ) {
     return 'presenter';
   }
   if (isDateLine(text, today)) {
@@ -80,7 +99,11 @@ function getOwnRole(text: string, today: string): LineRole {
   if (patterns.ADDRESS.test(normalizeName(text.split(/,| - /)[0] ?? ''))) {
     return 'address';
   }
-  if (isNoise(text.split(/,| - /).length > 2 ? text.replace(/(?:,| - ).*/, '') : text)) {
+  if (
+    isNoise(
+      text.split(/,| - /).length > 2 ? text.replace(/(?:,| - ).*/, '') : text,
+    )
+  ) {
     return 'noise';
   }
   if (patterns.SUPPORT.test(key)) {
@@ -92,21 +115,50 @@ function getOwnRole(text: string, today: string): LineRole {
   return isCityLine(text) ? 'city' : 'name';
 }
 
-function classifyLine(line: RecognizedLine, previous: string, next: string, today: string): TicketLine {
+function classifyLine(
+  line: RecognizedLine,
+  previous: string,
+  next: string,
+  today: string,
+): TicketLine {
   if (patterns.LABELLED_VENUE.test(line.text)) {
-    return { ...line, text: line.text.replace(patterns.LABELLED_VENUE, ''), role: 'venue' };
+    return {
+      ...line,
+      text: line.text.replace(patterns.LABELLED_VENUE, ''),
+      role: 'venue',
+    };
   }
   if (patterns.LABELLED_ARTIST.test(line.text)) {
-    return { ...line, text: line.text.replace(patterns.LABELLED_ARTIST, ''), role: 'artist' };
+    return {
+      ...line,
+      text: line.text.replace(patterns.LABELLED_ARTIST, ''),
+      role: 'artist',
+    };
   }
   const role = getOwnRole(line.text, today);
   if (role !== 'name') {
     return { ...line, role };
   }
-  const isAboveBarePresents = normalizeName(repairWords(next)).search(patterns.PRESENTER) === 0;
-  return { ...line, role: isAboveBarePresents ? 'presenter' : (getLabelledRole(previous) ?? 'name') };
+  const isAboveBarePresents =
+    normalizeName(repairWords(next)).search(patterns.PRESENTER) === 0;
+  return {
+    ...line,
+    role: isAboveBarePresents
+      ? 'presenter'
+      : (getLabelledRole(previous) ?? 'name'),
+  };
 }
 
-export function classifyLines(lines: RecognizedLine[], today: string): TicketLine[] {
-  return lines.map((line, index) => classifyLine(line, lines[index - 1]?.text ?? '', lines[index + 1]?.text ?? '', today));
+export function classifyLines(
+  lines: RecognizedLine[],
+  today: string,
+): TicketLine[] {
+  return lines.map((line, index) =>
+    classifyLine(
+      line,
+      lines[index - 1]?.text ?? '',
+      lines[index + 1]?.text ?? '',
+      today,
+    ),
+  );
 }

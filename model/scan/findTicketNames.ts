@@ -1,7 +1,12 @@
 import { normalizeName } from '../names';
 import { createCityFilter, removeRegion } from '../query/splitPlace';
 import type { NameFilter } from '../query/types';
-import { hasVenueWord, isArticle, isConnector, isKnownCity } from '../query/vocabulary';
+import {
+  hasVenueWord,
+  isArticle,
+  isConnector,
+  isKnownCity,
+} from '../query/vocabulary';
 import type { LineRole, TicketLine } from './classifyLines';
 import { repairWords } from './repairText';
 
@@ -42,7 +47,11 @@ function continuesLine(line: TicketLine, next: TicketLine): boolean {
     return false;
   }
   const lastWord = line.text.split(' ').pop() ?? '';
-  if (isConnector(lastWord) || isArticle(lastWord) || isConnector(next.text.split(' ')[0] ?? '')) {
+  if (
+    isConnector(lastWord) ||
+    isArticle(lastWord) ||
+    isConnector(next.text.split(' ')[0] ?? '')
+  ) {
     return true;
   }
   if (!line.frame || !next.frame || line.role === 'artist') {
@@ -51,23 +60,41 @@ function continuesLine(line: TicketLine, next: TicketLine): boolean {
   const heights = [line.frame.height, next.frame.height];
   const gap = next.frame.top - line.frame.top - line.frame.height;
   const isSameCase = /\p{Ll}/u.test(line.text) === /\p{Ll}/u.test(next.text);
-  const startsPlace = (hasVenueWord(next.text) && next.text.includes(' ')) !== hasVenueWord(line.text) && !hasVenueWord(next.text.split(PLACE_SEPARATOR)[0]?.split(' ')[0] ?? '');
-  return isSameCase && !startsPlace && !isKnownCity(next.text) && Math.min(...heights) / Math.max(...heights) > 0.72 && gap < Math.min(...heights) * 0.6;
+  const startsPlace =
+    (hasVenueWord(next.text) && next.text.includes(' ')) !==
+      hasVenueWord(line.text) &&
+    !hasVenueWord(next.text.split(PLACE_SEPARATOR)[0]?.split(' ')[0] ?? '');
+  return (
+    isSameCase &&
+    !startsPlace &&
+    !isKnownCity(next.text) &&
+    Math.min(...heights) / Math.max(...heights) > 0.72 &&
+    gap < Math.min(...heights) * 0.75
+  );
 }
 
 function createPhrases(lines: TicketLine[]): Phrase[] {
   const groups: TicketLine[][] = [];
-  for (const line of lines.filter(({ role }) => role !== 'noise' && role !== 'personal')) {
+  for (const line of lines.filter(
+    ({ role }) => role !== 'noise' && role !== 'personal',
+  )) {
     const group = groups[groups.length - 1] ?? [];
     const last = group[group.length - 1];
-    const isAdjacent = last !== undefined && lines[lines.indexOf(line) - 1] === last;
-    if (isAdjacent && group.length < MAX_WRAPPED_LINE_COUNT && continuesLine(last, line)) {
+    const isAdjacent =
+      last !== undefined && lines[lines.indexOf(line) - 1] === last;
+    if (
+      isAdjacent &&
+      group.length < MAX_WRAPPED_LINE_COUNT &&
+      continuesLine(last, line)
+    ) {
       group.push(line);
     } else {
       groups.push([line]);
     }
   }
-  const tallest = Math.max(...lines.filter(({ role }) => isNameRole(role)).map(getHeight));
+  const tallest = Math.max(
+    ...lines.filter(({ role }) => isNameRole(role)).map(getHeight),
+  );
   return groups
     .map((group, index) => ({
       lines: group,
@@ -80,8 +107,13 @@ function createPhrases(lines: TicketLine[]): Phrase[] {
     .filter(({ role }) => isNameRole(role));
 }
 
-function sumWeights(...evidence: [isPresent: boolean, weight: number][]): number {
-  return evidence.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+function sumWeights(
+  ...evidence: [isPresent: boolean, weight: number][]
+): number {
+  return evidence.reduce(
+    (sum, [isPresent, weight]) => (isPresent ? sum + weight : sum),
+    0,
+  );
 }
 
 function getPlaceEvidence({ text, role, next }: Phrase): number {
@@ -105,43 +137,92 @@ function scoreArtist(phrase: Phrase, phrases: Phrase[]): number {
       [phrase === phrases.find(other => getPlaceEvidence(other) < 4), 1],
       [phrase.next?.role === 'tour' || phrase.next?.role === 'support', 1.5],
       [phrase.next?.role === 'date' || phrase.next?.role === 'venue', 0.5],
-      [phrases.some(other => other !== phrase && normalizeName(other.text) === key), 1],
+      [
+        phrases.some(
+          other => other !== phrase && normalizeName(other.text) === key,
+        ),
+        1,
+      ],
       [isKnownCity(phrase.text), -1],
     )
   );
 }
 
 function scoreVenue(phrase: Phrase): number {
-  return phrase.size + getPlaceEvidence(phrase) + sumWeights([phrase.previousRole === 'date', 1], [phrase.next?.role === 'date', 1], [phrase.previousRole === 'tour', 0.5], [isKnownCity(phrase.text), -3]);
+  return (
+    phrase.size +
+    getPlaceEvidence(phrase) +
+    sumWeights(
+      [phrase.previousRole === 'date', 1],
+      [phrase.next?.role === 'date', 1],
+      [phrase.previousRole === 'tour', 0.5],
+      [isKnownCity(phrase.text), -3],
+    )
+  );
 }
 
 /** Reads "Venue, City", "Venue - City, ST" and "Venue, street, city, country". */
 function readPlace({ text, next }: Phrase): NameFilter {
   const [venueName = '', ...rest] = removeRegion(text).split(PLACE_SEPARATOR);
-  const cityBelow = next && (next.role === 'city' || isKnownCity(next.text)) ? next.text : undefined;
-  const city = rest.find(isKnownCity) ?? rest.find(part => !/\d/.test(part)) ?? cityBelow;
-  return { venueName: repairWords(venueName), ...(city ? createCityFilter(city) : {}) };
+  const cityBelow =
+    next && (next.role === 'city' || isKnownCity(next.text))
+      ? next.text
+      : undefined;
+  const city =
+    rest.find(isKnownCity) ?? rest.find(part => !/\d/.test(part)) ?? cityBelow;
+  return {
+    venueName: repairWords(venueName),
+    ...(city ? createCityFilter(city) : {}),
+  };
 }
 
 function listSpellings({ text, lines }: Phrase): string[] {
   // Lines that look like one wrapped name can be two acts, and a digit in a name can be meant.
-  return [repairWords(text), text, ...lines.map(line => repairWords(line.text))];
+  return [
+    repairWords(text),
+    text,
+    ...lines.map(line => repairWords(line.text)),
+  ];
 }
 
-function rankPhrases(phrases: Phrase[], getScore: (phrase: Phrase) => number): { phrase: Phrase; score: number }[] {
-  return phrases.map(phrase => ({ phrase, score: getScore(phrase) })).sort((first, second) => second.score - first.score);
+function rankPhrases(
+  phrases: Phrase[],
+  getScore: (phrase: Phrase) => number,
+): { phrase: Phrase; score: number }[] {
+  return phrases
+    .map(phrase => ({ phrase, score: getScore(phrase) }))
+    .sort((first, second) => second.score - first.score);
 }
 
 /** Picks the likely artists, best first, and the place. Neither the first line nor the tallest is enough. */
 export function findTicketNames(lines: TicketLine[]): TicketNames {
   const phrases = createPhrases(lines);
-  const artists = rankPhrases(phrases.filter(({ role }) => role !== 'venue'), phrase => scoreArtist(phrase, phrases));
+  const artists = rankPhrases(
+    phrases.filter(({ role }) => role !== 'venue'),
+    phrase => scoreArtist(phrase, phrases),
+  );
   const [best] = artists;
   const bestKey = normalizeName(best?.phrase.text ?? '');
-  const [venue] = rankPhrases(phrases.filter(({ role, text }) => role !== 'artist' && normalizeName(text) !== bestKey), scoreVenue).filter(({ score }) => score >= MIN_VENUE_SCORE);
-  const alternatives = artists.filter(({ phrase, score }) => phrase === best?.phrase || (phrase.size >= MIN_ALTERNATIVE_SIZE && score >= (best?.score ?? 0) - MAX_ALTERNATIVE_SCORE_GAP));
+  const [venue] = rankPhrases(
+    phrases.filter(
+      ({ role, text }) => role !== 'artist' && normalizeName(text) !== bestKey,
+    ),
+    scoreVenue,
+  ).filter(({ score }) => score >= MIN_VENUE_SCORE);
+  const alternatives = artists.filter(
+    ({ phrase, score }) =>
+      phrase === best?.phrase ||
+      (phrase.size >= MIN_ALTERNATIVE_SIZE &&
+        score >= (best?.score ?? 0) - MAX_ALTERNATIVE_SCORE_GAP),
+  );
   return {
-    artistNames: [...new Set(alternatives.slice(0, MAX_ARTIST_COUNT).flatMap(({ phrase }) => listSpellings(phrase)))],
+    artistNames: [
+      ...new Set(
+        alternatives
+          .slice(0, MAX_ARTIST_COUNT)
+          .flatMap(({ phrase }) => listSpellings(phrase)),
+      ),
+    ],
     place: venue ? readPlace(venue.phrase) : {},
   };
 }

@@ -1,4 +1,5 @@
 CREATE TYPE "public"."notification_type" AS ENUM('shared_show', 'suggestion', 'invite_claimed', 'new_follower');--> statement-breakpoint
+CREATE TYPE "public"."request_priority" AS ENUM('live', 'background');--> statement-breakpoint
 CREATE TYPE "public"."date_precision" AS ENUM('day', 'month', 'year');--> statement-breakpoint
 CREATE TYPE "public"."show_kind" AS ENUM('first', 'repeat', 'surprise');--> statement-breakpoint
 CREATE TYPE "public"."show_visibility" AS ENUM('followers', 'private');--> statement-breakpoint
@@ -74,6 +75,22 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "provider_cache" (
+	"key" text PRIMARY KEY NOT NULL,
+	"is_pending" boolean NOT NULL,
+	"value" json,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_cooldowns" (
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_requests" (
+	"scheduled_at" timestamp (3) with time zone NOT NULL,
+	"priority" "request_priority" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favorites" (
@@ -252,6 +269,7 @@ CREATE INDEX "notifications_actor_show_id_index" ON "notifications" USING btree 
 CREATE INDEX "push_deliveries_notification_id_index" ON "push_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "provider_requests_scheduled_at_index" ON "provider_requests" USING btree ("scheduled_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "favorites_show_id_index" ON "favorites" USING btree ("show_id");--> statement-breakpoint
 CREATE INDEX "show_tombstones_user_id_revision_index" ON "show_tombstones" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "shows_user_id_revision_id_index" ON "shows" USING btree ("user_id","revision","id");--> statement-breakpoint
