@@ -14,21 +14,24 @@ export interface Account {
   api: ApiClient;
 }
 
-/** Signs in with the mailed code, which creates the account if email is new. */
-export async function signIn(
-  { apiUrl, inboxUrl }: Pick<StackAddresses, 'apiUrl' | 'inboxUrl'>,
-  email: string,
-): Promise<Account> {
-  const anonymousApi = new ApiClient(apiUrl);
+type Addresses = Pick<StackAddresses, 'apiUrl' | 'inboxUrl'>;
+
+/** Asks the server for a sign-in code and reads it from the inbox. */
+export async function requestCode({ apiUrl, inboxUrl }: Addresses, email: string): Promise<string> {
   const previousMails = await listMails(inboxUrl, email);
-  await anonymousApi.request('POST', '/auth/signup', { email });
-  const mail = await waitForMail(inboxUrl, email, previousMails.length);
-  const { token, user } = await anonymousApi.request<Omit<Account, 'api'>>(
+  await new ApiClient(apiUrl).request('POST', '/auth/signup', { email });
+  return getMailCode(await waitForMail(inboxUrl, email, previousMails.length));
+}
+
+/** Signs in with the mailed code, which creates the account if email is new. */
+export async function signIn(stack: Addresses, email: string): Promise<Account> {
+  const code = await requestCode(stack, email);
+  const { token, user } = await new ApiClient(stack.apiUrl).request<Omit<Account, 'api'>>(
     'POST',
     '/auth/confirm',
-    { email, code: getMailCode(mail) },
+    { email, code },
   );
-  return { user, token, api: new ApiClient(apiUrl, token) };
+  return { user, token, api: new ApiClient(stack.apiUrl, token) };
 }
 
 export async function setHandle(

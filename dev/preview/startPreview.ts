@@ -17,15 +17,17 @@ export interface Preview extends RunningProcess {
   url: string;
 }
 
-const VITE_ARGUMENTS = [
+
   path.join(PACKAGES_DIRECTORY, 'vite/bin/vite.js'),
   '--configLoader=bundle',
 ];
 
+const VITE_PATH = path.join(PACKAGES_DIRECTORY, 'vite/bin/vite.js');
+
 export async function buildPreview(buildDirectory: string): Promise<void> {
   await promisify(execFile)(
     process.execPath,
-    [...VITE_ARGUMENTS, 'build', '--outDir', buildDirectory],
+    [VITE_PATH, 'build', '--outDir', buildDirectory],
     { cwd: __dirname },
   );
 }
@@ -43,7 +45,7 @@ export async function startPreview({
   const vite = await startProcess({
     name: 'The preview',
     nodeArguments: [
-      ...VITE_ARGUMENTS,
+      VITE_PATH,
       ...command,
       '--host',
       LOOPBACK_HOST,
@@ -51,7 +53,10 @@ export async function startPreview({
       String(port),
     ],
     workingDirectory: __dirname,
-    environment: { PREVIEW_API_URL: apiUrl, PREVIEW_INBOX_URL: inboxUrl },
+    environment: {
+// The configuration imports CommonJS modules, which only Vite's default loader supports.
+VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+ PREVIEW_API_URL: apiUrl, PREVIEW_INBOX_URL: inboxUrl },
     healthUrl: url,
     stdout: 'ignore',
   });

@@ -1,0 +1,11 @@
+import type { Show } from '../../model/show';
+import type { Account } from '../client/accounts';
+import type { StackAddresses } from '../stack/startStack';
+
+export interface SeedContext {
+  stack: StackAddresses;
+  /** The sample account, @frontrow. */
+  account: Account;
+  /** Its shows outside festivals, oldest first. */
+  shows: Show[];
+}
