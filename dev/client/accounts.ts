@@ -17,20 +17,24 @@ export interface Account {
 type Addresses = Pick<StackAddresses, 'apiUrl' | 'inboxUrl'>;
 
 /** Asks the server for a sign-in code and reads it from the inbox. */
-export async function requestCode({ apiUrl, inboxUrl }: Addresses, email: string): Promise<string> {
+export async function requestCode(
+  { apiUrl, inboxUrl }: Addresses,
+  email: string,
+): Promise<string> {
   const previousMails = await listMails(inboxUrl, email);
   await new ApiClient(apiUrl).request('POST', '/auth/signup', { email });
   return getMailCode(await waitForMail(inboxUrl, email, previousMails.length));
 }
 
 /** Signs in with the mailed code, which creates the account if email is new. */
-export async function signIn(stack: Addresses, email: string): Promise<Account> {
+export async function signIn(
+  stack: Addresses,
+  email: string,
+): Promise<Account> {
   const code = await requestCode(stack, email);
-  const { token, user } = await new ApiClient(stack.apiUrl).request<Omit<Account, 'api'>>(
-    'POST',
-    '/auth/confirm',
-    { email, code },
-  );
+  const { token, user } = await new ApiClient(stack.apiUrl).request<
+    Omit<Account, 'api'>
+  >('POST', '/auth/confirm', { email, code });
   return { user, token, api: new ApiClient(stack.apiUrl, token) };
 }
 

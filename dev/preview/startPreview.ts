@@ -16,12 +16,6 @@ export interface PreviewOptions {
 export interface Preview extends RunningProcess {
   url: string;
 }
-
-
-  path.join(PACKAGES_DIRECTORY, 'vite/bin/vite.js'),
-  '--configLoader=bundle',
-];
-
 const VITE_PATH = path.join(PACKAGES_DIRECTORY, 'vite/bin/vite.js');
 
 export async function buildPreview(buildDirectory: string): Promise<void> {
@@ -54,9 +48,11 @@ export async function startPreview({
     ],
     workingDirectory: __dirname,
     environment: {
-// The configuration imports CommonJS modules, which only Vite's default loader supports.
-VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
- PREVIEW_API_URL: apiUrl, PREVIEW_INBOX_URL: inboxUrl },
+      // The configuration imports CommonJS modules, which only Vite's default loader supports.
+      VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+      PREVIEW_API_URL: apiUrl,
+      PREVIEW_INBOX_URL: inboxUrl,
+    },
     healthUrl: url,
     stdout: 'ignore',
   });

@@ -8,7 +8,10 @@ const STAGE_Y = 760;
 /** Returns a number from minimum to maximum. */
 type Random = (minimum: number, maximum: number) => number;
 
-function drawRepeatedly(count: number, draw: (index: number) => string): string {
+function drawRepeatedly(
+  count: number,
+  draw: (index: number) => string,
+): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
@@ -31,7 +34,12 @@ function drawPerformer(x: number, random: Random): string {
   </g>`;
 }
 
-function drawSpectator(x: number, y: number, scale: number, random: Random): string {
+function drawSpectator(
+  x: number,
+  y: number,
+  scale: number,
+  random: Random,
+): string {
   const reach = random(-30, 50);
   const raisedArm = `<path d="M38 60l${14 + reach / 2} -76 ${reach / 2} -70" stroke-width="19" fill="none"/>
     <ellipse cx="${52 + reach}" cy="-98" rx="13" ry="20"/>`;
@@ -68,9 +76,20 @@ export function drawConcertPhoto(hue: number, seed: number): Promise<Buffer> {
     <rect width="100%" height="100%" fill="url(#haze)"/>
     ${drawRepeatedly(8, index => drawLight(65 + index * 110, random))}
     ${drawSilhouettes(13, `<rect y="${STAGE_Y}" width="100%" height="100%"/>`)}
-    ${drawSilhouettes(11, drawRepeatedly(3, index => drawPerformer(220 + index * 230 + random(-40, 40), random)))}
-    ${drawSilhouettes(7, drawRepeatedly(16, index => drawSpectator(index * 60, 770, 0.6, random)))}
-    ${drawSilhouettes(2, drawRepeatedly(8, index => drawSpectator(index * 130, 890, 1.35, random)))}
+    ${drawSilhouettes(
+      11,
+      drawRepeatedly(3, index =>
+        drawPerformer(220 + index * 230 + random(-40, 40), random),
+      ),
+    )}
+    ${drawSilhouettes(
+      7,
+      drawRepeatedly(16, index => drawSpectator(index * 60, 770, 0.6, random)),
+    )}
+    ${drawSilhouettes(
+      2,
+      drawRepeatedly(8, index => drawSpectator(index * 130, 890, 1.35, random)),
+    )}
   </svg>`;
   return sharp(Buffer.from(svg)).blur(1.4).jpeg({ quality: 85 }).toBuffer();
 }

@@ -2,7 +2,12 @@ import { crc32 } from 'node:zlib';
 import dayjs from 'dayjs';
 import type { Show } from '../../model/show';
 import type { Account } from '../client/accounts';
-import { createShow, setFavorites, uploadPhoto, type ShowInput } from '../client/shows';
+import {
+  createShow,
+  setFavorites,
+  uploadPhoto,
+  type ShowInput,
+} from '../client/shows';
 import { PERFORMANCES, type Performance } from '../setlistfm/catalog';
 import { getArtistMbid, getSetlistId } from '../setlistfm/providerFormat';
 import type { DiaryEntry, ManualEntry, MatchedEntry } from './diaryEntry';
@@ -15,7 +20,9 @@ type DatedEntry = DiaryEntry & { date: string };
 const HOME_STATE_CODES = ['NY', 'PA', 'DC'];
 
 /** Returns the fields of a show that is matched to a performance in the setlist.fm stand-in. */
-export function getMatchedFields(performance: Performance): ShowInput & { date: string } {
+export function getMatchedFields(
+  performance: Performance,
+): ShowInput & { date: string } {
   const setlistId = getSetlistId(performance);
   return {
     artistName: performance.artistName,
@@ -29,13 +36,18 @@ export function getMatchedFields(performance: Performance): ShowInput & { date: 
   };
 }
 
-function resolveMatchedEntry({ datePrefix, ...entry }: MatchedEntry): DatedEntry {
+function resolveMatchedEntry({
+  datePrefix,
+  ...entry
+}: MatchedEntry): DatedEntry {
   const performances = PERFORMANCES.filter(
-    ({ artistName, date }) => artistName === entry.artistName && date.startsWith(datePrefix),
+    ({ artistName, date }) =>
+      artistName === entry.artistName && date.startsWith(datePrefix),
   );
   const performance =
-    performances.find(({ venue }) => HOME_STATE_CODES.includes(venue.stateCode)) ??
-    performances[0];
+    performances.find(({ venue }) =>
+      HOME_STATE_CODES.includes(venue.stateCode),
+    ) ?? performances[0];
   if (performance === undefined) {
     throw new Error(`The catalog has no ${entry.artistName} in ${datePrefix}`);
   }
@@ -43,7 +55,12 @@ function resolveMatchedEntry({ datePrefix, ...entry }: MatchedEntry): DatedEntry
 }
 
 function resolveManualEntry({ age, ...entry }: ManualEntry): DatedEntry {
-  return { ...entry, date: dayjs().subtract(...age).format('YYYY-MM-DD') };
+  return {
+    ...entry,
+    date: dayjs()
+      .subtract(...age)
+      .format('YYYY-MM-DD'),
+  };
 }
 
 /** Logs the sample diary, with its photos and favorites, and resolves the shows oldest first. */
@@ -56,7 +73,9 @@ export async function seedShows(account: Account): Promise<Show[]> {
   const shows: Show[] = [];
   const favoriteIds: string[] = [];
   for (const { photoHue, isFavorite, ...fields } of entries) {
-    const seenCount = shows.filter(show => show.artistName === fields.artistName).length;
+    const seenCount = shows.filter(
+      show => show.artistName === fields.artistName,
+    ).length;
     // A fixed seed keeps screenshots comparable from one run to the next.
     const designSeed = crc32(`${fields.artistName} ${seenCount}`);
     const photo = photoHue && (await drawConcertPhoto(photoHue, designSeed));

@@ -25,13 +25,17 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-/** Connects to the "postgres" database of the same server, from which others are created and dropped. */
-async function withMaintenanceClient(
+/** Databases are created and dropped from a connection to another one on the same server. */
+function getMaintenanceUrl(databaseUrl: string): string {
+  return replaceDatabaseName(databaseUrl, 'postgres');
+}
+
+async function withClient<Result>(
   databaseUrl: string,
-  runQueries: (client: Client) => Promise<unknown>,
-): Promise<void> {
+  runQueries: (client: Client) => Promise<Result>,
+): Promise<Result> {
   const client = new Client({
-    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
@@ -40,7 +44,7 @@ async function withMaintenanceClient(
     );
   });
   try {
-    await runQueries(client);
+    return await runQueries(client);
   } finally {
     await client.end();
   }
@@ -48,7 +52,7 @@ async function withMaintenanceClient(
 
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
-  return withMaintenanceClient(databaseUrl, async client => {
+  return withClient(getMaintenanceUrl(databaseUrl), async client => {
     const { rowCount } = await client.query(
       'SELECT FROM pg_database WHERE datname = $1',
       [name],
@@ -59,9 +63,16 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
+export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  return withMaintenanceClient(databaseUrl, client =>
+  await withClient(getMaintenanceUrl(databaseUrl), client =>
     client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   );
+}
+
+export async function hasUsers(databaseUrl: string): Promise<boolean> {
+  const { rowCount } = await withClient(databaseUrl, client =>
+    client.query('SELECT FROM users LIMIT 1'),
+  );
+  return rowCount === 1;
 }

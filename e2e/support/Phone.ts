@@ -1,4 +1,9 @@
-import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import dayjs from 'dayjs';
 import { LINK_PARAMETER } from '../../dev/preview/constants';
 import type {} from '../../dev/preview/device/deviceControls';
@@ -29,7 +34,10 @@ export class Phone {
 
   /** Opens a link in the running app. */
   openLink(url: string) {
-    return this.page.evaluate(link => window.deviceControls.openLink(link), url);
+    return this.page.evaluate(
+      link => window.deviceControls.openLink(link),
+      url,
+    );
   }
 
   updateSettings(settings: Partial<DeviceSettings>) {
@@ -71,7 +79,9 @@ export class Phone {
 
   /** Answers the open date picker with date, which is YYYY-MM-DD. */
   async pickDate(date: string) {
-    const picker = this.page.getByRole('dialog', { name: 'System date picker' });
+    const picker = this.page.getByRole('dialog', {
+      name: 'System date picker',
+    });
     const [year, month, day] = dayjs(date).format('YYYY MMMM D').split(' ');
     await picker.getByLabel('Year').selectOption(year);
     await picker.getByLabel('Month').selectOption({ label: month });
@@ -91,14 +101,19 @@ export class Phone {
       link.click(),
     ]);
     const chunks = await (await download.createReadStream()).toArray();
-    return { name: download.suggestedFilename(), content: Buffer.concat(chunks) };
+    return {
+      name: download.suggestedFilename(),
+      content: Buffer.concat(chunks),
+    };
   }
 
   getSharedImageSize() {
-    return this.shareSheet.getByRole('img').evaluate(async (image: HTMLImageElement) => {
-      await image.decode();
-      return { width: image.naturalWidth, height: image.naturalHeight };
-    });
+    return this.shareSheet
+      .getByRole('img')
+      .evaluate(async (image: HTMLImageElement) => {
+        await image.decode();
+        return { width: image.naturalWidth, height: image.naturalHeight };
+      });
   }
 
   closeShareSheet() {

@@ -18,7 +18,10 @@ interface TestFixtures extends PhoneFixtureOptions {
   /** Creates a confirmed account through the API. The run shares one database, so a handle must be unique in it. */
   createAccount(options?: { handle?: string }): Promise<Account>;
   /** Opens the app on a new device, signed in to account if given. */
-  openPhone(account?: Account, settings?: Partial<DeviceSettings>): Promise<Phone>;
+  openPhone(
+    account?: Account,
+    settings?: Partial<DeviceSettings>,
+  ): Promise<Phone>;
   /** Resolves the code in the newest mail to email, once there are more than previousMailCount. */
   readMailedCode(email: string, previousMailCount?: number): Promise<string>;
 }
@@ -76,7 +79,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
           origins: [{ origin: stack.previewUrl, localStorage }],
         },
       });
-      page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+      page.on('pageerror', error =>
+        pageErrors.push(error.stack ?? error.message),
+      );
       // An error boundary hides a render error from "pageerror"; React logs it instead.
       page.on('console', message => {
         if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
@@ -85,7 +90,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       });
       const phone = new Phone(page, stack.previewUrl);
       phones.push(phone);
-      await (account ? signInPhone(phone, stack, account.user.email) : phone.restartApp());
+      await (account
+        ? signInPhone(phone, stack, account.user.email)
+        : phone.restartApp());
       return phone;
     });
 
