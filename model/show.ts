@@ -1,0 +1,126 @@
+import type { Show } from '../api/generated';
+import { normalizeName } from './names';
+
+export type ShowKind = Show['kind'];
+export type DatePrecision = Show['datePrecision'];
+export type ShowVisibility = Show['visibility'];
+
+/** What took place. Sync treats these properties as one field. */
+export type ShowEvent = Pick<
+  Show,
+  | 'artistName'
+  | 'artistMbid'
+  | 'venueName'
+  | 'city'
+  | 'date'
+  | 'datePrecision'
+  | 'setlistId'
+  | 'setlistUrl'
+>;
+
+/** Everything that the editor can change, except the photo. */
+export type ShowFields = ShowEvent &
+  Pick<
+    Show,
+    | 'supportingArtists'
+    | 'stars'
+    | 'review'
+    | 'kind'
+    | 'visibility'
+    | 'taggedUserIds'
+  >;
+
+export type FestivalFields = Pick<
+  Show,
+  'festivalEditionId' | 'festivalSetId' | 'festival'
+>;
+
+/**
+ * A show as the phone holds it. The keys are normalized names, stored with the
+ * show so that start-up, filters and Stats normalize nothing.
+ */
+export interface DiaryShow extends Show {
+  artistKey: string;
+  venueKey: string;
+  cityKey: string;
+  supportingArtistKeys: string[];
+  /** The stored file that holds the photo, until the server's copy is cached. */
+  localPhotoName: string | null;
+}
+
+export const MAX_REVIEW_LENGTH = 500;
+export const MAX_STARS = 4;
+
+export function toDiaryShow(
+  show: Show,
+  localPhotoName: string | null = null,
+): DiaryShow {
+  return {
+    ...show,
+    artistKey: normalizeName(show.artistName),
+    venueKey: normalizeName(show.venueName),
+    cityKey: normalizeName(show.city),
+    supportingArtistKeys: show.supportingArtists.map(normalizeName),
+    localPhotoName,
+  };
+}
+
+export function getMatchState(
+  event: Pick<ShowEvent, 'setlistId'>,
+): Show['matchState'] {
+  return event.setlistId === null ? 'unmatched' : 'matched';
+}
+
+export function getShowEvent(show: ShowEvent): ShowEvent {
+  return {
+    artistName: show.artistName,
+    artistMbid: show.artistMbid,
+    venueName: show.venueName,
+    city: show.city,
+    date: show.date,
+    datePrecision: show.datePrecision,
+    setlistId: show.setlistId,
+    setlistUrl: show.setlistUrl,
+  };
+}
+
+export function getShowFields(show: ShowFields): ShowFields {
+  return {
+    ...getShowEvent(show),
+    supportingArtists: show.supportingArtists,
+    stars: show.stars,
+    review: show.review,
+    kind: show.kind,
+    visibility: show.visibility,
+    taggedUserIds: show.taggedUserIds,
+  };
+}
+
+/** The server counts the review the same way, so an emoji costs one on both sides. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Only a circled festival set can lie in the future. */
+export function isUpcoming(show: Pick<Show, 'festival'>, now: Date): boolean {
+  return (
+    show.festival !== null &&
+    Date.parse(show.festival.upcomingUntil) > now.getTime()
+  );
+}
+
+/** Returns a random unsigned 32-bit integer. */
+export function createDesignSeed(): number {
+  return Math.floor(Math.random() * 2 ** 32);
+}
+
+/** The Archive's order: by date, then by when the show was logged. */
+export function compareNewestFirst(left: Show, right: Show): number {
+  if (left.date !== right.date) {
+    return left.date > right.date ? -1 : 1;
+  }
+  if (left.createdAt !== right.createdAt) {
+    return left.createdAt > right.createdAt ? -1 : 1;
+  }
+  return left.id < right.id ? -1 : 1;
+}

@@ -1,0 +1,13 @@
+/** Runs task after every earlier one has settled, and settles as it does. */
+export type TaskQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+export function createTaskQueue(): TaskQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
