@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { signIn } from './client/accounts';
-import { getMailCode } from './mail/inbox';
 import type { Mail } from './mail/startMailSink';
 import { CACHE_DIRECTORY } from './paths';
 import { startPreview } from './preview/startPreview';
@@ -12,8 +11,8 @@ import { getDatabaseName, hasUsers } from './stack/database';
 import { startStack } from './stack/startStack';
 import { startMetro } from './startMetro';
 
-function printCode(mail: Mail): void {
-  console.log(`Code for ${mail.recipients.join(', ')}: ${getMailCode(mail)}`);
+function printMail(mail: Mail): void {
+  console.log(`Mail to ${mail.recipients.join(', ')}: ${mail.subject}`);
 }
 
 /** Starts every service, and settles when one of them has ended. */
@@ -32,7 +31,7 @@ async function runServices(resources: AsyncDisposableStack): Promise<void> {
       getDatabaseName(databaseUrl),
     ),
     // Seeding signs in too, with codes that nobody needs to see.
-    onMail: mail => isReady && printCode(mail),
+    onMail: mail => isReady && printMail(mail),
   });
   resources.defer(stack.close);
 
