@@ -12,6 +12,7 @@ export default defineConfig<PhoneFixtureOptions>(flowsConfig, {
   use: {
     deviceScaleFactor: 2,
     fontScale: screenshotVariant.fontScale,
+    hasSystemTheme: true,
     viewport: screenshotVariant.viewport,
   },
 });

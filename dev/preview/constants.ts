@@ -10,7 +10,6 @@ export const OCR_PATHS = {
 
 export const AIRPLANE_MODE_COOKIE = 'airplaneMode';
 export const DEVICE_SETTINGS_KEY = 'deviceSettings';
-export const KEYCHAIN_TOKEN_KEY = 'keychainToken';
 
 /** The query parameter that holds the link of a cold start. */
 export const LINK_PARAMETER = 'link';

@@ -1,5 +1,6 @@
 import type { Keychain } from '../../platform/keychain';
-import { KEYCHAIN_TOKEN_KEY } from '../preview/constants';
+
+const KEYCHAIN_TOKEN_KEY = 'keychainToken';
 
 export const keychain: Keychain = {
   readToken: async () => localStorage.getItem(KEYCHAIN_TOKEN_KEY),

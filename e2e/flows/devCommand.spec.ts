@@ -17,7 +17,10 @@ async function runDevCommand(environment: Record<string, string>) {
       ...environment,
     },
   });
-  const [stderr, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  const [stderr, [exitCode]] = await Promise.all([
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
   return { exitCode, stderr };
 }
 
@@ -34,7 +37,9 @@ test('npm run dev names an unreachable database without its password', async () 
   const address = `127.0.0.1:${await findFreePort()}`;
 
   expect(
-    await runDevCommand({ DATABASE_URL: `postgres://postgres:secret@${address}/houselights` }),
+    await runDevCommand({
+      DATABASE_URL: `postgres://postgres:secret@${address}/houselights`,
+    }),
   ).toEqual({
     exitCode: 1,
     stderr: `Cannot connect to PostgreSQL at ${address} (connect ECONNREFUSED ${address}): start it, or set DATABASE_URL to a running server.\n`,

@@ -12,6 +12,8 @@ import { signInPhone } from './signInPhone';
 
 export interface PhoneFixtureOptions {
   fontScale: number;
+  /** Makes the app follow the page's color scheme, which captureScreen switches. */
+  hasSystemTheme: boolean;
 }
 
 interface TestFixtures extends PhoneFixtureOptions {
@@ -38,9 +40,9 @@ export function createEmail() {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   fontScale: [1, { option: true }],
+  hasSystemTheme: [false, { option: true }],
 
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     ({}, provide) => provide(JSON.parse(process.env.E2E_STACK ?? '')),
     { scope: 'worker' },
   ],
@@ -66,7 +68,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       getMailCode(await waitForMail(stack.inboxUrl, email, previousMailCount)),
     ),
 
-  openPhone: async ({ browser, stack, fontScale }, provide) => {
+  openPhone: async ({ browser, stack, fontScale, hasSystemTheme }, provide) => {
     const phones: Phone[] = [];
     const pageErrors: string[] = [];
 
@@ -90,6 +92,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       });
       const phone = new Phone(page, stack.previewUrl);
       phones.push(phone);
+      if (hasSystemTheme) {
+        await phone.restartApp();
+        await page.evaluate(() => window.deviceControls.selectSystemTheme());
+      }
       await (account
         ? signInPhone(phone, stack, account.user.email)
         : phone.restartApp());
