@@ -1,0 +1,3 @@
+export function PinTile(_props: { showId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasteInviteLink(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingInviteCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShowMates(_props: { showId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuggestTile(_props: { showId: string }): null {
+  return null;
+}

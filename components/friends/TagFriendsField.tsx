@@ -1,0 +1,3 @@
+export function TagFriendsField(_props: { userIds: string[]; onChange: (userIds: string[]) => void }): null {
+  return null;
+}

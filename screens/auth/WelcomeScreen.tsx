@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { PasteInviteLink } from '../../components/friends/PasteInviteLink';
+import { PendingInviteCard } from '../../components/friends/PendingInviteCard';
+import { WelcomeTickets } from '../../components/ticket/illustrations';
+import { Banner } from '../../primitives/Banner';
+import { Column, Inset } from '../../primitives/layout';
+import { Footer, Screen } from '../../primitives/Screen';
+import { Text } from '../../primitives/Text';
+import { Wordmark } from '../../primitives/Wordmark';
+import { useAppSelector } from '../../store/hooks';
+import { selectSession } from '../../store/session';
+import { spacing } from '../../theme/tokens';
+import type { StackScreenProps } from '../routeParams';
+import { EmailForm } from './EmailForm';
+import { LinkSignInSheet } from './LinkSignInSheet';
+
+export function WelcomeScreen({
+  route,
+  navigation,
+}: StackScreenProps<'Welcome'>): ReactElement {
+  const session = useAppSelector(selectSession);
+  const { width, height } = useWindowDimensions();
+  const hasExpired = session.status === 'signedOut' && session.hasExpired;
+
+  return (
+    <Screen>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Hero $gap="md">
+          <WelcomeTickets width={Math.min(width, height * 0.47)} />
+          <Column>
+            <Wordmark size={Math.min(52, height * 0.07)} />
+            <Text color="textSecondary" align="center">
+              Every show you’ve been to,{'\n'}kept as a ticket.
+            </Text>
+          </Column>
+        </Hero>
+        <Inset>
+          <PendingInviteCard />
+        </Inset>
+      </ScrollView>
+      <Footer>
+        {hasExpired && (
+          <Banner
+            icon="lock-outline"
+            message="You were signed out. Sign in again and your shows will be waiting."
+          />
+        )}
+        <EmailForm />
+        <PasteInviteLink />
+      </Footer>
+      {route.params?.email && route.params.code ? (
+        <LinkSignInSheet
+          email={route.params.email}
+          code={route.params.code}
+          onClose={() => navigation.setParams({ code: undefined })}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const Hero = styled(Column)`
+  align-items: center;
+  overflow: hidden;
+  padding: ${spacing.md}px 0px ${spacing.lg}px;
+`;

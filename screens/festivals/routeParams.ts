@@ -1,0 +1,4 @@
+export type FestivalRouteParams = {
+  FestivalSchedule: { editionId: string };
+  FestivalTickets: { editionId: string };
+};

@@ -1,0 +1,4 @@
+export type ImportRouteParams = {
+  Import: undefined;
+  Export: undefined;
+};

@@ -1,0 +1,3 @@
+export type LogRouteParams = {
+  FindMatch: { showId: string };
+};

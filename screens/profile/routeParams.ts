@@ -1,0 +1,4 @@
+export type ProfileRouteParams = {
+  Stats: undefined;
+  Settings: undefined;
+};
