@@ -20,6 +20,7 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
   /** Adds a search field with this label. */
   searchLabel?: string;
+  emptyMessage?: string;
 }
 
 /** Chooses one of any number of options, and closes. */
@@ -28,6 +29,7 @@ export function OptionSheet<Value extends string | number>({
   value,
   onSelect,
   searchLabel,
+  emptyMessage,
   ...sheetProps
 }: OptionListProps<Value> & SheetProps): ReactElement {
   return (
@@ -36,6 +38,7 @@ export function OptionSheet<Value extends string | number>({
         options={options}
         value={value}
         searchLabel={searchLabel}
+        emptyMessage={emptyMessage}
         onSelect={selectedValue => {
           sheetProps.onClose();
           onSelect(selectedValue);
@@ -50,6 +53,7 @@ function OptionList<Value extends string | number>({
   value,
   onSelect,
   searchLabel,
+  emptyMessage = 'Nothing matches that.',
 }: OptionListProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   const queryKey = normalizeName(query);
@@ -72,7 +76,7 @@ function OptionList<Value extends string | number>({
         keyboardShouldPersistTaps="handled"
         keyExtractor={option => String(option.value)}
         ListEmptyComponent={
-          <Text color="textSecondary">Nothing matches that.</Text>
+          <Text color="textSecondary">{emptyMessage}</Text>
         }
         renderItem={({ item, index }) => (
           <ListRow

@@ -8,7 +8,6 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 /** Lets the editor slide away before the ticket moves. */
 const START_DELAY_MS = 250;
@@ -16,13 +15,11 @@ const FEED_STEP = { duration: 170, easing: Easing.out(Easing.quad) };
 
 interface PrintAnimationProps {
   height: number;
-  onFinish: () => void;
 }
 
 /** Feeds its child down out of a slot in three steps. Reanimated skips it under Reduce Motion. */
 export function PrintAnimation({
   height,
-  onFinish,
   children,
 }: PropsWithChildren<PrintAnimationProps>): ReactElement {
   const hiddenFraction = useSharedValue(1);
@@ -34,11 +31,11 @@ export function PrintAnimation({
         withSequence(
           withTiming(0.7, FEED_STEP),
           withTiming(0.38, FEED_STEP),
-          withTiming(0, FEED_STEP, () => scheduleOnRN(onFinish)),
+          withTiming(0, FEED_STEP),
         ),
       ),
     );
-  }, [hiddenFraction, onFinish]);
+  }, [hiddenFraction]);
 
   const feedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -height * hiddenFraction.get() }],
