@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ArchiveSearchScreen } from '../../screens/archive/ArchiveSearchScreen';
 import { PhotoScreen } from '../../screens/archive/PhotoScreen';
 import { ShowDetailScreen } from '../../screens/archive/ShowDetailScreen';
 import { ShowListScreen } from '../../screens/archive/ShowListScreen';
@@ -8,6 +9,7 @@ import { MODAL_OPTIONS, Stack } from '../stack';
 export function renderArchiveScreens(): ReactElement {
   return (
     <>
+      <Stack.Screen name="ArchiveSearch" component={ArchiveSearchScreen} />
       <Stack.Screen name="ShowList" component={ShowListScreen} />
       <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
