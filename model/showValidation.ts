@@ -8,7 +8,7 @@ export type ShowProblem =
   | 'futureDate'
   | 'longReview';
 
-/** Lists what prevents saving fields. latestDate is null for a festival set, which may lie in the future. */
+/** Lists what prevents saving fields. With a null latestDate, any date is valid. */
 export function findShowProblems(
   fields: ShowFields,
   latestDate: string | null,
