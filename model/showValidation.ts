@@ -3,10 +3,7 @@ import { countCodePoints, MAX_REVIEW_LENGTH, type ShowFields } from './show';
 export const MAX_NAME_LENGTH = 500;
 
 export type ShowProblem =
-  | 'missingArtist'
-  | 'missingDate'
-  | 'futureDate'
-  | 'longReview';
+  'missingArtist' | 'missingDate' | 'futureDate' | 'longReview';
 
 /** Lists what prevents saving fields. With a null latestDate, any date is valid. */
 export function findShowProblems(

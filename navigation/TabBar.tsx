@@ -71,7 +71,10 @@ function TabContent({ name, isSelected }: TabContentProps): ReactElement {
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <>
-      <Icon name={isSelected ? icons.selected : icons.unselected} color={color} />
+      <Icon
+        name={isSelected ? icons.selected : icons.unselected}
+        color={color}
+      />
       <Text variant="badge" color={color} maxFontSizeMultiplier={1.2}>
         {name}
       </Text>

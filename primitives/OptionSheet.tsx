@@ -75,9 +75,7 @@ function OptionList<Value extends string | number>({
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyExtractor={option => String(option.value)}
-        ListEmptyComponent={
-          <Text color="textSecondary">{emptyMessage}</Text>
-        }
+        ListEmptyComponent={<Text color="textSecondary">{emptyMessage}</Text>}
         renderItem={({ item, index }) => (
           <ListRow
             role="radio"

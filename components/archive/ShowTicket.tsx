@@ -52,7 +52,9 @@ export const ShowTicket = memo(function ShowTicket({
         '. ',
       )}
       onPress={() =>
-        onPress ? onPress(showId) : navigation.navigate('ShowDetail', { showId })
+        onPress
+          ? onPress(showId)
+          : navigation.navigate('ShowDetail', { showId })
       }
     >
       <TicketCard

@@ -28,11 +28,10 @@ export function useGridTicketWidth(): number {
   return (width - 2 * spacing.lg - GRID_GAP) / COLUMN_COUNT;
 }
 
-interface TicketGridProps
-  extends Pick<
-    FlashListProps<ArchiveItem>,
-    'onEndReached' | 'onRefresh' | 'refreshing' | 'ListFooterComponent'
-  > {
+interface TicketGridProps extends Pick<
+  FlashListProps<ArchiveItem>,
+  'onEndReached' | 'onRefresh' | 'refreshing' | 'ListFooterComponent'
+> {
   items: ArchiveItem[];
   renderTicket: (item: ShowItem | FestivalItem, width: number) => ReactElement;
   header?: ReactElement | null;

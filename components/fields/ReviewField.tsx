@@ -23,7 +23,9 @@ export function ReviewField({
       scrollEnabled={false}
       hint={`${length} / ${MAX_REVIEW_LENGTH}`}
       error={
-        excess > 0 ? `That’s ${formatCount(excess, 'character')} too long.` : null
+        excess > 0
+          ? `That’s ${formatCount(excess, 'character')} too long.`
+          : null
       }
       value={review}
       onChangeText={onChange}

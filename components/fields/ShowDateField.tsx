@@ -59,7 +59,10 @@ export function ShowDateField({
   const [year = now.format('YYYY'), month = '01'] = date ? date.split('-') : [];
 
   function changeDate(newDate: string, precision = datePrecision): void {
-    onChange({ date: truncateDate(newDate, precision), datePrecision: precision });
+    onChange({
+      date: truncateDate(newDate, precision),
+      datePrecision: precision,
+    });
   }
 
   return (

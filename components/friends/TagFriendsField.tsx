@@ -1,3 +1,6 @@
-export function TagFriendsField(_props: { userIds: string[]; onChange: (userIds: string[]) => void }): null {
+export function TagFriendsField(_props: {
+  userIds: string[];
+  onChange: (userIds: string[]) => void;
+}): null {
   return null;
 }

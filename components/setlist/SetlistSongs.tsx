@@ -1,3 +1,6 @@
-export function SetlistSongs(_props: { setlistId: string; setlistUrl: string | null }): null {
+export function SetlistSongs(_props: {
+  setlistId: string;
+  setlistUrl: string | null;
+}): null {
   return null;
 }

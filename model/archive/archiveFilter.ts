@@ -63,7 +63,10 @@ export function listFilterOptions(
 ): FilterOption[] {
   const optionsByValue = new Map<string, FilterOption>();
   for (const entry of shows.flatMap(GET_OPTION_ENTRIES[field])) {
-    const option = optionsByValue.get(entry.value) ?? { ...entry, showCount: 0 };
+    const option = optionsByValue.get(entry.value) ?? {
+      ...entry,
+      showCount: 0,
+    };
     option.showCount += 1;
     optionsByValue.set(entry.value, option);
   }

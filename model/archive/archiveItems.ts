@@ -56,7 +56,12 @@ export function buildArchiveItems(
     }
     let item = festivalItems.get(festivalEditionId);
     if (!item) {
-      item = { type: 'festival', key: festivalEditionId, festival, setCount: 0 };
+      item = {
+        type: 'festival',
+        key: festivalEditionId,
+        festival,
+        setCount: 0,
+      };
       festivalItems.set(festivalEditionId, item);
       items.push(item);
     }

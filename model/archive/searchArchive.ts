@@ -58,7 +58,9 @@ function findShows(
   matchesNames: (names: string) => boolean,
 ): DiaryShow[] {
   return index.shows
-    .filter(({ names, review }) => matchesNames(names) || review.includes(query))
+    .filter(
+      ({ names, review }) => matchesNames(names) || review.includes(query),
+    )
     .map(({ show }) => show);
 }
 

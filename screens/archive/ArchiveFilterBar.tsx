@@ -80,7 +80,11 @@ function FilterChip({
           onPress={() => onChange({ ...filter, [field]: undefined })}
         />
       ) : (
-        <Chip label={title} trailingIcon="chevron-down" onPress={sheet.onOpen} />
+        <Chip
+          label={title}
+          trailingIcon="chevron-down"
+          onPress={sheet.onOpen}
+        />
       )}
       <OptionSheet
         {...sheet}

@@ -66,7 +66,10 @@ export function ArchiveGrid({
 
   useEffect(() => {
     if (printedIndex >= 0) {
-      listRef.current?.scrollToIndex({ index: printedIndex, viewPosition: 0.5 });
+      listRef.current?.scrollToIndex({
+        index: printedIndex,
+        viewPosition: 0.5,
+      });
     }
   }, [printedIndex]);
 

@@ -47,7 +47,11 @@ export function ArchiveScreen({
         <EmptyArchive />
       ) : (
         <>
-          <ArchiveFilterBar shows={shows} filter={filter} onChange={setFilter} />
+          <ArchiveFilterBar
+            shows={shows}
+            filter={filter}
+            onChange={setFilter}
+          />
           <ArchiveGrid
             shows={shows}
             filter={filter}

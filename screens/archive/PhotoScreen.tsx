@@ -12,7 +12,9 @@ import type { StackScreenProps } from '../routeParams';
 type PhotoSource = StackScreenProps<'Photo'>['route']['params'];
 
 /** A photo at full screen, on black in both themes. */
-export function PhotoScreen({ route }: StackScreenProps<'Photo'>): ReactElement {
+export function PhotoScreen({
+  route,
+}: StackScreenProps<'Photo'>): ReactElement {
   const [attemptCount, setAttemptCount] = useState(0);
   return (
     <ThemeProvider theme={darkTheme}>

@@ -20,7 +20,8 @@ import {
 import { MergeSheet } from './MergeSheet';
 
 const REFUSAL_MESSAGES: Record<string, string> = {
-  future_date: 'Its date is in the future. Edit the date, or check this phone’s clock.',
+  future_date:
+    'Its date is in the future. Edit the date, or check this phone’s clock.',
   show_limit_reached: 'Your archive is full: it holds up to 20,000 shows.',
   festival_not_found: 'Its festival is no longer available.',
 };
@@ -36,25 +37,30 @@ function getProblemTexts(problem: SyncProblem): ProblemTexts {
     case 'duplicate':
       return {
         title: 'Already in your archive.',
-        message: 'You logged this show on another phone too. Merge the two into one ticket.',
+        message:
+          'You logged this show on another phone too. Merge the two into one ticket.',
         actionLabel: 'Merge tickets',
       };
     case 'deletedElsewhere':
       return {
         title: 'Deleted on another phone',
-        message: 'Your changes are still here. You can keep them as a new ticket with the same look.',
+        message:
+          'Your changes are still here. You can keep them as a new ticket with the same look.',
         actionLabel: 'Keep this ticket',
       };
     case 'photoMissing':
       return {
         title: 'The photo is missing',
-        message: 'It disappeared from this phone before it could upload. The rest of the ticket is safe.',
+        message:
+          'It disappeared from this phone before it could upload. The rest of the ticket is safe.',
         actionLabel: 'Choose it again',
       };
     case 'refused':
       return {
         title: 'This ticket couldn’t sync',
-        message: REFUSAL_MESSAGES[problem.code] ?? 'It’s safe on this phone. Try again, or edit it.',
+        message:
+          REFUSAL_MESSAGES[problem.code] ??
+          'It’s safe on this phone. Try again, or edit it.',
         actionLabel: 'Try again',
       };
   }

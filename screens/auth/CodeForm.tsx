@@ -20,20 +20,20 @@ const RESEND_DELAY_MS = 30_000;
 
 interface CodeFormProps {
   email: string;
-  sentAt: number;
+  sentAtMs: number;
   /** The code from the email's link, which is entered as if typed. */
   linkCode?: string;
 }
 
 export function CodeForm({
   email,
-  sentAt,
+  sentAtMs,
   linkCode,
 }: CodeFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [code, setCode] = useState('');
-  const resendSecondCount = useCountdown(sentAt + RESEND_DELAY_MS);
+  const resendSecondCount = useCountdown(sentAtMs + RESEND_DELAY_MS);
   const confirm = useAsyncAction((enteredCode: string) =>
     dispatch(confirmCode({ email, code: enteredCode })),
   );

@@ -50,7 +50,7 @@ export function ConfirmScreen({
         </Column>
         <CodeForm
           email={session.email}
-          sentAt={session.sentAt}
+          sentAtMs={Date.parse(session.sentAt)}
           linkCode={isOwnLink ? link.code : undefined}
         />
         <PendingInviteCard />

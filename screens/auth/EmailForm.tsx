@@ -5,7 +5,11 @@ import { TextField } from '../../primitives/TextField';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { requestCode } from '../../store/session';
-import { formatAuthError, INVALID_EMAIL_MESSAGE, isTimeout } from './authErrors';
+import {
+  formatAuthError,
+  INVALID_EMAIL_MESSAGE,
+  isTimeout,
+} from './authErrors';
 
 // The server decides what is valid; this only catches typing errors without a request.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;

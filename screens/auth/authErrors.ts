@@ -23,7 +23,8 @@ export function formatAuthError(error: unknown): string {
         ? `That code isn’t right. ${formatCount(attemptsLeft, 'try', 'tries')} left.`
         : `That code isn’t right. ${NO_TRIES_MESSAGE}`,
     too_many_attempts: 'Too many tries. Ask for a new code.',
-    code_expired: 'That code has expired or was already used. Ask for a new one.',
+    code_expired:
+      'That code has expired or was already used. Ask for a new one.',
     resend_too_soon: `We just sent you a code. You can ask again in ${formatCount(waitSecondCount, 'second')}.`,
     account_suspended: 'This account has been suspended.',
   });

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { RatingField } from '../../components/fields/RatingField';
-import { TicketCard } from '../../components/ticket/TicketCard';
+import { Ticket } from '../../components/ticket/Ticket';
 import { formatShowDate } from '../../formatters/dates';
 import { joinParts } from '../../formatters/names';
 import type { ShowFields } from '../../model/show';
+import { getTicketContent } from '../../model/ticket/ticketFacts';
 import { Button } from '../../primitives/Button';
 import { Fill, Row } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
@@ -30,10 +31,13 @@ export function EditorSummary({
   const { width } = useWindowDimensions();
   const { venueName, city, date, datePrecision } = fields;
   const artistName = fields.artistName.trim() || UNNAMED_ARTIST;
+  const content = getTicketContent({ ...fields, artistName, designSeed });
   return (
     <Container $gap="lg">
-      <TicketCard
-        show={{ ...fields, artistName, designSeed }}
+      <Ticket
+        designSeed={designSeed}
+        content={date ? content : { ...content, date: '' }}
+        accessibilityLabel="Ticket preview"
         width={Math.round(width * 0.275)}
       />
       <Facts>
@@ -50,7 +54,11 @@ export function EditorSummary({
         </Text>
         {onEditDetails && (
           <EditLink>
-            <Button variant="link" label="Edit details" onPress={onEditDetails} />
+            <Button
+              variant="link"
+              label="Edit details"
+              onPress={onEditDetails}
+            />
           </EditLink>
         )}
         <Rating>

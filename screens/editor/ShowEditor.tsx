@@ -63,7 +63,10 @@ export function ShowEditor({
     if (showId === existingShow?.id) {
       navigation.goBack();
     } else if (nextTab === 'Log') {
-      navigation.popTo('Tabs', { screen: 'Log', params: { savedShowId: showId } });
+      navigation.popTo('Tabs', {
+        screen: 'Log',
+        params: { savedShowId: showId },
+      });
     } else {
       navigation.popTo('Tabs', {
         screen: 'Archive',
@@ -108,7 +111,9 @@ export function ShowEditor({
         <PersonalFields form={form} isFestivalSet={isFestivalSet} />
       </ScrollContent>
       <Footer>
-        {problems[0] && <ErrorMessage message={PROBLEM_SUMMARIES[problems[0]]} />}
+        {problems[0] && (
+          <ErrorMessage message={PROBLEM_SUMMARIES[problems[0]]} />
+        )}
         {save.error !== null && duplicateId === null && (
           <ErrorMessage message={STORAGE_ERROR_MESSAGE} />
         )}
@@ -127,7 +132,10 @@ export function ShowEditor({
           />
         )}
       </Footer>
-      <DuplicateShowSheet existingShowId={duplicateId} onClose={save.clearError} />
+      <DuplicateShowSheet
+        existingShowId={duplicateId}
+        onClose={save.clearError}
+      />
       {existingShow && (
         <DeleteShowSheet
           {...deleteSheet}

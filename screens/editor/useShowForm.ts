@@ -67,7 +67,10 @@ export function useShowForm(
       ? draft.fields.kind
       : selectDefaultKind(state, draft.fields.artistName),
   );
-  const savedPhoto = usePhotoUri(existingShow ?? { photoKey: null }, 'thumbnail');
+  const savedPhoto = usePhotoUri(
+    existingShow ?? { photoKey: null },
+    'thumbnail',
+  );
   const { photoUri } = draft;
   const fields = { ...draft.fields, kind };
   const today = formatCalendarDate(new Date());
