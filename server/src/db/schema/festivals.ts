@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -15,6 +16,8 @@ export const festivalEditions = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
+    /** `normalizeName` of the name, year and city, for search. */
+    searchText: text().notNull().default(''),
     year: integer().notNull(),
     city: text().notNull(),
     venueName: text().notNull(),
@@ -41,12 +44,30 @@ export const festivalSets = pgTable(
       .notNull()
       .references(() => festivalEditions.id, { onDelete: 'cascade' }),
     artistName: text().notNull(),
+    /** `normalizeName(artistName)`, for search. */
+    normalizedArtistName: text().notNull().default(''),
+    artistMbid: text(),
     stage: text(),
     /** The festival day, which is also the date of the set's tickets. */
     date: date().notNull(),
     startsAt: instant(),
+    endsAt: instant(),
     /** When the festival day ends, and its tickets can be published. */
     dayEndsAt: instant().notNull(),
+    /** The set's index in its source, which orders the stages. */
+    position: integer().notNull().default(0),
+    setlistId: text(),
+    setlistUrl: text(),
+    /** False when someone other than the edition's author added the set. */
+    isListed: boolean().notNull().default(true),
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** A corrected schedule no longer has the set. */
+    isCancelled: boolean().notNull().default(false),
   },
-  table => [index().on(table.editionId)],
+  table => [
+    index().on(table.editionId),
+    index()
+      .on(table.authorId)
+      .where(sql`author_id is not null`),
+  ],
 );

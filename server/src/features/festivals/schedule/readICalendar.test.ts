@@ -1,0 +1,63 @@
+import { expect, it } from 'vitest';
+import { parseScheduleFile } from './parseSchedule.ts';
+import { describeSets } from '../../../../test/schedules.ts';
+
+function parseEvents(...events) {
+  const lines = events.flatMap(event => ['BEGIN:VEVENT', 'UID:shared', ...event, 'END:VEVENT']);
+  const text = ['BEGIN:VCALENDAR', ...lines, 'END:VCALENDAR'].join('\r\n');
+  return parseScheduleFile({ name: 'a.ics', bytes: Buffer.from(text) }, { timeZone: 'Europe/Madrid' });
+}
+
+it.each([
+  ['floating', 'DTSTART:20260605T010000'],
+  ['UTC', 'DTSTART:20260604T230000Z'],
+  ['zoned', 'DTSTART;TZID=Europe/Lisbon:20260605T000000'],
+  ['Windows-zoned', 'DTSTART;TZID=Romance Standard Time:20260605T010000'],
+])('places a %s time in the festival zone', (_kind, start) => {
+  const schedule = parseEvents([start, 'DURATION:PT45M', 'SUMMARY:Moth Club']);
+  expect(describeSets(schedule)).toEqual(['2026-06-04 | 01:00-01:45 | Moth Club']);
+});
+
+it('reads an all-day event as a set without a time', () => {
+  const schedule = parseEvents(['DTSTART;VALUE=DATE:20260605', 'SUMMARY:Moth Club']);
+  expect(describeSets(schedule)).toEqual(['2026-06-05 | Moth Club']);
+});
+
+it('removes only the location from a summary', () => {
+  const schedule = parseEvents([
+    'DTSTART:20260605T200000',
+    'LOCATION:Pier\\, North',
+    'SUMMARY;LANGUAGE=en:Live at Dawn at ',
+    ' Pier\\, North',
+  ]);
+  expect(schedule.sets).toMatchObject([{ artistName: 'Live at Dawn', stage: 'Pier, North' }]);
+});
+
+it('keeps events that share a UID', () => {
+  const schedule = parseEvents(
+    ['DTSTART:20260605T200000', 'SUMMARY:A'],
+    ['DTSTART:20260605T210000', 'SUMMARY:B'],
+  );
+  expect(schedule.sets).toHaveLength(2);
+});
+
+it('reports cancelled, recurring and undated events by line', () => {
+  const schedule = parseEvents(
+    ['DTSTART:20260605T200000', 'SUMMARY:A'],
+    ['DTSTART:20260605T200000', 'SUMMARY:B', 'STATUS:CANCELLED'],
+    ['DTSTART:20260605T200000', 'SUMMARY:C', 'RRULE:FREQ=DAILY'],
+    ['DTSTART:soon', 'SUMMARY:D'],
+  );
+  expect(schedule.skippedRows.map(row => [row.line, row.reason])).toEqual([
+    [7, 'cancelled'],
+    [13, 'recurring'],
+    [19, 'invalid_date'],
+  ]);
+});
+
+it('refuses a file that ends inside an event', () => {
+  const bytes = Buffer.from('BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:A');
+  expect(() => parseScheduleFile({ name: 'a.ics', bytes }, { timeZone: 'UTC' })).toThrow(
+    'the file ends inside',
+  );
+});

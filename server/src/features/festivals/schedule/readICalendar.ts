@@ -1,0 +1,135 @@
+import { DateTime } from 'luxon';
+import ical, { type DateWithTimeZone, type ParameterValue, type VEvent } from 'node-ical';
+import { cleanName } from './cleanName.ts';
+import { ScheduleError } from './ScheduleError.ts';
+import type { ScheduleRow, ScheduleSource, SkipReason } from './types.ts';
+
+interface Component {
+  type: string;
+  line: number;
+  lines: string[];
+}
+
+/** Marks a floating time, which node-ical would otherwise read in the server's zone. */
+const FLOATING_TIME = /^(DT(?:START|END))(?:;VALUE=DATE-TIME)?:(\d{8}T\d{6})$/gm;
+
+/**
+ * Events are parsed one at a time: node-ical reports no line numbers, and it
+ * merges events that share a UID, which some festival sites give to all.
+ */
+export function readICalendar(text: string, maxEventCount: number): ScheduleSource {
+  const components = splitComponents(text);
+  if (components.length > maxEventCount) {
+    throw new ScheduleError(
+      'schedule_too_large',
+      `a calendar has at most ${maxEventCount} events, received ${components.length}`,
+    );
+  }
+  const timeZoneLines = components
+    .filter(component => component.type === 'VTIMEZONE')
+    .flatMap(component => component.lines);
+  const source: ScheduleSource = {
+    name: /^X-WR-CALNAME[^:]*:(.+)$/m.exec(text)?.[1],
+    rows: [],
+    skippedRows: [],
+  };
+  for (const { type, line, lines } of components) {
+    if (type !== 'VEVENT') {
+      continue;
+    }
+    const eventText = lines.join('\n');
+    const isFloating = eventText.search(FLOATING_TIME) >= 0;
+    const event = parseEvent(
+      [...timeZoneLines, eventText.replace(FLOATING_TIME, '$1:$2Z')].join('\n'),
+    );
+    const reason = getSkipReason(event);
+    if (reason) {
+      source.skippedRows.push({ line, reason, text: getText(event?.summary) });
+    } else if (event) {
+      source.rows.push(buildRow(event, line, isFloating));
+    }
+  }
+  return source;
+}
+
+function splitComponents(text: string): Component[] {
+  const components: Component[] = [];
+  let current: Component | null = null;
+  for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
+    const marker = line.trimEnd();
+    const type = /^BEGIN:(VEVENT|VTIMEZONE)$/.exec(marker)?.[1];
+    if (type) {
+      current = { type, line: index + 1, lines: [] };
+      components.push(current);
+    }
+    // Only text can end in a space that matters, where a line is folded.
+    current?.lines.push(/^(BEGIN|END|DT|STATUS|DURATION)/.test(line) ? marker : line);
+    if (marker === `END:${current?.type}`) {
+      current = null;
+    }
+  }
+  if (current) {
+    throw new ScheduleError('schedule_unreadable', 'the file ends inside this component', {
+      line: current.line,
+      value: `BEGIN:${current.type}`,
+    });
+  }
+  return components;
+}
+
+function parseEvent(componentText: string): VEvent | undefined {
+  try {
+    const calendar = ical.sync.parseICS(`BEGIN:VCALENDAR\n${componentText}\nEND:VCALENDAR`);
+    return Object.values(calendar).find(
+      (component): component is VEvent => component?.type === 'VEVENT',
+    );
+  } catch {
+    // node-ical throws on a malformed date; the caller reports the event.
+    return undefined;
+  }
+}
+
+function getSkipReason(event: VEvent | undefined): SkipReason | null {
+  if (!(event?.start instanceof Date)) {
+    return 'invalid_date';
+  }
+  if (getText(event.status) === 'CANCELLED') {
+    return 'cancelled';
+  }
+  return event.rrule ? 'recurring' : null;
+}
+
+function buildRow(event: VEvent, line: number, isFloating: boolean): ScheduleRow {
+  const stage = getText(event.location);
+  const isAllDay = event.datetype === 'date';
+  return {
+    line,
+    artistName: removeStageSuffix(getText(event.summary), stage),
+    stage,
+    // node-ical builds an all-day date at midnight in the server's zone.
+    date: isAllDay ? DateTime.fromJSDate(event.start).toISODate() : '',
+    start: isAllDay ? '' : formatTimestamp(event.start, isFloating),
+    end: isAllDay ? '' : formatTimestamp(event.end, isFloating),
+  };
+}
+
+function formatTimestamp(date: DateWithTimeZone | undefined, isFloating: boolean): string {
+  if (!(date instanceof Date)) {
+    return '';
+  }
+  return date.toISOString().slice(0, 16) + (isFloating ? '' : 'Z');
+}
+
+/** "Band at Main Stage" repeats the location; "Panic! at the Disco" does not. */
+function removeStageSuffix(summary: string, stage: string): string {
+  const suffix = [' at ', ' @ ', ' - ', ' – ', ' | ']
+    .map(separator => separator + stage)
+    .concat(` (${stage})`)
+    .find(candidate => summary.endsWith(candidate));
+  return stage && suffix ? summary.slice(0, -suffix.length) : summary;
+}
+
+function getText(value: ParameterValue | undefined): string {
+  const text = typeof value === 'object' ? value.val : value;
+  return typeof text === 'string' ? cleanName(text) : '';
+}
