@@ -1,6 +1,6 @@
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { festivalEditions, festivalSets } from '../../db/schema/festivals.ts';
-import { sql } from 'drizzle-orm';
 import { normalizeName } from '../shows/names.ts';
 import { getDayEnd } from './festivalDay.ts';
 import type { ScheduledSet } from './schedule/types.ts';
@@ -23,7 +23,7 @@ export function buildEditionRow(input: EditionInput): typeof festivalEditions.$i
   };
 }
 
-export function buildSetRow(edition: EditionRow, set: ScheduledSet, position: number): NewSetRow {
+export function buildSetRow(edition: Pick<EditionRow, 'id' | 'timeZone'>, set: ScheduledSet, position: number): NewSetRow {
   return {
     ...set,
     editionId: edition.id,
@@ -43,6 +43,7 @@ export async function writeSets(db: Database, rows: NewSetRow[]): Promise<void> 
         target: festivalSets.id,
         set: {
           artistName: sql`excluded.artist_name`,
+          normalizedArtistName: sql`excluded.normalized_artist_name`,
           artistMbid: sql`coalesce(excluded.artist_mbid, festival_sets.artist_mbid)`,
           stage: sql`excluded.stage`,
           date: sql`excluded.date`,

@@ -122,6 +122,7 @@ export type SetDraft = z.output<typeof setDraftListSchema>['sets'][number];
 
 export const scheduleOptionsSchema = z.object({
   timeZone: timeZoneSchema.optional(),
+  fallbackTimeZone: timeZoneSchema.optional().describe('Applies when the file names no zone.'),
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
   dateKind: z.enum(DATE_KINDS).optional(),

@@ -21,7 +21,7 @@ export const MAX_EDITION_DAY_COUNT = 92;
 
 /** Turns the rows of any format into sets, in the source's order, and lists the rows that it leaves out. */
 export function buildSchedule(source: ScheduleSource, options: ScheduleOptions): Schedule {
-  const timeZone = getTimeZone(options.timeZone ?? source.timeZone);
+  const timeZone = getTimeZone(options.timeZone ?? source.timeZone ?? options.fallbackTimeZone);
   const { resolvedRows, dateKind } = resolveRows(source.rows, { ...options, timeZone });
 
   const setsByKey = new Map<string, ScheduledSet>();

@@ -20,6 +20,8 @@ export type SkipReason = (typeof SKIP_REASONS)[number];
 /** Values that a file can leave out. */
 export interface ScheduleOptions {
   timeZone?: string;
+  /** Applies when neither `timeZone` nor the file names a zone. */
+  fallbackTimeZone?: string;
   startDate?: string;
   endDate?: string;
   dateKind?: DateKind;

@@ -1,0 +1,71 @@
+import type { z } from 'zod';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { findLineUp } from './findLineUp.ts';
+import { parsePastedSchedule, parseScheduleFile } from './schedule/parseSchedule.ts';
+import type { Schedule } from './schedule/types.ts';
+import {
+  editionInputSchema,
+  pastedScheduleSchema,
+  previewSchema,
+  scheduleOptionsSchema,
+  timeZoneListSchema,
+} from './schemas.ts';
+import { toSetDraft } from './setDrafts.ts';
+
+const MAX_FILE_BYTES = 10 * 2 ** 20;
+
+const common = {
+  authorization: 'user' as const,
+  method: 'post' as const,
+  tags: ['FestivalPreviews'],
+  rateLimit: { name: 'festival-preview', requestCount: 60, windowSeconds: 3600 },
+  response: previewSchema,
+  isTransactional: false,
+};
+
+/** These routes store nothing: the app shows the result and then adds its sets. */
+export const previewRoutes: Route[] = [
+  defineRoute({
+    ...common,
+    path: '/festival-previews/text',
+    operationId: 'previewPastedSchedule',
+    summary: 'Read a pasted line-up',
+    body: pastedScheduleSchema,
+    handle: ({ body: { text, ...options } }) => toPreview(parsePastedSchedule(text, options)),
+  }),
+  defineRoute({
+    ...common,
+    path: '/festival-previews/file',
+    operationId: 'previewScheduleFile',
+    summary: 'Read a Clashfinder, iCalendar or CSV file',
+    upload: { maxBytes: MAX_FILE_BYTES },
+    body: scheduleOptionsSchema,
+    handle: ({ file, body }) => toPreview(parseScheduleFile({ name: file.name, bytes: file.buffer }, body)),
+  }),
+  defineRoute({
+    ...common,
+    path: '/festival-previews/setlists',
+    operationId: 'previewSetlistLineUp',
+    summary: 'Build the line-up of a past festival from setlist.fm',
+    // One line-up costs several of the requests that all users share each day.
+    rateLimit: { name: 'festival-line-up', requestCount: 6, windowSeconds: 86_400 },
+    body: editionInputSchema,
+    handle: async ({ context, body }) => toPreview(await findLineUp(context, body)),
+  }),
+  defineRoute({
+    authorization: 'user',
+    method: 'get',
+    path: '/time-zones',
+    operationId: 'listTimeZones',
+    summary: 'List the IANA time zones, which the phone cannot enumerate',
+    tags: ['TimeZones'],
+    response: timeZoneListSchema,
+    handle: () => ({ timeZones: Intl.supportedValuesOf('timeZone') }),
+  }),
+];
+
+function toPreview(schedule: Schedule): z.output<typeof previewSchema> {
+  const { name, timeZone, startDate, endDate, undatedSetCount, skippedRows } = schedule;
+  const sets = schedule.sets.map(set => toSetDraft(set, timeZone));
+  return { name, timeZone, startDate, endDate, sets, undatedSetCount, skippedRows };
+}

@@ -1,0 +1,112 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { type Database, queryRows } from '../../db/database.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { canViewEdition, canViewShow } from '../access/rules.ts';
+import { normalizeName } from '../shows/names.ts';
+import { addDays, getDayEnd } from './festivalDay.ts';
+import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
+import { formatClockTimes } from './setDrafts.ts';
+
+/** The list without a query holds the editions nearest to today; search finds the rest. */
+const MAX_LISTED_EDITION_COUNT = 300;
+
+type StoredEdition = Omit<Edition, 'startsAt'>;
+
+function isFollowing(viewerId: string, userId: SQL): SQL {
+  return sql`exists (select from follows f
+    where f.follower_id = ${viewerId} and f.followee_id = ${userId} and f.state = 'accepted')`;
+}
+
+/**
+ * For the set `s` of a visible edition. A set that a visitor added says where
+ * they are, so their followers see it only once its day has ended.
+ */
+export function canViewSet(viewerId: string): SQL {
+  return sql`(s.is_listed or s.author_id = ${viewerId}
+    or (s.day_ends_at <= now() and ${isFollowing(viewerId, sql`s.author_id`)}
+      and not exists (select from shows own
+        where own.festival_set_id = s.id and own.user_id = s.author_id and own.visibility = 'private'))
+    or exists (select from shows ticket
+      where ticket.festival_set_id = s.id and ${canViewShow(viewerId, 'ticket')}))`;
+}
+
+function selectEditionColumns(viewerId: string): SQL {
+  return sql`e.id, e.name, e.year, e.city, e.venue_name as "venueName", e.time_zone as "timeZone",
+    e.start_date as "startDate", e.end_date as "endDate", e.ends_at as "endsAt",
+    e.author_id is not distinct from ${viewerId} as "isOwn", e.is_shared as "isShared",
+    (select count(*)::int from festival_sets s
+      where s.edition_id = e.id and not s.is_cancelled and ${canViewSet(viewerId)}) as "setCount"`;
+}
+
+function addStartsAt<Row extends StoredEdition>(row: Row): Row & Edition {
+  return { ...row, startsAt: getDayEnd(addDays(row.startDate, -1), row.timeZone).toISOString() };
+}
+
+/** Throws 404 for an edition that is missing or that the viewer cannot see. */
+export async function getEdition(db: Database, viewerId: string, editionId: string): Promise<Edition> {
+  const [row] = await queryRows<StoredEdition>(
+    db,
+    sql`select ${selectEditionColumns(viewerId)} from festival_editions e
+      where e.id = ${editionId} and ${canViewEdition(viewerId, 'e')}`,
+  );
+  if (!row) {
+    throw new NotFoundError('festival');
+  }
+  return addStartsAt(row);
+}
+
+/** Lists the visible editions whose name, year, city or artists contain `query`. */
+export async function listEditions(
+  db: Database,
+  viewerId: string,
+  query: string,
+): Promise<(Edition & { matchedArtists: string[] })[]> {
+  const text = normalizeName(query);
+  const rows = await queryRows<StoredEdition & { matchedArtists: string[] }>(
+    db,
+    sql`with matches as (
+        select s.edition_id, (array_agg(distinct s.artist_name))[1:3] as artists from festival_sets s
+        where ${text !== ''} and strpos(s.normalized_artist_name, ${text}) > 0
+          and not s.is_cancelled and ${canViewSet(viewerId)}
+        group by s.edition_id
+      )
+      select ${selectEditionColumns(viewerId)}, coalesce(matches.artists, '{}') as "matchedArtists"
+      from festival_editions e left join matches on matches.edition_id = e.id
+      where (strpos(e.search_text, ${text}) > 0 or matches.edition_id is not null)
+        and ${canViewEdition(viewerId, 'e')}
+      order by e.author_id is distinct from ${viewerId},
+        not exists (select from shows own where own.festival_edition_id = e.id and own.user_id = ${viewerId}),
+        abs(e.start_date - current_date), e.id
+      limit ${MAX_LISTED_EDITION_COUNT}`,
+  );
+  return rows.map(addStartsAt);
+}
+
+export async function listSets(db: Database, viewerId: string, edition: Edition): Promise<FestivalSet[]> {
+  const rows = await queryRows<Omit<FestivalSet, 'startTime' | 'endTime'>>(
+    db,
+    sql`select s.id, s.edition_id as "editionId", s.artist_name as "artistName", s.artist_mbid as "artistMbid",
+        s.stage, s.date, s.date - ${edition.startDate}::date + 1 as day,
+        s.starts_at as "startsAt", s.ends_at as "endsAt",
+        s.setlist_id as "setlistId", s.setlist_url as "setlistUrl", s.is_cancelled as "isCancelled"
+      from festival_sets s where s.edition_id = ${edition.id} and ${canViewSet(viewerId)}
+      order by s.is_cancelled, s.position, s.id`,
+  );
+  const toDate = (instant: string | null): Date | null => (instant ? new Date(instant) : null);
+  return rows.map(row => ({
+    ...row,
+    ...formatClockTimes({ startsAt: toDate(row.startsAt), endsAt: toDate(row.endsAt) }, edition.timeZone),
+  }));
+}
+
+/** The people whom the viewer follows, with the sets for which they have a published ticket. */
+export async function listFriends(db: Database, viewerId: string, editionId: string): Promise<FestivalFriend[]> {
+  return queryRows<FestivalFriend>(
+    db,
+    sql`select u.id, u.handle, u.avatar_key as "avatarKey", array_agg(ticket.festival_set_id) as "setIds"
+      from shows ticket join users u on u.id = ticket.user_id
+      where ticket.festival_edition_id = ${editionId} and ticket.festival_set_id is not null
+        and ${isFollowing(viewerId, sql`ticket.user_id`)} and ${canViewShow(viewerId, 'ticket')}
+      group by u.id order by u.handle`,
+  );
+}
