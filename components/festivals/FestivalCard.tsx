@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { FestivalEdition } from '../../api/generated';
+import { formatCount } from '../../formatters/counts';
+import { formatDateRange } from '../../formatters/dates';
+import { formatNameList, joinParts } from '../../formatters/names';
+import type { EditionPhase } from '../../model/festivals/editions';
+import { formatFestivalTitle } from '../../model/ticket/ticketFacts';
+import { getFestivalDesignSeed, getTicketDesign } from '../../model/ticketDesign';
+import { Touchable } from '../../primitives/Touchable';
+import { fonts, radius, spacing } from '../../theme/tokens';
+import { TicketMotif } from '../ticket/TicketMotif';
+
+export const FESTIVAL_CARD_HEIGHT = 112;
+
+interface FestivalCardProps {
+  edition: FestivalEdition;
+  phase: EditionPhase;
+  circledCount: number;
+  /** The artists by which a search found the festival. */
+  matchedArtists?: string[];
+  onPress: () => void;
+}
+
+export function FestivalCard({
+  edition,
+  phase,
+  circledCount,
+  matchedArtists = [],
+  onPress,
+}: FestivalCardProps): ReactElement {
+  const [motifSize, setMotifSize] = useState({ width: 0, height: 0 });
+  const designSeed = getFestivalDesignSeed(edition.id);
+  const { palette } = getTicketDesign(designSeed);
+
+  const title = formatFestivalTitle(edition);
+  const dates = joinParts([formatDateRange(edition.startDate, edition.endDate), edition.city]);
+  const circled = phase === 'past' ? `You saw ${circledCount}` : `${circledCount} circled`;
+  const summary =
+    matchedArtists.length > 0
+      ? `With ${formatNameList(matchedArtists)}`
+      : joinParts([formatCount(edition.setCount, 'set'), circledCount > 0 ? circled : null]);
+
+  return (
+    <Card $color={palette.background} aria-label={`${title}, ${dates}, ${summary}`} onPress={onPress}>
+      <Lettering>
+        <Title $color={palette.ink} numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Title>
+        <Detail $color={palette.ink} $font={fonts.monoBold} numberOfLines={2} maxFontSizeMultiplier={2}>
+          {dates}
+        </Detail>
+        <Detail $color={palette.ink} $font={fonts.mono} numberOfLines={2} maxFontSizeMultiplier={2}>
+          {summary}
+        </Detail>
+      </Lettering>
+      <MotifFrame onLayout={({ nativeEvent }) => setMotifSize(nativeEvent.layout)}>
+        <TicketMotif designSeed={designSeed} width={motifSize.width} height={motifSize.height} />
+      </MotifFrame>
+    </Card>
+  );
+}
+
+const Card = styled(Touchable)<{ $color: string }>`
+  min-height: ${FESTIVAL_CARD_HEIGHT}px;
+  border-radius: ${radius.panel}px;
+  overflow: hidden;
+  background-color: ${({ $color }) => $color};
+`;
+
+const Lettering = styled.View`
+  flex-grow: 1;
+  width: 68%;
+  padding: 10px ${spacing.sm}px ${spacing.md}px 14px;
+`;
+
+const Title = styled.Text<{ $color: string }>`
+  flex-grow: 1;
+  margin-bottom: ${spacing.xs}px;
+  font-family: ${fonts.display};
+  font-size: 25px;
+  line-height: 32px;
+  text-transform: uppercase;
+  color: ${({ $color }) => $color};
+`;
+
+const Detail = styled.Text<{ $color: string; $font: string }>`
+  font-family: ${({ $font }) => $font};
+  font-size: 11.5px;
+  line-height: 17px;
+  text-transform: uppercase;
+  color: ${({ $color }) => $color};
+`;
+
+const MotifFrame = styled.View`
+  position: absolute;
+  top: 0px;
+  right: 0px;
+  bottom: 0px;
+  width: 32%;
+`;
