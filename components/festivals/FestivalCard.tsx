@@ -44,13 +44,13 @@ export function FestivalCard({
   return (
     <Card $color={palette.background} aria-label={`${title}, ${dates}, ${summary}`} onPress={onPress}>
       <Lettering>
-        <Title $color={palette.ink} numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Title $color={palette.foreground} numberOfLines={3} maxFontSizeMultiplier={1.3}>
           {title}
         </Title>
-        <Detail $color={palette.ink} $font={fonts.monoBold} numberOfLines={2} maxFontSizeMultiplier={2}>
+        <Detail $color={palette.foreground} $font={fonts.monoBold} numberOfLines={2} maxFontSizeMultiplier={2}>
           {dates}
         </Detail>
-        <Detail $color={palette.ink} $font={fonts.mono} numberOfLines={2} maxFontSizeMultiplier={2}>
+        <Detail $color={palette.foreground} $font={fonts.mono} numberOfLines={2} maxFontSizeMultiplier={2}>
           {summary}
         </Detail>
       </Lettering>

@@ -58,7 +58,7 @@ export const festivalSets = pgTable(
     position: integer().notNull().default(0),
     setlistId: text(),
     setlistUrl: text(),
-    /** False when someone other than the edition's author added the set. */
+    /** False for a set that a visitor added, which not all who see the edition may see. */
     isListed: boolean().notNull().default(true),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** A corrected schedule no longer has the set. */

@@ -12,6 +12,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return parseDate(endDate).diff(parseDate(startDate), 'days').days;
 }
 
+export function listDates(startDate: string, endDate: string): string[] {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
 export function getFestivalDate(instant: Date, timeZone: string): string {
   const local = DateTime.fromJSDate(instant, { zone: timeZone });
   const date = local.toFormat('yyyy-MM-dd');

@@ -47,10 +47,8 @@ export const previewRoutes: Route[] = [
     path: '/festival-previews/setlists',
     operationId: 'previewSetlistLineUp',
     summary: 'Build the line-up of a past festival from setlist.fm',
-    // One line-up costs several of the requests that all users share each day.
-    rateLimit: { name: 'festival-line-up', requestCount: 6, windowSeconds: 86_400 },
     body: editionInputSchema,
-    handle: async ({ context, body }) => toPreview(await findLineUp(context, body)),
+    handle: async ({ context, userId, body }) => toPreview(await findLineUp({ context, userId, priority: 'background' }, body)),
   }),
   defineRoute({
     authorization: 'user',

@@ -1,8 +1,9 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { canViewEdition, canViewShow } from '../access/rules.ts';
+import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
+import { selectAvatarUrl } from '../users/account.ts';
 import { addDays, getDayEnd } from './festivalDay.ts';
 import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
 import { formatClockTimes } from './setDrafts.ts';
@@ -12,20 +13,14 @@ const MAX_LISTED_EDITION_COUNT = 300;
 
 type StoredEdition = Omit<Edition, 'startsAt'>;
 
-function isFollowing(viewerId: string, userId: SQL): SQL {
-  return sql`exists (select from follows f
-    where f.follower_id = ${viewerId} and f.followee_id = ${userId} and f.state = 'accepted')`;
-}
-
 /**
  * For the set `s` of a visible edition. A set that a visitor added says where
- * they are, so their followers see it only once its day has ended.
+ * they were, so others see it through its published tickets. One that they
+ * found on setlist.fm says nothing about them, and their followers see it.
  */
-export function canViewSet(viewerId: string): SQL {
+function canViewSet(viewerId: string): SQL {
   return sql`(s.is_listed or s.author_id = ${viewerId}
-    or (s.day_ends_at <= now() and ${isFollowing(viewerId, sql`s.author_id`)}
-      and not exists (select from shows own
-        where own.festival_set_id = s.id and own.user_id = s.author_id and own.visibility = 'private'))
+    or (s.setlist_id is not null and ${isFollowing(viewerId, sql`s.author_id`)})
     or exists (select from shows ticket
       where ticket.festival_set_id = s.id and ${canViewShow(viewerId, 'ticket')}))`;
 }
@@ -103,7 +98,7 @@ export async function listSets(db: Database, viewerId: string, edition: Edition)
 export async function listFriends(db: Database, viewerId: string, editionId: string): Promise<FestivalFriend[]> {
   return queryRows<FestivalFriend>(
     db,
-    sql`select u.id, u.handle, u.avatar_key as "avatarKey", array_agg(ticket.festival_set_id) as "setIds"
+    sql`select u.id, u.handle, ${selectAvatarUrl('u')} as "avatarUrl", array_agg(ticket.festival_set_id) as "setIds"
       from shows ticket join users u on u.id = ticket.user_id
       where ticket.festival_edition_id = ${editionId} and ticket.festival_set_id is not null
         and ${isFollowing(viewerId, sql`ticket.user_id`)} and ${canViewShow(viewerId, 'ticket')}

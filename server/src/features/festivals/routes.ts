@@ -45,7 +45,7 @@ export const festivalRoutes: Route[] = [
   }),
   defineRoute({
     ...common,
-    tags: ['Festivals', 'Follows'],
+    tags: ['Festivals', 'Friends'],
     method: 'get',
     path: '/festivals/{id}/friends',
     operationId: 'listFestivalFriends',

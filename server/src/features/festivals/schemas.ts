@@ -76,7 +76,7 @@ const friendSchema = z
   .object({
     id: idSchema,
     handle: z.string(),
-    avatarKey: z.string().nullable(),
+    avatarUrl: z.string().nullable(),
     setIds: z.array(idSchema),
   })
   .meta({ id: 'FestivalFriend' });

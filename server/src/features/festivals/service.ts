@@ -4,7 +4,7 @@ import { festivalEditions } from '../../db/schema/festivals.ts';
 import { shows } from '../../db/schema/shows.ts';
 import { ApiError, NotFoundError, ValidationError } from '../../http/errors.ts';
 import { normalizeName } from '../shows/names.ts';
-import { addDays, countDaysBetween, getDayEnd } from './festivalDay.ts';
+import { getDayEnd, listDates } from './festivalDay.ts';
 import { getEdition, listSets } from './queries.ts';
 import { buildEditionRow, buildSetRow, writeSets } from './rows.ts';
 import { getSetKey, MAX_SET_COUNT } from './schedule/buildSchedule.ts';
@@ -60,7 +60,7 @@ export async function addSets(
   const isKnown = createKnownSetCheck(await listSets(db, userId, edition));
   const sets = drafts.map(draft => toScheduledSet(draft, edition.timeZone));
   const newSets = [...new Map(sets.map(set => [getSetKey(set), set])).values()].filter(set => !isKnown(set));
-  await insertUserSets(db, userId, edition, newSets);
+  await insertUserSets(db, userId, edition, newSets, { isListed: edition.isOwn });
   return newSets.length;
 }
 
@@ -69,6 +69,7 @@ export async function insertUserSets(
   userId: string,
   edition: Edition,
   sets: (ScheduledSet & { id?: string })[],
+  { isListed }: { isListed: boolean },
 ): Promise<void> {
   const outsideSet = sets.find(({ date }) => date < edition.startDate || date > edition.endDate);
   if (outsideSet) {
@@ -86,14 +87,13 @@ export async function insertUserSets(
     sets.map((set, index) => ({
       ...buildSetRow(edition, set, edition.setCount + index),
       authorId: userId,
-      isListed: edition.isOwn,
+      isListed,
     })),
   );
 }
 
 export function listDays(edition: Edition, sets: FestivalSet[]): FestivalDay[] {
-  const dayCount = countDaysBetween(edition.startDate, edition.endDate) + 1;
-  const editionDates = Array.from({ length: dayCount }, (_, index) => addDays(edition.startDate, index));
+  const editionDates = listDates(edition.startDate, edition.endDate);
   // A cancelled set keeps its day when a corrected schedule drops that day.
   return [...new Set([...editionDates, ...sets.map(set => set.date)])]
     .sort()
