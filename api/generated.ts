@@ -9,6 +9,9 @@ export const addTagTypes = [
   "Media",
   "SetlistSearch",
   "Setlists",
+  "Festivals",
+  "FestivalPreviews",
+  "TimeZones",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -188,6 +191,129 @@ const injectedRtkApi = api
         }),
         providesTags: ["Setlists"],
       }),
+      listFestivals: build.query<ListFestivalsApiResponse, ListFestivalsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/festivals`,
+            params: {
+              query: queryArg.query,
+            },
+          }),
+          providesTags: ["Festivals"],
+        },
+      ),
+      getFestivalSchedule: build.query<
+        GetFestivalScheduleApiResponse,
+        GetFestivalScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}/sets`,
+        }),
+        providesTags: ["Festivals"],
+      }),
+      addFestivalSets: build.mutation<
+        AddFestivalSetsApiResponse,
+        AddFestivalSetsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}/sets`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Festivals"],
+      }),
+      listFestivalFriends: build.query<
+        ListFestivalFriendsApiResponse,
+        ListFestivalFriendsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}/friends`,
+        }),
+        providesTags: ["Festivals", "Friends"],
+      }),
+      createFestival: build.mutation<
+        CreateFestivalApiResponse,
+        CreateFestivalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Festivals"],
+      }),
+      shareFestival: build.mutation<
+        ShareFestivalApiResponse,
+        ShareFestivalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Festivals"],
+      }),
+      removeFestival: build.mutation<
+        RemoveFestivalApiResponse,
+        RemoveFestivalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Festivals"],
+      }),
+      previewPastedSchedule: build.mutation<
+        PreviewPastedScheduleApiResponse,
+        PreviewPastedScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festival-previews/text`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["FestivalPreviews"],
+      }),
+      previewScheduleFile: build.mutation<
+        PreviewScheduleFileApiResponse,
+        PreviewScheduleFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festival-previews/file`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["FestivalPreviews"],
+      }),
+      previewSetlistLineUp: build.mutation<
+        PreviewSetlistLineUpApiResponse,
+        PreviewSetlistLineUpApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festival-previews/setlists`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["FestivalPreviews"],
+      }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>(
+        {
+          query: () => ({ url: `/time-zones` }),
+          providesTags: ["TimeZones"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -291,6 +417,132 @@ export type GetSetlistSongsApiResponse = /** status 200 Success */ SetlistSongs;
 export type GetSetlistSongsApiArg = {
   id: string;
 };
+export type ListFestivalsApiResponse = /** status 200 Success */ {
+  editions: {
+    id: string;
+    name: string;
+    year: number;
+    city: string;
+    venueName: string;
+    timeZone: string;
+    startDate: string;
+    endDate: string;
+    /** When the first festival day starts. */
+    startsAt: string;
+    /** When the last festival day ends. */
+    endsAt: string;
+    setCount: number;
+    isOwn: boolean;
+    isShared: boolean;
+    /** Up to three artists that match `query`. */
+    matchedArtists: string[];
+  }[];
+};
+export type ListFestivalsApiArg = {
+  query?: string;
+};
+export type GetFestivalScheduleApiResponse =
+  /** status 200 Success */ FestivalSchedule;
+export type GetFestivalScheduleApiArg = {
+  id: string;
+};
+export type AddFestivalSetsApiResponse = /** status 200 Success */ {
+  addedCount: number;
+};
+export type AddFestivalSetsApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  body: {
+    sets: {
+      stage: string | null;
+      startTime: string | null;
+      artistName: string;
+      artistMbid: string | null;
+      date: string;
+      endTime: string | null;
+      setlistId: string | null;
+      setlistUrl: string | null;
+    }[];
+  };
+};
+export type ListFestivalFriendsApiResponse = /** status 200 Success */ {
+  friends: FestivalFriend[];
+};
+export type ListFestivalFriendsApiArg = {
+  id: string;
+};
+export type CreateFestivalApiResponse =
+  /** status 200 Success */ FestivalEdition;
+export type CreateFestivalApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  body: {
+    name: string;
+    city: string;
+    venueName: string;
+    timeZone: string;
+    startDate: string;
+    endDate: string;
+  };
+};
+export type ShareFestivalApiResponse =
+  /** status 200 Success */ FestivalEdition;
+export type ShareFestivalApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+  body: {
+    isShared: boolean;
+  };
+};
+export type RemoveFestivalApiResponse = unknown;
+export type RemoveFestivalApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+};
+export type PreviewPastedScheduleApiResponse =
+  /** status 200 Success */ FestivalPreview;
+export type PreviewPastedScheduleApiArg = {
+  body: {
+    timeZone?: string;
+    /** Applies when the file names no zone. */
+    fallbackTimeZone?: string;
+    startDate?: string;
+    endDate?: string;
+    dateKind?: "calendar" | "festival-days";
+    dateOrder?: "day-first" | "month-first";
+    text: string;
+  };
+};
+export type PreviewScheduleFileApiResponse =
+  /** status 200 Success */ FestivalPreview;
+export type PreviewScheduleFileApiArg = {
+  body: {
+    timeZone?: string;
+    /** Applies when the file names no zone. */
+    fallbackTimeZone?: string;
+    startDate?: string;
+    endDate?: string;
+    dateKind?: "calendar" | "festival-days";
+    dateOrder?: "day-first" | "month-first";
+    file: Blob;
+  };
+};
+export type PreviewSetlistLineUpApiResponse =
+  /** status 200 Success */ FestivalPreview;
+export type PreviewSetlistLineUpApiArg = {
+  body: {
+    name: string;
+    city: string;
+    venueName: string;
+    timeZone: string;
+    startDate: string;
+    endDate: string;
+  };
+};
+export type ListTimeZonesApiResponse = /** status 200 Success */ {
+  timeZones: string[];
+};
+export type ListTimeZonesApiArg = void;
 export type ErrorResponse = {
   error: {
     /** Stable and snake_case. */
@@ -409,6 +661,10 @@ export type NewShow = {
   /** Empty in the shows of other users. */
   taggedUserIds?: string[];
   designSeed: number;
+  unlistedSet?: {
+    stage: string | null;
+    startTime: string | null;
+  };
   /** The friend's show, when this one accepts its suggestion. */
   suggestedShowId?: string | null;
   updatedAt: string;
@@ -485,6 +741,89 @@ export type SetlistSongs = {
   setlistUrl: string;
   sets: SongSet[];
 };
+export type FestivalEdition = {
+  id: string;
+  name: string;
+  year: number;
+  city: string;
+  venueName: string;
+  timeZone: string;
+  startDate: string;
+  endDate: string;
+  /** When the first festival day starts. */
+  startsAt: string;
+  /** When the last festival day ends. */
+  endsAt: string;
+  setCount: number;
+  isOwn: boolean;
+  isShared: boolean;
+};
+export type FestivalDay = {
+  date: string;
+  endsAt: string;
+};
+export type FestivalSet = {
+  id: string;
+  editionId: string;
+  artistName: string;
+  artistMbid: string | null;
+  stage: string | null;
+  /** The festival day. */
+  date: string;
+  /** The number of the festival day, from 1. */
+  day: number;
+  startsAt: string | null;
+  endsAt: string | null;
+  startTime: string | null;
+  endTime: string | null;
+  setlistId: string | null;
+  setlistUrl: string | null;
+  isCancelled: boolean;
+};
+export type FestivalSchedule = {
+  edition: FestivalEdition;
+  days: FestivalDay[];
+  sets: FestivalSet[];
+};
+export type FestivalFriend = {
+  id: string;
+  handle: string;
+  avatarUrl: string | null;
+  setIds: string[];
+};
+export type FestivalSetDraft = {
+  stage: string | null;
+  startTime: string | null;
+  artistName: string;
+  artistMbid: string | null;
+  date: string;
+  endTime: string | null;
+  setlistId: string | null;
+  setlistUrl: string | null;
+};
+export type FestivalPreview = {
+  name: string | null;
+  timeZone: string;
+  startDate: string;
+  endDate: string;
+  sets: FestivalSetDraft[];
+  /** Sets without a day, which are listed on the first day. */
+  undatedSetCount: number;
+  skippedRows: {
+    line: number;
+    reason:
+      | "missing_artist"
+      | "missing_date"
+      | "invalid_date"
+      | "invalid_time"
+      | "outside_dates"
+      | "name_too_long"
+      | "duplicate"
+      | "cancelled"
+      | "recurring";
+    text: string;
+  }[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -513,4 +852,19 @@ export const {
   useLazyGetLineupQuery,
   useGetSetlistSongsQuery,
   useLazyGetSetlistSongsQuery,
+  useListFestivalsQuery,
+  useLazyListFestivalsQuery,
+  useGetFestivalScheduleQuery,
+  useLazyGetFestivalScheduleQuery,
+  useAddFestivalSetsMutation,
+  useListFestivalFriendsQuery,
+  useLazyListFestivalFriendsQuery,
+  useCreateFestivalMutation,
+  useShareFestivalMutation,
+  useRemoveFestivalMutation,
+  usePreviewPastedScheduleMutation,
+  usePreviewScheduleFileMutation,
+  usePreviewSetlistLineUpMutation,
+  useListTimeZonesQuery,
+  useLazyListTimeZonesQuery,
 } = injectedRtkApi;

@@ -6,7 +6,10 @@ import { formatDateRange } from '../../formatters/dates';
 import { formatNameList, joinParts } from '../../formatters/names';
 import type { EditionPhase } from '../../model/festivals/editions';
 import { formatFestivalTitle } from '../../model/ticket/ticketFacts';
-import { getFestivalDesignSeed, getTicketDesign } from '../../model/ticketDesign';
+import {
+  getFestivalDesignSeed,
+  getTicketDesign,
+} from '../../model/ticketDesign';
 import { Touchable } from '../../primitives/Touchable';
 import { fonts, radius, spacing } from '../../theme/tokens';
 import { TicketMotif } from '../ticket/TicketMotif';
@@ -34,28 +37,59 @@ export function FestivalCard({
   const { palette } = getTicketDesign(designSeed);
 
   const title = formatFestivalTitle(edition);
-  const dates = joinParts([formatDateRange(edition.startDate, edition.endDate), edition.city]);
-  const circled = phase === 'past' ? `You saw ${circledCount}` : `${circledCount} circled`;
+  const dates = joinParts([
+    formatDateRange(edition.startDate, edition.endDate),
+    edition.city,
+  ]);
+  const circled =
+    phase === 'past' ? `You saw ${circledCount}` : `${circledCount} circled`;
   const summary =
     matchedArtists.length > 0
       ? `With ${formatNameList(matchedArtists)}`
-      : joinParts([formatCount(edition.setCount, 'set'), circledCount > 0 ? circled : null]);
+      : joinParts([
+          formatCount(edition.setCount, 'set'),
+          circledCount > 0 ? circled : null,
+        ]);
 
   return (
-    <Card $color={palette.background} aria-label={`${title}, ${dates}, ${summary}`} onPress={onPress}>
+    <Card
+      $color={palette.background}
+      aria-label={`${title}, ${dates}, ${summary}`}
+      onPress={onPress}
+    >
       <Lettering>
-        <Title $color={palette.foreground} numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Title
+          $color={palette.foreground}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Title>
-        <Detail $color={palette.foreground} $font={fonts.monoBold} numberOfLines={2} maxFontSizeMultiplier={2}>
+        <Detail
+          $color={palette.foreground}
+          $font={fonts.monoBold}
+          numberOfLines={2}
+          maxFontSizeMultiplier={2}
+        >
           {dates}
         </Detail>
-        <Detail $color={palette.foreground} $font={fonts.mono} numberOfLines={2} maxFontSizeMultiplier={2}>
+        <Detail
+          $color={palette.foreground}
+          $font={fonts.mono}
+          numberOfLines={2}
+          maxFontSizeMultiplier={2}
+        >
           {summary}
         </Detail>
       </Lettering>
-      <MotifFrame onLayout={({ nativeEvent }) => setMotifSize(nativeEvent.layout)}>
-        <TicketMotif designSeed={designSeed} width={motifSize.width} height={motifSize.height} />
+      <MotifFrame
+        onLayout={({ nativeEvent }) => setMotifSize(nativeEvent.layout)}
+      >
+        <TicketMotif
+          designSeed={designSeed}
+          width={motifSize.width}
+          height={motifSize.height}
+        />
       </MotifFrame>
     </Card>
   );

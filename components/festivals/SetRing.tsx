@@ -18,19 +18,37 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 export function SetRing({ isAnimated }: { isAnimated: boolean }): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
-    <Frame aria-hidden onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {size && <RingStroke width={size.width} height={size.height} isAnimated={isAnimated} />}
+    <Frame
+      aria-hidden
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {size && (
+        <RingStroke
+          width={size.width}
+          height={size.height}
+          isAnimated={isAnimated}
+        />
+      )}
     </Frame>
   );
 }
 
-function RingStroke({ width, height, isAnimated }: Size & { isAnimated: boolean }): ReactElement {
+function RingStroke({
+  width,
+  height,
+  isAnimated,
+}: Size & { isAnimated: boolean }): ReactElement {
   const { colors } = useTheme();
   const { path, length } = createRingPath(width, height);
   const progress = useSharedValue(isAnimated ? 0 : 1);
   useEffect(() => {
     // withTiming jumps to the end under Reduce Motion.
-    progress.set(withTiming(1, { duration: DRAW_DURATION_MS, easing: Easing.inOut(Easing.quad) }));
+    progress.set(
+      withTiming(1, {
+        duration: DRAW_DURATION_MS,
+        easing: Easing.inOut(Easing.quad),
+      }),
+    );
   }, [progress]);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: length * (1 - progress.get()),

@@ -29,8 +29,13 @@ export function groupEditions<Edition extends FestivalEdition>(
   );
   return (['current', 'upcoming', 'past'] as const)
     .map(phase => {
-      const members = ascending.filter(edition => getEditionPhase(edition, nowMs) === phase);
-      return { phase, editions: phase === 'past' ? members.reverse() : members };
+      const members = ascending.filter(
+        edition => getEditionPhase(edition, nowMs) === phase,
+      );
+      return {
+        phase,
+        editions: phase === 'past' ? members.reverse() : members,
+      };
     })
     .filter(group => group.editions.length > 0);
 }
@@ -40,8 +45,9 @@ export function searchEditions<Edition extends FestivalEdition>(
   editions: Edition[],
   query: string,
 ): Edition[] {
-  const texts = editions.map(({ name, year, city }) => normalizeName(`${name} ${year} ${city}`));
+  const texts = editions.map(({ name, year, city }) =>
+    normalizeName(`${name} ${year} ${city}`),
+  );
   const indexes = findTextIndexes(texts, query);
   return editions.filter((_edition, index) => indexes.has(index));
 }
-

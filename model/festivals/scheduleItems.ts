@@ -7,8 +7,7 @@ export type ScheduleGrouping = 'stage' | 'hour' | 'day';
 type ListedSet = Pick<FestivalSet, 'date' | 'stage' | 'startTime'>;
 
 export type ScheduleItem<Entry = FestivalSet> =
-  | { type: 'heading'; title: string }
-  | { type: 'set'; set: Entry };
+  { type: 'heading'; title: string } | { type: 'set'; set: Entry };
 
 const NO_STAGE_TITLE = 'Stage not announced';
 const NO_TIME_TITLE = 'Time not announced';
@@ -24,7 +23,9 @@ export function buildScheduleItems<Entry extends ListedSet>(
   grouping: ScheduleGrouping,
 ): ScheduleItem<Entry>[] {
   const stageTitles = grouping === 'stage' ? listStages(sets) : [];
-  const groups = new Map(stageTitles.map((title): [string, Entry[]] => [title, []]));
+  const groups = new Map(
+    stageTitles.map((title): [string, Entry[]] => [title, []]),
+  );
   for (const set of sortByTime(sets)) {
     const title = getGroupTitle(set, grouping);
     const group = groups.get(title) ?? [];
@@ -45,7 +46,9 @@ function getGroupTitle(set: ListedSet, grouping: ScheduleGrouping): string {
     case 'stage':
       return set.stage ?? NO_STAGE_TITLE;
     case 'hour':
-      return set.startTime ? `From ${set.startTime.slice(0, 2)}:00` : NO_TIME_TITLE;
+      return set.startTime
+        ? `From ${set.startTime.slice(0, 2)}:00`
+        : NO_TIME_TITLE;
     case 'day':
       return set.date;
   }
@@ -58,7 +61,9 @@ function sortByTime<Entry extends ListedSet>(sets: Entry[]): Entry[] {
     .map((set, index) => ({
       set,
       index,
-      key: getDayKey(set) * 10_000 + (set.startTime ? getMinutesIntoDay(set.startTime) : 9_999),
+      key:
+        getDayKey(set) * 10_000 +
+        (set.startTime ? getMinutesIntoDay(set.startTime) : 9_999),
     }))
     .sort((left, right) => left.key - right.key || left.index - right.index)
     .map(({ set }) => set);

@@ -9,7 +9,9 @@ export function createSetSearch(sets: FestivalSet[]): SetSearch {
   const names = [...new Set(sets.map(set => set.artistName))];
   const keys = names.map(normalizeName);
   return query => {
-    const matchingNames = new Set([...findTextIndexes(keys, query)].map(index => names[index]));
+    const matchingNames = new Set(
+      [...findTextIndexes(keys, query)].map(index => names[index]),
+    );
     return sets.filter(set => matchingNames.has(set.artistName));
   };
 }

@@ -12,6 +12,7 @@ CREATE TYPE "public"."user_status" AS ENUM('unconfirmed', 'active', 'suspended',
 CREATE TABLE "festival_editions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"year" integer NOT NULL,
 	"city" text NOT NULL,
 	"venue_name" text NOT NULL,
@@ -29,10 +30,19 @@ CREATE TABLE "festival_sets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"edition_id" uuid NOT NULL,
 	"artist_name" text NOT NULL,
+	"normalized_artist_name" text DEFAULT '' NOT NULL,
+	"artist_mbid" text,
 	"stage" text,
 	"date" date NOT NULL,
 	"starts_at" timestamp (3) with time zone,
-	"day_ends_at" timestamp (3) with time zone NOT NULL
+	"ends_at" timestamp (3) with time zone,
+	"day_ends_at" timestamp (3) with time zone NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"setlist_id" text,
+	"setlist_url" text,
+	"is_listed" boolean DEFAULT true NOT NULL,
+	"author_id" uuid,
+	"is_cancelled" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -227,6 +237,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "festival_editions" ADD CONSTRAINT "festival_editions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "festival_sets" ADD CONSTRAINT "festival_sets_edition_id_festival_editions_id_fk" FOREIGN KEY ("edition_id") REFERENCES "public"."festival_editions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festival_sets" ADD CONSTRAINT "festival_sets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +271,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_key_media_key_fk" FOREIGN KEY ("avatar_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "festival_editions_author_id_index" ON "festival_editions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "festival_sets_edition_id_index" ON "festival_sets" USING btree ("edition_id");--> statement-breakpoint
+CREATE INDEX "festival_sets_author_id_index" ON "festival_sets" USING btree ("author_id") WHERE author_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_actor_id_user_id_type_ref_id_index" ON "notifications" USING btree ("actor_id","user_id","type","ref_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint

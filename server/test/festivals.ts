@@ -1,23 +1,42 @@
 import { randomUUID } from 'node:crypto';
 import { runInTransaction } from '../src/db/database.ts';
-import { type ImportResult, importSchedule } from '../src/features/festivals/importSchedule.ts';
+import {
+  type ImportResult,
+  importSchedule,
+} from '../src/features/festivals/importSchedule.ts';
 import { parseScheduleFile } from '../src/features/festivals/schedule/parseSchedule.ts';
-import type { EditionInput, FestivalSet, SetDraft } from '../src/features/festivals/schemas.ts';
+import type {
+  EditionInput,
+  FestivalSet,
+  SetDraft,
+} from '../src/features/festivals/schemas.ts';
 import type { Show } from '../src/features/shows/schemas.ts';
 import { createShow } from './shows.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 
 /** Imports `Artist,Stage,Start` rows as the operator, in Los Angeles time. */
-export function importRows(server: TestServer, name: string, rows: string[]): Promise<ImportResult> {
+export function importRows(
+  server: TestServer,
+  name: string,
+  rows: string[],
+): Promise<ImportResult> {
   const { timeZone, startDate, endDate, sets } = parseScheduleFile(
-    { name: 'schedule.csv', bytes: Buffer.from(['Artist,Stage,Start', ...rows].join('\n')) },
+    {
+      name: 'schedule.csv',
+      bytes: Buffer.from(['Artist,Stage,Start', ...rows].join('\n')),
+    },
     { timeZone: 'America/Los_Angeles' },
   );
   const edition = { name, city: 'Portland', timeZone, startDate, endDate };
-  return runInTransaction(server.context.pool, db => importSchedule(db, { edition, sets }));
+  return runInTransaction(server.context.pool, db =>
+    importSchedule(db, { edition, sets }),
+  );
 }
 
-export function buildEdition(year: number, overrides: Partial<EditionInput> = {}): EditionInput {
+export function buildEdition(
+  year: number,
+  overrides: Partial<EditionInput> = {},
+): EditionInput {
   return {
     name: 'Back Garden',
     city: 'Bergen',
@@ -29,13 +48,27 @@ export function buildEdition(year: number, overrides: Partial<EditionInput> = {}
   };
 }
 
-export function buildSetDraft(artistName: string, date: string, overrides: Partial<SetDraft> = {}): SetDraft {
-  const unknown = { artistMbid: null, stage: null, startTime: null, endTime: null, setlistId: null, setlistUrl: null };
+export function buildSetDraft(
+  artistName: string,
+  date: string,
+  overrides: Partial<SetDraft> = {},
+): SetDraft {
+  const unknown = {
+    artistMbid: null,
+    stage: null,
+    startTime: null,
+    endTime: null,
+    setlistId: null,
+    setlistUrl: null,
+  };
   return { ...unknown, artistName, date, ...overrides };
 }
 
 /** Adds a user's edition with one set, and returns its id. */
-export async function addEdition(user: TestUser, year: number): Promise<string> {
+export async function addEdition(
+  user: TestUser,
+  year: number,
+): Promise<string> {
   const id = randomUUID();
   await user.api.put(`/festivals/${id}`).send(buildEdition(year)).expect(200);
   await user.api
@@ -45,11 +78,20 @@ export async function addEdition(user: TestUser, year: number): Promise<string> 
   return id;
 }
 
-export async function getSets(user: TestUser, editionId: string): Promise<FestivalSet[]> {
-  const response = await user.api.get(`/festivals/${editionId}/sets`).expect(200);
+export async function getSets(
+  user: TestUser,
+  editionId: string,
+): Promise<FestivalSet[]> {
+  const response = await user.api
+    .get(`/festivals/${editionId}/sets`)
+    .expect(200);
   return response.body.sets;
 }
 
 export function circleSet(user: TestUser, set: FestivalSet): Promise<Show> {
-  return createShow(user, { artistName: set.artistName, date: set.date, festivalSetId: set.id });
+  return createShow(user, {
+    artistName: set.artistName,
+    date: set.date,
+    festivalSetId: set.id,
+  });
 }

@@ -7,6 +7,8 @@ export function describeSets({ sets, timeZone }: Schedule): string[] {
     const times = [set.startsAt, set.endsAt]
       .flatMap(instant => (instant ? formatClockTime(instant, timeZone) : []))
       .join('-');
-    return [set.date, times, set.stage, set.artistName].filter(Boolean).join(' | ');
+    return [set.date, times, set.stage, set.artistName]
+      .filter(Boolean)
+      .join(' | ');
   });
 }

@@ -4,7 +4,11 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { parseDatabaseConfig } from '../config.ts';
 import { createPool, runInTransaction } from '../db/database.ts';
-import { type ImportResult, importSchedule, type ScheduleImport } from '../features/festivals/importSchedule.ts';
+import {
+  type ImportResult,
+  importSchedule,
+  type ScheduleImport,
+} from '../features/festivals/importSchedule.ts';
 import { parseScheduleFile } from '../features/festivals/schedule/parseSchedule.ts';
 import { ScheduleError } from '../features/festivals/schedule/ScheduleError.ts';
 import type { Schedule } from '../features/festivals/schedule/types.ts';
@@ -34,7 +38,8 @@ const OPTION_HINTS: Record<string, string> = {
   start_date_required: '--start-date YYYY-MM-DD',
   date_kind_required: '--date-kind calendar or --date-kind festival-days',
   date_order_required: '--date-order day-first or --date-order month-first',
-  schedule_too_long: '--start-date and --end-date to skip the rows outside them',
+  schedule_too_long:
+    '--start-date and --end-date to skip the rows outside them',
 };
 
 const { shape } = scheduleOptionsSchema;
@@ -55,7 +60,9 @@ await runCommand(async () => {
   const { values: rawValues, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      ...Object.fromEntries(Object.keys(valuesSchema.shape).map(name => [name, { type: 'string' }])),
+      ...Object.fromEntries(
+        Object.keys(valuesSchema.shape).map(name => [name, { type: 'string' }]),
+      ),
       'dry-run': { type: 'boolean', default: false },
       help: { type: 'boolean' },
     },
@@ -77,9 +84,21 @@ await runCommand(async () => {
   printSchedule(name, schedule, isDryRun);
 
   const { timeZone, startDate, endDate, sets } = schedule;
-  const edition = { name, city: values.city, venueName: values.venue, timeZone, startDate, endDate };
+  const edition = {
+    name,
+    city: values.city,
+    venueName: values.venue,
+    timeZone,
+    startDate,
+    endDate,
+  };
   if (!isDryRun || process.env.DATABASE_URL) {
-    printResult(await saveSchedule({ editionId: values['edition-id'], edition, sets }, isDryRun));
+    printResult(
+      await saveSchedule(
+        { editionId: values['edition-id'], edition, sets },
+        isDryRun,
+      ),
+    );
   }
   if (isDryRun) {
     console.log('Dry run: nothing was written.');
@@ -89,13 +108,23 @@ await runCommand(async () => {
 function parseValues(rawValues: unknown): Values {
   const { data, error } = valuesSchema.safeParse(rawValues);
   if (error) {
-    throw new Error(error.issues.map(issue => `--${issue.path.join()}: ${issue.message}`).join('\n'));
+    throw new Error(
+      error.issues
+        .map(issue => `--${issue.path.join()}: ${issue.message}`)
+        .join('\n'),
+    );
   }
   return data;
 }
 
-async function readSchedule(filePath: string, values: Values): Promise<Schedule> {
-  const file = { name: path.basename(filePath), bytes: await readFile(filePath) };
+async function readSchedule(
+  filePath: string,
+  values: Values,
+): Promise<Schedule> {
+  const file = {
+    name: path.basename(filePath),
+    bytes: await readFile(filePath),
+  };
   try {
     return parseScheduleFile(file, {
       timeZone: values['time-zone'],
@@ -112,8 +141,14 @@ async function readSchedule(filePath: string, values: Values): Promise<Schedule>
   }
 }
 
-async function saveSchedule(input: ScheduleImport, isDryRun: boolean): Promise<ImportResult> {
-  const pool = createPool(parseDatabaseConfig(process.env), createLogger('warn'));
+async function saveSchedule(
+  input: ScheduleImport,
+  isDryRun: boolean,
+): Promise<ImportResult> {
+  const pool = createPool(
+    parseDatabaseConfig(process.env),
+    createLogger('warn'),
+  );
   try {
     return await runInTransaction(pool, async db => {
       await db.$client.query('savepoint before_import');
@@ -128,22 +163,36 @@ async function saveSchedule(input: ScheduleImport, isDryRun: boolean): Promise<I
   }
 }
 
-function printSchedule(name: string, schedule: Schedule, hasSetList: boolean): void {
+function printSchedule(
+  name: string,
+  schedule: Schedule,
+  hasSetList: boolean,
+): void {
   for (const set of hasSetList ? schedule.sets : []) {
-    const { date, startTime, endTime, stage, artistName } = toSetDraft(set, schedule.timeZone);
+    const { date, startTime, endTime, stage, artistName } = toSetDraft(
+      set,
+      schedule.timeZone,
+    );
     console.log([date, startTime, endTime, stage, artistName].join('\t'));
   }
   for (const { line, reason, text } of schedule.skippedRows) {
     console.log(`Skipped line ${line} (${reason}): ${text}`);
   }
-  const stageCount = new Set(schedule.sets.flatMap(set => set.stage ?? [])).size;
-  console.log(`${name}, ${schedule.startDate} to ${schedule.endDate}, ${schedule.timeZone}`);
-  console.log(`${schedule.sets.length} sets, ${stageCount} stages, ${schedule.skippedRows.length} skipped rows`);
+  const stageCount = new Set(schedule.sets.flatMap(set => set.stage ?? []))
+    .size;
+  console.log(
+    `${name}, ${schedule.startDate} to ${schedule.endDate}, ${schedule.timeZone}`,
+  );
+  console.log(
+    `${schedule.sets.length} sets, ${stageCount} stages, ${schedule.skippedRows.length} skipped rows`,
+  );
   if (schedule.dateKind) {
     console.log(`Date kind: ${schedule.dateKind}`);
   }
   if (schedule.undatedSetCount > 0) {
-    console.log(`${schedule.undatedSetCount} sets have no day and are listed on the first day`);
+    console.log(
+      `${schedule.undatedSetCount} sets have no day and are listed on the first day`,
+    );
   }
 }
 

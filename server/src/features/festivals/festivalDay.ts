@@ -14,7 +14,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 export function listDates(startDate: string, endDate: string): string[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+  return Array.from({ length: dayCount }, (_, index) =>
+    addDays(startDate, index),
+  );
 }
 
 export function getFestivalDate(instant: Date, timeZone: string): string {

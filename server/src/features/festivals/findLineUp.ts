@@ -9,14 +9,21 @@ import type { EditionInput } from './schemas.ts';
 const MAX_LINE_UP_DAY_COUNT = 7;
 
 /** setlist.fm has no festivals, so a line-up is every setlist at the grounds on those days. */
-export async function findLineUp(client: ProviderClient, edition: EditionInput): Promise<Schedule> {
+export async function findLineUp(
+  client: ProviderClient,
+  edition: EditionInput,
+): Promise<Schedule> {
   const { venueName, city, timeZone, startDate, endDate } = edition;
   const dates = listDates(startDate, endDate);
   if (venueName === '') {
     throw new ValidationError('venueName', 'must not be empty');
   }
   if (getDayEnd(endDate, timeZone) > new Date()) {
-    throw new ApiError(422, 'festival_not_ended', `endDate must have passed, received ${endDate}`);
+    throw new ApiError(
+      422,
+      'festival_not_ended',
+      `endDate must have passed, received ${endDate}`,
+    );
   }
   if (dates.length > MAX_LINE_UP_DAY_COUNT) {
     throw new ApiError(
@@ -28,10 +35,17 @@ export async function findLineUp(client: ProviderClient, edition: EditionInput):
 
   const setlists = [];
   for (const date of dates) {
-    setlists.push(...(await listSetlistsAtVenue(client, { venueName, cityName: city, date })));
+    setlists.push(
+      ...(await listSetlistsAtVenue(client, {
+        venueName,
+        cityName: city,
+        date,
+      })),
+    );
   }
   // Some festivals have one venue for each stage.
-  const hasStages = new Set(setlists.map(setlist => setlist.venueName)).size > 1;
+  const hasStages =
+    new Set(setlists.map(setlist => setlist.venueName)).size > 1;
   const sets = setlists.map(setlist => ({
     artistName: setlist.artistName,
     artistMbid: setlist.artistMbid,
@@ -42,5 +56,14 @@ export async function findLineUp(client: ProviderClient, edition: EditionInput):
     setlistId: setlist.setlistId,
     setlistUrl: setlist.setlistUrl,
   }));
-  return { name: null, timeZone, startDate, endDate, dateKind: null, sets, undatedSetCount: 0, skippedRows: [] };
+  return {
+    name: null,
+    timeZone,
+    startDate,
+    endDate,
+    dateKind: null,
+    sets,
+    undatedSetCount: 0,
+    skippedRows: [],
+  };
 }

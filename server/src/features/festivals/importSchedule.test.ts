@@ -4,7 +4,11 @@ import { circleSet, getSets, importRows } from '../../../test/festivals.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
-const ROWS = ['Low Tide,Pier,2020-07-17 18:00', 'Low Tide,Barn,2020-07-18 01:00', 'Moth Club,Pier,2020-07-18 20:00'];
+const ROWS = [
+  'Low Tide,Pier,2020-07-17 18:00',
+  'Low Tide,Barn,2020-07-18 01:00',
+  'Moth Club,Pier,2020-07-18 20:00',
+];
 
 async function setUpFestival() {
   const name = `Festival ${randomUUID()}`;
@@ -25,8 +29,14 @@ it("serves festival days and clock times in the festival's zone", async () => {
 
 it('gives two tickets for an act that is circled twice in a day', async () => {
   const { user, sets } = await setUpFestival();
-  const tickets = [await circleSet(user, sets[0]), await circleSet(user, sets[1])];
-  expect(tickets.map(ticket => ticket.date)).toEqual(['2020-07-17', '2020-07-17']);
+  const tickets = [
+    await circleSet(user, sets[0]),
+    await circleSet(user, sets[1]),
+  ];
+  expect(tickets.map(ticket => ticket.date)).toEqual([
+    '2020-07-17',
+    '2020-07-17',
+  ]);
 });
 
 it('changes nothing when the same schedule is imported again', async () => {
@@ -44,21 +54,35 @@ it('changes nothing when the same schedule is imported again', async () => {
 
 it('creates a second edition for a second weekend', async () => {
   const { name } = await setUpFestival();
-  const result = await importRows(server, name, ['Low Tide,Pier,2020-07-24 18:00']);
+  const result = await importRows(server, name, [
+    'Low Tide,Pier,2020-07-24 18:00',
+  ]);
   expect(result.isNewEdition).toBe(true);
 });
 
 it("keeps the ids of an artist's moved sets by nearest time", async () => {
   const { name, user, editionId, sets } = await setUpFestival();
-  await importRows(server, name, ['LOW TIDE,Pier,2020-07-18 00:30', 'Low Tide,Barn,2020-07-17 19:00', ROWS[2]]);
-  expect((await getSets(user, editionId)).map(set => set.id)).toEqual([sets[1].id, sets[0].id, sets[2].id]);
+  await importRows(server, name, [
+    'LOW TIDE,Pier,2020-07-18 00:30',
+    'Low Tide,Barn,2020-07-17 19:00',
+    ROWS[2],
+  ]);
+  expect((await getSets(user, editionId)).map(set => set.id)).toEqual([
+    sets[1].id,
+    sets[0].id,
+    sets[2].id,
+  ]);
 });
 
 it("sends a moved set's ticket with its new date in the next pull", async () => {
   const { name, user, sets } = await setUpFestival();
   const ticket = await circleSet(user, sets[0]);
   const { cursor } = (await user.api.get('/shows')).body;
-  await importRows(server, name, ['Low Tide,Pier,2020-07-18 18:00', ROWS[1], ROWS[2]]);
+  await importRows(server, name, [
+    'Low Tide,Pier,2020-07-18 18:00',
+    ROWS[1],
+    ROWS[2],
+  ]);
   const { shows } = (await user.api.get('/shows').query({ cursor })).body;
   expect(shows).toMatchObject([{ id: ticket.id, date: '2020-07-18' }]);
 });
@@ -67,7 +91,10 @@ it('cancels a missing set and keeps its ticket', async () => {
   const { name, user, editionId, sets } = await setUpFestival();
   const ticket = await circleSet(user, sets[2]);
   await importRows(server, name, ROWS.slice(0, 2));
-  expect((await getSets(user, editionId)).at(-1)).toMatchObject({ id: sets[2].id, isCancelled: true });
+  expect((await getSets(user, editionId)).at(-1)).toMatchObject({
+    id: sets[2].id,
+    isCancelled: true,
+  });
   await user.api.get(`/shows/${ticket.id}`).expect(200);
 });
 

@@ -5,7 +5,13 @@ import { NotFoundError } from '../../http/errors.ts';
 import { normalizeName } from '../shows/names.ts';
 import { incrementRevision } from '../shows/revision.ts';
 import { matchSets } from './matchSets.ts';
-import { buildEditionRow, buildSetRow, type EditionRow, type SetRow, writeSets } from './rows.ts';
+import {
+  buildEditionRow,
+  buildSetRow,
+  type EditionRow,
+  type SetRow,
+  writeSets,
+} from './rows.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 import type { EditionInput } from './schemas.ts';
 
@@ -27,43 +33,71 @@ export interface ImportResult {
 }
 
 /** The columns of an edition that its tickets print. */
-const TICKET_COLUMNS = ['name', 'city', 'startDate', 'endDate', 'timeZone'] as const;
+const TICKET_COLUMNS = [
+  'name',
+  'city',
+  'startDate',
+  'endDate',
+  'timeZone',
+] as const;
 
 /** Creates an edition that everyone sees, or updates it in place. `db` must be a transaction. */
-export async function importSchedule(db: Database, input: ScheduleImport): Promise<ImportResult> {
+export async function importSchedule(
+  db: Database,
+  input: ScheduleImport,
+): Promise<ImportResult> {
   // Two simultaneous imports of a new festival would otherwise both create it.
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('import-festival'))`);
+  await db.execute(
+    sql`select pg_advisory_xact_lock(hashtext('import-festival'))`,
+  );
   const previous = await findImportedEdition(db, input);
   const edition = await saveEdition(db, input.edition, previous);
 
   const storedSets = await db
     .select()
     .from(festivalSets)
-    .where(and(eq(festivalSets.editionId, edition.id), eq(festivalSets.isListed, true)))
+    .where(
+      and(
+        eq(festivalSets.editionId, edition.id),
+        eq(festivalSets.isListed, true),
+      ),
+    )
     .orderBy(festivalSets.isCancelled, festivalSets.position);
   const matches = matchSets(storedSets, input.sets);
   await writeSets(
     db,
-    input.sets.map((set, index) => ({ ...buildSetRow(edition, set, index), id: matches.get(set)?.id })),
+    input.sets.map((set, index) => ({
+      ...buildSetRow(edition, set, index),
+      id: matches.get(set)?.id,
+    })),
   );
 
   const matchedSets = new Set(matches.values());
   const cancelledIds = storedSets
     .filter(set => !set.isCancelled && !matchedSets.has(set))
     .map(set => set.id);
-  await db.update(festivalSets).set({ isCancelled: true }).where(inArray(festivalSets.id, cancelledIds));
+  await db
+    .update(festivalSets)
+    .set({ isCancelled: true })
+    .where(inArray(festivalSets.id, cancelledIds));
 
   const changedIds = [...matches]
     .filter(([incoming, stored]) => hasChanged(stored, incoming))
     .map(([, stored]) => stored.id);
-  const hasEditionChanged = TICKET_COLUMNS.some(column => previous?.[column] !== edition[column]);
+  const hasEditionChanged = TICKET_COLUMNS.some(
+    column => previous?.[column] !== edition[column],
+  );
   return {
     editionId: edition.id,
     isNewEdition: !previous,
     addedCount: input.sets.length - matches.size,
     changedCount: changedIds.length,
     cancelledCount: cancelledIds.length,
-    updatedTicketCount: await updateTickets(db, edition.id, hasEditionChanged ? null : changedIds),
+    updatedTicketCount: await updateTickets(
+      db,
+      edition.id,
+      hasEditionChanged ? null : changedIds,
+    ),
   };
 }
 
@@ -74,7 +108,10 @@ async function findImportedEdition(
 ): Promise<EditionRow | undefined> {
   const condition = editionId
     ? eq(festivalEditions.id, editionId)
-    : and(lte(festivalEditions.startDate, edition.endDate), gte(festivalEditions.endDate, edition.startDate));
+    : and(
+        lte(festivalEditions.startDate, edition.endDate),
+        gte(festivalEditions.endDate, edition.startDate),
+      );
   const candidates = await db
     .select()
     .from(festivalEditions)
@@ -83,12 +120,16 @@ async function findImportedEdition(
     throw new NotFoundError(`imported edition ${editionId}`);
   }
   return candidates.find(
-    candidate => Boolean(editionId) || getEditionKey(candidate) === getEditionKey(edition),
+    candidate =>
+      Boolean(editionId) || getEditionKey(candidate) === getEditionKey(edition),
   );
 }
 
 /** The city counts, because a twin festival runs under one name in two places. */
-function getEditionKey({ name, city }: Pick<EditionInput, 'name' | 'city'>): string {
+function getEditionKey({
+  name,
+  city,
+}: Pick<EditionInput, 'name' | 'city'>): string {
   return `${normalizeName(name).replace(/ \d{4}$/, '')}\n${normalizeName(city)}`;
 }
 
@@ -97,14 +138,19 @@ async function saveEdition(
   input: ScheduleImport['edition'],
   previous: EditionRow | undefined,
 ): Promise<EditionRow> {
-  const row = buildEditionRow({ ...input, venueName: input.venueName ?? previous?.venueName ?? '' });
+  const row = buildEditionRow({
+    ...input,
+    venueName: input.venueName ?? previous?.venueName ?? '',
+  });
   const [edition] = await db
     .insert(festivalEditions)
     .values({ ...row, id: previous?.id, isOfficial: true })
     .onConflictDoUpdate({ target: festivalEditions.id, set: row })
     .returning();
   if (!edition) {
-    throw new Error('Expected the upsert to return the edition, received no row');
+    throw new Error(
+      'Expected the upsert to return the edition, received no row',
+    );
   }
   return edition;
 }
@@ -121,7 +167,11 @@ function hasChanged(stored: SetRow, incoming: ScheduledSet): boolean {
 }
 
 /** Moves the tickets of `setIds` (null for all) with their sets, and makes their owners' phones pull them. */
-async function updateTickets(db: Database, editionId: string, setIds: string[] | null): Promise<number> {
+async function updateTickets(
+  db: Database,
+  editionId: string,
+  setIds: string[] | null,
+): Promise<number> {
   const owners = await queryRows<{ userId: string; showIds: string[] }>(
     db,
     sql`select user_id as "userId", array_agg(id) as "showIds" from shows

@@ -17,7 +17,9 @@ export const publishFestivalDaysJob: Job = {
         group by ticket.user_id`,
     );
     for (const { userId, showIds } of owners) {
-      await runInTransaction(pool, transaction => publishShows(transaction, userId, showIds));
+      await runInTransaction(pool, transaction =>
+        publishShows(transaction, userId, showIds),
+      );
     }
   },
 };

@@ -7,7 +7,11 @@ const setsArbitrary = fc.array(
     artistName: fc.constantFrom('A', 'B', 'TBA'),
     stage: fc.constantFrom('Pier', 'Barn', null),
     date: fc.constant('2026-07-17'),
-    startsAt: fc.option(fc.integer({ min: 12, max: 23 }).map(hour => new Date(Date.UTC(2026, 6, 17, hour)))),
+    startsAt: fc.option(
+      fc
+        .integer({ min: 12, max: 23 })
+        .map(hour => new Date(Date.UTC(2026, 6, 17, hour))),
+    ),
   }),
 );
 
@@ -15,11 +19,16 @@ it('pairs as many sets of each artist as both schedules have, each set once', as
   await fc.assert(
     fc.property(setsArbitrary, setsArbitrary, (stored, incoming) => {
       const matches = matchSets(stored, incoming);
-      const countSets = (sets, name) => sets.filter(set => set.artistName === name).length;
+      const countSets = (sets, name) =>
+        sets.filter(set => set.artistName === name).length;
       expect(new Set(matches.values()).size).toBe(matches.size);
       for (const name of ['A', 'B', 'TBA']) {
-        const pairs = [...matches].filter(pair => pair.every(set => set.artistName === name));
-        expect(pairs).toHaveLength(Math.min(countSets(stored, name), countSets(incoming, name)));
+        const pairs = [...matches].filter(pair =>
+          pair.every(set => set.artistName === name),
+        );
+        expect(pairs).toHaveLength(
+          Math.min(countSets(stored, name), countSets(incoming, name)),
+        );
       }
     }),
     { seed: 5 },

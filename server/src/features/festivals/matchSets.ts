@@ -2,16 +2,19 @@ import { normalizeName } from '../shows/names.ts';
 import { getSetKey } from './schedule/buildSchedule.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 
-type MatchableSet = Pick<ScheduledSet, 'artistName' | 'stage' | 'date' | 'startsAt'>;
+type MatchableSet = Pick<
+  ScheduledSet,
+  'artistName' | 'stage' | 'date' | 'startsAt'
+>;
 
 /**
  * Pairs the sets of a corrected schedule with the stored ones: unchanged sets
  * first, and then the remaining sets of each artist by nearest time.
  */
-export function matchSets<Stored extends MatchableSet, Incoming extends MatchableSet>(
-  storedSets: Stored[],
-  incomingSets: Incoming[],
-): Map<Incoming, Stored> {
+export function matchSets<
+  Stored extends MatchableSet,
+  Incoming extends MatchableSet,
+>(storedSets: Stored[], incomingSets: Incoming[]): Map<Incoming, Stored> {
   const matches = new Map<Incoming, Stored>();
   const unmatched = new Set(storedSets);
   const addMatch = (incoming: Incoming, stored: Stored | undefined): void => {
@@ -25,15 +28,19 @@ export function matchSets<Stored extends MatchableSet, Incoming extends Matchabl
     addMatch(incoming, storedByKey.get(getSetKey(incoming)));
   }
 
-  const storedByArtist = Map.groupBy(unmatched, set => normalizeName(set.artistName));
+  const storedByArtist = Map.groupBy(unmatched, set =>
+    normalizeName(set.artistName),
+  );
   const candidates = incomingSets
     .filter(incoming => !matches.has(incoming))
     .flatMap(incoming =>
-      (storedByArtist.get(normalizeName(incoming.artistName)) ?? []).map(stored => ({
-        incoming,
-        stored,
-        distance: getDistance(incoming, stored),
-      })),
+      (storedByArtist.get(normalizeName(incoming.artistName)) ?? []).map(
+        stored => ({
+          incoming,
+          stored,
+          distance: getDistance(incoming, stored),
+        }),
+      ),
     )
     .sort((left, right) => left.distance - right.distance);
   for (const { incoming, stored } of candidates) {

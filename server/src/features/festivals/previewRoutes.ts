@@ -1,7 +1,10 @@
 import type { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { findLineUp } from './findLineUp.ts';
-import { parsePastedSchedule, parseScheduleFile } from './schedule/parseSchedule.ts';
+import {
+  parsePastedSchedule,
+  parseScheduleFile,
+} from './schedule/parseSchedule.ts';
 import type { Schedule } from './schedule/types.ts';
 import {
   editionInputSchema,
@@ -18,7 +21,11 @@ const common = {
   authorization: 'user' as const,
   method: 'post' as const,
   tags: ['FestivalPreviews'],
-  rateLimit: { name: 'festival-preview', requestCount: 60, windowSeconds: 3600 },
+  rateLimit: {
+    name: 'festival-preview',
+    requestCount: 60,
+    windowSeconds: 3600,
+  },
   response: previewSchema,
   isTransactional: false,
 };
@@ -31,7 +38,8 @@ export const previewRoutes: Route[] = [
     operationId: 'previewPastedSchedule',
     summary: 'Read a pasted line-up',
     body: pastedScheduleSchema,
-    handle: ({ body: { text, ...options } }) => toPreview(parsePastedSchedule(text, options)),
+    handle: ({ body: { text, ...options } }) =>
+      toPreview(parsePastedSchedule(text, options)),
   }),
   defineRoute({
     ...common,
@@ -40,7 +48,10 @@ export const previewRoutes: Route[] = [
     summary: 'Read a Clashfinder, iCalendar or CSV file',
     upload: { maxBytes: MAX_FILE_BYTES },
     body: scheduleOptionsSchema,
-    handle: ({ file, body }) => toPreview(parseScheduleFile({ name: file.name, bytes: file.buffer }, body)),
+    handle: ({ file, body }) =>
+      toPreview(
+        parseScheduleFile({ name: file.name, bytes: file.buffer }, body),
+      ),
   }),
   defineRoute({
     ...common,
@@ -48,7 +59,10 @@ export const previewRoutes: Route[] = [
     operationId: 'previewSetlistLineUp',
     summary: 'Build the line-up of a past festival from setlist.fm',
     body: editionInputSchema,
-    handle: async ({ context, userId, body }) => toPreview(await findLineUp({ context, userId, priority: 'background' }, body)),
+    handle: async ({ context, userId, body }) =>
+      toPreview(
+        await findLineUp({ context, userId, priority: 'background' }, body),
+      ),
   }),
   defineRoute({
     authorization: 'user',
@@ -63,7 +77,16 @@ export const previewRoutes: Route[] = [
 ];
 
 function toPreview(schedule: Schedule): z.output<typeof previewSchema> {
-  const { name, timeZone, startDate, endDate, undatedSetCount, skippedRows } = schedule;
+  const { name, timeZone, startDate, endDate, undatedSetCount, skippedRows } =
+    schedule;
   const sets = schedule.sets.map(set => toSetDraft(set, timeZone));
-  return { name, timeZone, startDate, endDate, sets, undatedSetCount, skippedRows };
+  return {
+    name,
+    timeZone,
+    startDate,
+    endDate,
+    sets,
+    undatedSetCount,
+    skippedRows,
+  };
 }

@@ -34,20 +34,36 @@ function selectEditionColumns(viewerId: string): SQL {
 }
 
 function addStartsAt<Row extends StoredEdition>(row: Row): Row & Edition {
-  return { ...row, startsAt: getDayEnd(addDays(row.startDate, -1), row.timeZone).toISOString() };
+  return {
+    ...row,
+    startsAt: getDayEnd(addDays(row.startDate, -1), row.timeZone).toISOString(),
+  };
 }
 
-/** Throws 404 for an edition that is missing or that the viewer cannot see. */
-export async function getEdition(db: Database, viewerId: string, editionId: string): Promise<Edition> {
+export async function findEdition(
+  db: Database,
+  viewerId: string,
+  editionId: string,
+): Promise<Edition | undefined> {
   const [row] = await queryRows<StoredEdition>(
     db,
     sql`select ${selectEditionColumns(viewerId)} from festival_editions e
       where e.id = ${editionId} and ${canViewEdition(viewerId, 'e')}`,
   );
-  if (!row) {
+  return row && addStartsAt(row);
+}
+
+/** Throws 404 for an edition that is missing or that the viewer cannot see. */
+export async function getEdition(
+  db: Database,
+  viewerId: string,
+  editionId: string,
+): Promise<Edition> {
+  const edition = await findEdition(db, viewerId, editionId);
+  if (!edition) {
     throw new NotFoundError('festival');
   }
-  return addStartsAt(row);
+  return edition;
 }
 
 /** Lists the visible editions whose name, year, city or artists contain `query`. */
@@ -77,7 +93,11 @@ export async function listEditions(
   return rows.map(addStartsAt);
 }
 
-export async function listSets(db: Database, viewerId: string, edition: Edition): Promise<FestivalSet[]> {
+export async function listSets(
+  db: Database,
+  viewerId: string,
+  edition: Edition,
+): Promise<FestivalSet[]> {
   const rows = await queryRows<Omit<FestivalSet, 'startTime' | 'endTime'>>(
     db,
     sql`select s.id, s.edition_id as "editionId", s.artist_name as "artistName", s.artist_mbid as "artistMbid",
@@ -87,15 +107,23 @@ export async function listSets(db: Database, viewerId: string, edition: Edition)
       from festival_sets s where s.edition_id = ${edition.id} and ${canViewSet(viewerId)}
       order by s.is_cancelled, s.position, s.id`,
   );
-  const toDate = (instant: string | null): Date | null => (instant ? new Date(instant) : null);
+  const toDate = (instant: string | null): Date | null =>
+    instant ? new Date(instant) : null;
   return rows.map(row => ({
     ...row,
-    ...formatClockTimes({ startsAt: toDate(row.startsAt), endsAt: toDate(row.endsAt) }, edition.timeZone),
+    ...formatClockTimes(
+      { startsAt: toDate(row.startsAt), endsAt: toDate(row.endsAt) },
+      edition.timeZone,
+    ),
   }));
 }
 
 /** The people whom the viewer follows, with the sets for which they have a published ticket. */
-export async function listFriends(db: Database, viewerId: string, editionId: string): Promise<FestivalFriend[]> {
+export async function listFriends(
+  db: Database,
+  viewerId: string,
+  editionId: string,
+): Promise<FestivalFriend[]> {
   return queryRows<FestivalFriend>(
     db,
     sql`select u.id, u.handle, ${selectAvatarUrl('u')} as "avatarUrl", array_agg(ticket.festival_set_id) as "setIds"

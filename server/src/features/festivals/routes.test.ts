@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { addEdition, buildEdition, buildSetDraft, circleSet, getSets, importRows } from '../../../test/festivals.ts';
+import {
+  addEdition,
+  buildEdition,
+  buildSetDraft,
+  circleSet,
+  getSets,
+  importRows,
+} from '../../../test/festivals.ts';
 import { createShow, patchShow } from '../../../test/shows.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { festivalSets } from '../../db/schema/festivals.ts';
@@ -15,22 +22,34 @@ const PAST_YEAR = 2020;
 const FUTURE_YEAR = 2099;
 
 async function createFollowedUser() {
-  const [user, follower] = [await server.createUser(), await server.createUser()];
-  await db.insert(follows).values({ followerId: follower.id, followeeId: user.id });
+  const [user, follower] = [
+    await server.createUser(),
+    await server.createUser(),
+  ];
+  await db
+    .insert(follows)
+    .values({ followerId: follower.id, followeeId: user.id });
   return { user, follower };
 }
 
 async function importEdition(year) {
-  const { editionId } = await importRows(server, randomUUID(), [`Moth Club,Pier,${year}-07-17 20:00`]);
+  const { editionId } = await importRows(server, randomUUID(), [
+    `Moth Club,Pier,${year}-07-17 20:00`,
+  ]);
   return editionId;
 }
 
 async function listEditionIds(user) {
-  return (await user.api.get('/festivals')).body.editions.map(edition => edition.id);
+  return (await user.api.get('/festivals')).body.editions.map(
+    edition => edition.id,
+  );
 }
 
 function endFestivalDay(setId) {
-  return db.update(festivalSets).set({ dayEndsAt: new Date(0) }).where(eq(festivalSets.id, setId));
+  return db
+    .update(festivalSets)
+    .set({ dayEndsAt: new Date(0) })
+    .where(eq(festivalSets.id, setId));
 }
 
 describe("a user's edition", () => {
@@ -50,13 +69,20 @@ describe("a user's edition", () => {
   it('is visible to followers once shared', async () => {
     const { user, follower } = await createFollowedUser();
     const id = await addEdition(user, FUTURE_YEAR);
-    await user.api.patch(`/festivals/${id}`).send({ isShared: true }).expect(200);
+    await user.api
+      .patch(`/festivals/${id}`)
+      .send({ isShared: true })
+      .expect(200);
     expect(await getSets(follower, id)).toHaveLength(1);
   });
 
   it('is hidden from strangers', async () => {
     const id = await addEdition(await server.createUser(), PAST_YEAR);
-    await (await server.createUser()).api.get(`/festivals/${id}/sets`).expect(404);
+    await (
+      await server.createUser()
+    ).api
+      .get(`/festivals/${id}/sets`)
+      .expect(404);
   });
 
   it('cannot be replaced, shared or removed by a follower', async () => {
@@ -76,7 +102,10 @@ describe("a user's edition", () => {
 
   it.each([
     ['removal', (user, id) => user.api.delete(`/festivals/${id}`).expect(204)],
-    ["its author's deletion", user => db.delete(users).where(eq(users.id, user.id))],
+    [
+      "its author's deletion",
+      user => db.delete(users).where(eq(users.id, user.id)),
+    ],
   ])("stays readable to a ticket's owner after %s", async (_event, act) => {
     const { user, follower } = await createFollowedUser();
     const id = await addEdition(user, PAST_YEAR);
@@ -88,7 +117,10 @@ describe("a user's edition", () => {
   it('refuses an endDate before startDate', async () => {
     const user = await server.createUser();
     const edition = buildEdition(PAST_YEAR, { endDate: '2020-07-16' });
-    const response = await user.api.put(`/festivals/${randomUUID()}`).send(edition).expect(400);
+    const response = await user.api
+      .put(`/festivals/${randomUUID()}`)
+      .send(edition)
+      .expect(400);
     expect(response.body.error.details).toEqual({ field: 'endDate' });
   });
 });
@@ -97,15 +129,26 @@ describe('POST /festivals/{id}/sets', () => {
   it('adds nothing when it is repeated', async () => {
     const user = await server.createUser();
     const id = await addEdition(user, PAST_YEAR);
-    const sets = [buildSetDraft('Moth Club', '2020-07-18', { startTime: '01:00' })];
-    await user.api.post(`/festivals/${id}/sets`).send({ sets }).expect({ addedCount: 1 });
-    await user.api.post(`/festivals/${id}/sets`).send({ sets }).expect({ addedCount: 0 });
+    const sets = [
+      buildSetDraft('Moth Club', '2020-07-18', { startTime: '01:00' }),
+    ];
+    await user.api
+      .post(`/festivals/${id}/sets`)
+      .send({ sets })
+      .expect({ addedCount: 1 });
+    await user.api
+      .post(`/festivals/${id}/sets`)
+      .send({ sets })
+      .expect({ addedCount: 0 });
   });
 
   it('refuses a day outside the edition', async () => {
     const user = await server.createUser();
     const id = await addEdition(user, PAST_YEAR);
-    await user.api.post(`/festivals/${id}/sets`).send({ sets: [buildSetDraft('A', '2020-07-20')] }).expect(400);
+    await user.api
+      .post(`/festivals/${id}/sets`)
+      .send({ sets: [buildSetDraft('A', '2020-07-20')] })
+      .expect(400);
   });
 });
 
@@ -143,7 +186,8 @@ describe('a set that is added with its ticket', () => {
 });
 
 describe('friends who saw a set', () => {
-  const listFriends = async (user, id) => (await user.api.get(`/festivals/${id}/friends`)).body.friends;
+  const listFriends = async (user, id) =>
+    (await user.api.get(`/festivals/${id}/friends`)).body.friends;
 
   it('appear when the job has published the ended day', async () => {
     const { user, follower } = await createFollowedUser();
@@ -155,7 +199,9 @@ describe('friends who saw a set', () => {
 
     await endFestivalDay(set.id);
     await publishFestivalDaysJob.handle(server.context, {});
-    expect(await listFriends(follower, id)).toMatchObject([{ handle: user.handle, setIds: [set.id] }]);
+    expect(await listFriends(follower, id)).toMatchObject([
+      { handle: user.handle, setIds: [set.id] },
+    ]);
   });
 
   it('leave out a private ticket', async () => {
@@ -168,8 +214,12 @@ describe('friends who saw a set', () => {
 });
 
 it('finds an edition by an artist without regard to accents', async () => {
-  const { editionId } = await importRows(server, 'Fieldwork', ['Sóley Þór,Pier,2020-05-22 20:00']);
+  const { editionId } = await importRows(server, 'Fieldwork', [
+    'Sóley Þór,Pier,2020-05-22 20:00',
+  ]);
   const user = await server.createUser();
   const { body } = await user.api.get('/festivals').query({ query: 'soley' });
-  expect(body.editions).toMatchObject([{ id: editionId, matchedArtists: ['Sóley Þór'] }]);
+  expect(body.editions).toMatchObject([
+    { id: editionId, matchedArtists: ['Sóley Þór'] },
+  ]);
 });

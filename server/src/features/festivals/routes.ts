@@ -11,10 +11,20 @@ import {
   scheduleSchema,
   setDraftListSchema,
 } from './schemas.ts';
-import { addSets, createEdition, listDays, removeEdition, shareEdition } from './service.ts';
+import {
+  addSets,
+  createEdition,
+  listDays,
+  removeEdition,
+  shareEdition,
+} from './service.ts';
 
 const common = { authorization: 'user' as const, tags: ['Festivals'] };
-const WRITE_RATE_LIMIT = { name: 'festival-write', requestCount: 60, windowSeconds: 3600 };
+const WRITE_RATE_LIMIT = {
+  name: 'festival-write',
+  requestCount: 60,
+  windowSeconds: 3600,
+};
 
 export const festivalRoutes: Route[] = [
   defineRoute({
@@ -22,7 +32,8 @@ export const festivalRoutes: Route[] = [
     method: 'get',
     path: '/festivals',
     operationId: 'listFestivals',
-    summary: 'List the editions that the user can see, or search them by name, city or artist',
+    summary:
+      'List the editions that the user can see, or search them by name, city or artist',
     query: z.object({ query: createTextSchema(300).optional() }),
     response: editionListSchema,
     handle: async ({ db, userId, query }) => ({
@@ -67,7 +78,8 @@ export const festivalRoutes: Route[] = [
     params: idParamsSchema,
     body: editionInputSchema,
     response: editionSchema,
-    handle: ({ db, userId, params, body }) => createEdition(db, userId, params.id, body),
+    handle: ({ db, userId, params, body }) =>
+      createEdition(db, userId, params.id, body),
   }),
   defineRoute({
     ...common,
@@ -78,7 +90,8 @@ export const festivalRoutes: Route[] = [
     params: idParamsSchema,
     body: z.object({ isShared: z.boolean() }),
     response: editionSchema,
-    handle: ({ db, userId, params, body }) => shareEdition(db, userId, params.id, body.isShared),
+    handle: ({ db, userId, params, body }) =>
+      shareEdition(db, userId, params.id, body.isShared),
   }),
   defineRoute({
     ...common,

@@ -13,7 +13,9 @@ export type NewSetRow = typeof festivalSets.$inferInsert;
 /** Keeps one statement below PostgreSQL's 65,535 parameters. */
 const WRITE_BATCH_SIZE = 1000;
 
-export function buildEditionRow(input: EditionInput): typeof festivalEditions.$inferInsert {
+export function buildEditionRow(
+  input: EditionInput,
+): typeof festivalEditions.$inferInsert {
   const year = Number(input.startDate.slice(0, 4));
   return {
     ...input,
@@ -23,7 +25,11 @@ export function buildEditionRow(input: EditionInput): typeof festivalEditions.$i
   };
 }
 
-export function buildSetRow(edition: Pick<EditionRow, 'id' | 'timeZone'>, set: ScheduledSet, position: number): NewSetRow {
+export function buildSetRow(
+  edition: Pick<EditionRow, 'id' | 'timeZone'>,
+  set: ScheduledSet,
+  position: number,
+): NewSetRow {
   return {
     ...set,
     editionId: edition.id,
@@ -34,7 +40,10 @@ export function buildSetRow(edition: Pick<EditionRow, 'id' | 'timeZone'>, set: S
 }
 
 /** Inserts sets. A row with the id of a stored set replaces that set's schedule entry. */
-export async function writeSets(db: Database, rows: NewSetRow[]): Promise<void> {
+export async function writeSets(
+  db: Database,
+  rows: NewSetRow[],
+): Promise<void> {
   for (let index = 0; index < rows.length; index += WRITE_BATCH_SIZE) {
     await db
       .insert(festivalSets)

@@ -9,14 +9,22 @@ import {
   optionalNameSchema,
 } from '../../http/schemas.ts';
 import { countDaysBetween } from './festivalDay.ts';
-import { MAX_EDITION_DAY_COUNT, MAX_SET_COUNT } from './schedule/buildSchedule.ts';
+import {
+  MAX_EDITION_DAY_COUNT,
+  MAX_SET_COUNT,
+} from './schedule/buildSchedule.ts';
 import { DATE_KINDS, DATE_ORDERS, SKIP_REASONS } from './schedule/types.ts';
 
-const clockTimeSchema = z.iso.time({ precision: -1 }).describe("HH:mm in the festival's zone.");
+const clockTimeSchema = z.iso
+  .time({ precision: -1 })
+  .describe("HH:mm in the festival's zone.");
 const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(zone => IANAZone.isValidZone(zone), 'must be an IANA zone such as Europe/London');
+  .refine(
+    zone => IANAZone.isValidZone(zone),
+    'must be an IANA zone such as Europe/London',
+  );
 
 export const editionSchema = z
   .object({
@@ -40,7 +48,9 @@ export type Edition = z.output<typeof editionSchema>;
 export const editionListSchema = z.object({
   editions: z.array(
     editionSchema.extend({
-      matchedArtists: z.array(z.string()).describe('Up to three artists that match `query`.'),
+      matchedArtists: z
+        .array(z.string())
+        .describe('Up to three artists that match `query`.'),
     }),
   ),
 });
@@ -65,11 +75,17 @@ export const setSchema = z
   .meta({ id: 'FestivalSet' });
 export type FestivalSet = z.output<typeof setSchema>;
 
-const daySchema = z.object({ date: dateSchema, endsAt: instantSchema }).meta({ id: 'FestivalDay' });
+const daySchema = z
+  .object({ date: dateSchema, endsAt: instantSchema })
+  .meta({ id: 'FestivalDay' });
 export type FestivalDay = z.output<typeof daySchema>;
 
 export const scheduleSchema = z
-  .object({ edition: editionSchema, days: z.array(daySchema), sets: z.array(setSchema) })
+  .object({
+    edition: editionSchema,
+    days: z.array(daySchema),
+    sets: z.array(setSchema),
+  })
   .meta({ id: 'FestivalSchedule' });
 
 const friendSchema = z
@@ -94,8 +110,12 @@ export const editionInputSchema = z
   })
   .refine(
     ({ startDate, endDate }) =>
-      startDate <= endDate && countDaysBetween(startDate, endDate) < MAX_EDITION_DAY_COUNT,
-    { path: ['endDate'], error: `must be within ${MAX_EDITION_DAY_COUNT} days from startDate` },
+      startDate <= endDate &&
+      countDaysBetween(startDate, endDate) < MAX_EDITION_DAY_COUNT,
+    {
+      path: ['endDate'],
+      error: `must be within ${MAX_EDITION_DAY_COUNT} days from startDate`,
+    },
   );
 export type EditionInput = z.output<typeof editionInputSchema>;
 
@@ -109,11 +129,14 @@ export type UnlistedSet = z.output<typeof unlistedSetSchema>;
 const setDraftShape = {
   ...unlistedSetSchema.shape,
   artistName: nameSchema,
-  artistMbid: z.guid().nullable(),
+  artistMbid: createTextSchema(64).nullable(),
   date: dateSchema,
   endTime: clockTimeSchema.nullable(),
-  setlistId: z.string().regex(/^\w{1,32}$/).nullable(),
-  setlistUrl: z.url({ protocol: /^https?$/, hostname: /^(www\.)?setlist\.fm$/ }).max(2000).nullable(),
+  setlistId: createTextSchema(64).min(1).nullable(),
+  setlistUrl: z
+    .url({ protocol: /^https?$/, hostname: /^(www\.)?setlist\.fm$/ })
+    .max(2000)
+    .nullable(),
 };
 export const setDraftListSchema = z.object({
   sets: z.array(z.object(setDraftShape)).max(MAX_SET_COUNT),
@@ -122,7 +145,9 @@ export type SetDraft = z.output<typeof setDraftListSchema>['sets'][number];
 
 export const scheduleOptionsSchema = z.object({
   timeZone: timeZoneSchema.optional(),
-  fallbackTimeZone: timeZoneSchema.optional().describe('Applies when the file names no zone.'),
+  fallbackTimeZone: timeZoneSchema
+    .optional()
+    .describe('Applies when the file names no zone.'),
   startDate: dateSchema.optional(),
   endDate: dateSchema.optional(),
   dateKind: z.enum(DATE_KINDS).optional(),
@@ -140,8 +165,16 @@ export const previewSchema = z
     startDate: dateSchema,
     endDate: dateSchema,
     sets: z.array(z.object(setDraftShape).meta({ id: 'FestivalSetDraft' })),
-    undatedSetCount: z.int().describe('Sets without a day, which are listed on the first day.'),
-    skippedRows: z.array(z.object({ line: z.int(), reason: z.enum(SKIP_REASONS), text: z.string() })),
+    undatedSetCount: z
+      .int()
+      .describe('Sets without a day, which are listed on the first day.'),
+    skippedRows: z.array(
+      z.object({
+        line: z.int(),
+        reason: z.enum(SKIP_REASONS),
+        text: z.string(),
+      }),
+    ),
   })
   .meta({ id: 'FestivalPreview' });
 

@@ -9,7 +9,13 @@ import { getEdition, listSets } from './queries.ts';
 import { buildEditionRow, buildSetRow, writeSets } from './rows.ts';
 import { getSetKey, MAX_SET_COUNT } from './schedule/buildSchedule.ts';
 import type { ScheduledSet } from './schedule/types.ts';
-import type { Edition, EditionInput, FestivalDay, FestivalSet, SetDraft } from './schemas.ts';
+import type {
+  Edition,
+  EditionInput,
+  FestivalDay,
+  FestivalSet,
+  SetDraft,
+} from './schemas.ts';
 import { toScheduledSet } from './setDrafts.ts';
 
 /** Repeating the request with the same id returns the edition that the first one created. */
@@ -33,19 +39,33 @@ export async function shareEdition(
   isShared: boolean,
 ): Promise<Edition> {
   const edition = await getOwnEdition(db, userId, editionId);
-  await db.update(festivalEditions).set({ isShared }).where(eq(festivalEditions.id, editionId));
+  await db
+    .update(festivalEditions)
+    .set({ isShared })
+    .where(eq(festivalEditions.id, editionId));
   return { ...edition, isShared };
 }
 
 /** An edition with tickets stays, without an author, for those who can see them. */
-export async function removeEdition(db: Database, userId: string, editionId: string): Promise<void> {
+export async function removeEdition(
+  db: Database,
+  userId: string,
+  editionId: string,
+): Promise<void> {
   await getOwnEdition(db, userId, editionId);
   const hasId = eq(festivalEditions.id, editionId);
   await lockEdition(db, editionId);
   await db.update(festivalEditions).set({ authorId: null }).where(hasId);
   await db
     .delete(festivalEditions)
-    .where(and(hasId, notExists(db.select().from(shows).where(eq(shows.festivalEditionId, editionId)))));
+    .where(
+      and(
+        hasId,
+        notExists(
+          db.select().from(shows).where(eq(shows.festivalEditionId, editionId)),
+        ),
+      ),
+    );
 }
 
 /** Adds the drafts that the schedule lacks, and returns their number. */
@@ -59,8 +79,12 @@ export async function addSets(
   await lockEdition(db, editionId);
   const isKnown = createKnownSetCheck(await listSets(db, userId, edition));
   const sets = drafts.map(draft => toScheduledSet(draft, edition.timeZone));
-  const newSets = [...new Map(sets.map(set => [getSetKey(set), set])).values()].filter(set => !isKnown(set));
-  await insertUserSets(db, userId, edition, newSets, { isListed: edition.isOwn });
+  const newSets = [
+    ...new Map(sets.map(set => [getSetKey(set), set])).values(),
+  ].filter(set => !isKnown(set));
+  await insertUserSets(db, userId, edition, newSets, {
+    isListed: edition.isOwn,
+  });
   return newSets.length;
 }
 
@@ -71,7 +95,9 @@ export async function insertUserSets(
   sets: (ScheduledSet & { id?: string })[],
   { isListed }: { isListed: boolean },
 ): Promise<void> {
-  const outsideSet = sets.find(({ date }) => date < edition.startDate || date > edition.endDate);
+  const outsideSet = sets.find(
+    ({ date }) => date < edition.startDate || date > edition.endDate,
+  );
   if (outsideSet) {
     throw new ValidationError(
       'date',
@@ -80,7 +106,11 @@ export async function insertUserSets(
   }
   // Other people's unlisted sets are invisible to this user, so they do not count.
   if (edition.setCount + sets.length > MAX_SET_COUNT) {
-    throw new ApiError(422, 'schedule_too_large', `an edition has at most ${MAX_SET_COUNT} sets`);
+    throw new ApiError(
+      422,
+      'schedule_too_large',
+      `an edition has at most ${MAX_SET_COUNT} sets`,
+    );
   }
   await writeSets(
     db,
@@ -97,20 +127,38 @@ export function listDays(edition: Edition, sets: FestivalSet[]): FestivalDay[] {
   // A cancelled set keeps its day when a corrected schedule drops that day.
   return [...new Set([...editionDates, ...sets.map(set => set.date)])]
     .sort()
-    .map(date => ({ date, endsAt: getDayEnd(date, edition.timeZone).toISOString() }));
+    .map(date => ({
+      date,
+      endsAt: getDayEnd(date, edition.timeZone).toISOString(),
+    }));
 }
 
 /** A draft without a time or stage, as setlist.fm gives, is known when its artist plays that day. */
-function createKnownSetCheck(storedSets: FestivalSet[]): (set: ScheduledSet) => boolean {
-  const getDayKey = (set: ScheduledSet | FestivalSet): string => `${set.date} ${normalizeName(set.artistName)}`;
+function createKnownSetCheck(
+  storedSets: FestivalSet[],
+): (set: ScheduledSet) => boolean {
+  const getDayKey = (set: ScheduledSet | FestivalSet): string =>
+    `${set.date} ${normalizeName(set.artistName)}`;
   const dayKeys = new Set(storedSets.map(getDayKey));
   const setKeys = new Set(
-    storedSets.map(set => getSetKey({ ...set, startsAt: set.startsAt ? new Date(set.startsAt) : null })),
+    storedSets.map(set =>
+      getSetKey({
+        ...set,
+        startsAt: set.startsAt ? new Date(set.startsAt) : null,
+      }),
+    ),
   );
-  return set => (set.startsAt || set.stage ? setKeys.has(getSetKey(set)) : dayKeys.has(getDayKey(set)));
+  return set =>
+    set.startsAt || set.stage
+      ? setKeys.has(getSetKey(set))
+      : dayKeys.has(getDayKey(set));
 }
 
-async function getOwnEdition(db: Database, userId: string, editionId: string): Promise<Edition> {
+async function getOwnEdition(
+  db: Database,
+  userId: string,
+  editionId: string,
+): Promise<Edition> {
   const edition = await getEdition(db, userId, editionId);
   if (!edition.isOwn) {
     throw new NotFoundError('festival');
@@ -119,5 +167,9 @@ async function getOwnEdition(db: Database, userId: string, editionId: string): P
 }
 
 async function lockEdition(db: Database, editionId: string): Promise<void> {
-  await db.select().from(festivalEditions).where(eq(festivalEditions.id, editionId)).for('update');
+  await db
+    .select()
+    .from(festivalEditions)
+    .where(eq(festivalEditions.id, editionId))
+    .for('update');
 }

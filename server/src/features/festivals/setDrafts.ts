@@ -1,4 +1,8 @@
-import { formatClockTime, getInstantOnFestivalDay, getNextInstant } from './festivalDay.ts';
+import {
+  formatClockTime,
+  getInstantOnFestivalDay,
+  getNextInstant,
+} from './festivalDay.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 import type { SetDraft } from './schemas.ts';
 

@@ -13,6 +13,7 @@ import {
   optionalNameSchema,
 } from '../../http/schemas.ts';
 import { favoritesSchema } from '../favorites/schemas.ts';
+import { unlistedSetSchema } from '../festivals/schemas.ts';
 
 export const MAX_SHOW_COUNT = 20_000;
 export const MAX_REVIEW_LENGTH = 500;
@@ -72,6 +73,7 @@ export const newShowSchema = optionalFieldsSchema
   })
   .extend({
     designSeed: designSeedSchema,
+    unlistedSet: unlistedSetSchema.optional(),
     suggestedShowId: idSchema
       .nullish()
       .describe("The friend's show, when this one accepts its suggestion."),

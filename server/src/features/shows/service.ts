@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
+import { addUnlistedSet } from '../festivals/unlistedSet.ts';
 import { notifyTaggedUsers, replaceTags } from '../mates/tags.ts';
 import { assertOwnsPhoto } from '../media/queries.ts';
 import { deleteShows } from './deletion.ts';
@@ -66,6 +67,7 @@ export async function createShow(
     );
   }
 
+  await addUnlistedSet(db, userId, newShow);
   const createdAt = new Date(editTime).toISOString();
   const show = await resolveEvent(db, {
     ...SHOW_DEFAULTS,

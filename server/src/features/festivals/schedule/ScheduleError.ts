@@ -18,7 +18,9 @@ export class ScheduleError extends ApiError {
     problem: string,
     position?: { line: number; value: string },
   ) {
-    const prefix = position ? `line ${position.line}, "${position.value}": ` : '';
+    const prefix = position
+      ? `line ${position.line}, "${position.value}": `
+      : '';
     super(422, code, prefix + problem, position);
   }
 }

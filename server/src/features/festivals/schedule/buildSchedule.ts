@@ -20,9 +20,17 @@ export const MAX_SET_COUNT = 10_000;
 export const MAX_EDITION_DAY_COUNT = 92;
 
 /** Turns the rows of any format into sets, in the source's order, and lists the rows that it leaves out. */
-export function buildSchedule(source: ScheduleSource, options: ScheduleOptions): Schedule {
-  const timeZone = getTimeZone(options.timeZone ?? source.timeZone ?? options.fallbackTimeZone);
-  const { resolvedRows, dateKind } = resolveRows(source.rows, { ...options, timeZone });
+export function buildSchedule(
+  source: ScheduleSource,
+  options: ScheduleOptions,
+): Schedule {
+  const timeZone = getTimeZone(
+    options.timeZone ?? source.timeZone ?? options.fallbackTimeZone,
+  );
+  const { resolvedRows, dateKind } = resolveRows(source.rows, {
+    ...options,
+    timeZone,
+  });
 
   const setsByKey = new Map<string, ScheduledSet>();
   const skippedRows = [...source.skippedRows];
@@ -35,7 +43,8 @@ export function buildSchedule(source: ScheduleSource, options: ScheduleOptions):
       skippedRows.push(describeRow(resolvedRow.row, 'duplicate'));
     } else {
       setsByKey.set(getSetKey(set), set);
-      undatedSetCount += 'isUndated' in resolvedRow && resolvedRow.isUndated ? 1 : 0;
+      undatedSetCount +=
+        'isUndated' in resolvedRow && resolvedRow.isUndated ? 1 : 0;
     }
   }
   skippedRows.sort((left, right) => left.line - right.line);
@@ -47,11 +56,22 @@ export function buildSchedule(source: ScheduleSource, options: ScheduleOptions):
   const endDate = options.endDate ?? dates.at(-1) ?? '';
   assertDayCount(startDate, endDate);
   const name = cleanName(source.name ?? '') || null;
-  return { name, timeZone, startDate, endDate, dateKind, sets, undatedSetCount, skippedRows };
+  return {
+    name,
+    timeZone,
+    startDate,
+    endDate,
+    dateKind,
+    sets,
+    undatedSetCount,
+    skippedRows,
+  };
 }
 
 /** Two sets with one key are the same set. */
-export function getSetKey(set: Pick<ScheduledSet, 'artistName' | 'stage' | 'date' | 'startsAt'>): string {
+export function getSetKey(
+  set: Pick<ScheduledSet, 'artistName' | 'stage' | 'date' | 'startsAt'>,
+): string {
   return [
     normalizeName(set.artistName),
     normalizeName(set.stage ?? ''),
@@ -59,7 +79,10 @@ export function getSetKey(set: Pick<ScheduledSet, 'artistName' | 'stage' | 'date
   ].join('\n');
 }
 
-function buildSet(resolvedRow: ResolvedRow, options: ScheduleOptions): ScheduledSet | SkipReason {
+function buildSet(
+  resolvedRow: ResolvedRow,
+  options: ScheduleOptions,
+): ScheduledSet | SkipReason {
   const artistName = cleanName(resolvedRow.row.artistName);
   const stage = cleanName(resolvedRow.row.stage);
   if (artistName === '') {
@@ -113,7 +136,9 @@ function assertSetCount(setCount: number, [firstSkipped]: SkippedRow[]): void {
   if (setCount === 0) {
     throw new ScheduleError(
       'schedule_empty',
-      firstSkipped ? `every row was skipped, the first as ${firstSkipped.reason}` : 'the schedule has no sets',
+      firstSkipped
+        ? `every row was skipped, the first as ${firstSkipped.reason}`
+        : 'the schedule has no sets',
       firstSkipped && { line: firstSkipped.line, value: firstSkipped.text },
     );
   }

@@ -12,4 +12,3 @@ export function cleanName(text: string): string {
     .toWellFormed()
     .trim();
 }
-

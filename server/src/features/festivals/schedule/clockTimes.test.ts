@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { parseClockRange } from './clockTimes.ts';
 
-const toMinutes = clock => clock && Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+const toMinutes = clock =>
+  clock && Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 
 it.each([
   ['20:30', '20:30', null],
@@ -26,6 +27,9 @@ it.each([
   });
 });
 
-it.each(['', 'soon', '20:75', '13:00 pm', '1-2-3'])('returns null for "%s"', text => {
-  expect(parseClockRange(text)).toBeNull();
-});
+it.each(['', 'soon', '20:75', '13:00 pm', '1-2-3'])(
+  'returns null for "%s"',
+  text => {
+    expect(parseClockRange(text)).toBeNull();
+  },
+);

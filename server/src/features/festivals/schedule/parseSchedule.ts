@@ -31,9 +31,13 @@ export function parseScheduleFile(
 }
 
 /** Reads the text of any supported file, or else a line-up with one act a line. */
-export function parsePastedSchedule(text: string, options: ScheduleOptions): Schedule {
+export function parsePastedSchedule(
+  text: string,
+  options: ScheduleOptions,
+): Schedule {
   // Quotes in a line-up belong to names, so they must not stop the search for a header.
-  const isTable = readDelimitedText(text.slice(0, 2000).replaceAll('"', '')) !== null;
+  const isTable =
+    readDelimitedText(text.slice(0, 2000).replaceAll('"', '')) !== null;
   const isStructured = isTable || isJson(text) || isICalendar(text);
   const source = (isStructured && readStructuredText(text)) || readLineUp(text);
   return buildSchedule(limitRows(source), options);
@@ -43,7 +47,9 @@ function readStructuredText(text: string): ScheduleSource | null {
   if (isJson(text)) {
     return readClashfinderJson(text);
   }
-  return isICalendar(text) ? readICalendar(text, MAX_ROW_COUNT) : readDelimitedText(text);
+  return isICalendar(text)
+    ? readICalendar(text, MAX_ROW_COUNT)
+    : readDelimitedText(text);
 }
 
 function isJson(text: string): boolean {
@@ -62,10 +68,14 @@ function readDelimitedText(text: string): ScheduleSource | null {
       throw new ScheduleError('schedule_too_large', error.message);
     }
     if (error instanceof UnclosedQuoteError) {
-      throw new ScheduleError('schedule_unreadable', 'the quote is not closed', {
-        line: error.lineNumber,
-        value: '"',
-      });
+      throw new ScheduleError(
+        'schedule_unreadable',
+        'the quote is not closed',
+        {
+          line: error.lineNumber,
+          value: '"',
+        },
+      );
     }
     throw error;
   }

@@ -10,7 +10,8 @@ const EXPORT = `{
   ]}]
 }`;
 
-const parseText = text => parseScheduleFile({ name: 'a.json', bytes: Buffer.from(text) }, {});
+const parseText = text =>
+  parseScheduleFile({ name: 'a.json', bytes: Buffer.from(text) }, {});
 
 it('reads calendar dates in the zone of the file and decodes entities', () => {
   expect(describeSets(parseText(EXPORT))).toEqual([

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { ScheduleError } from './ScheduleError.ts';
 import type { ScheduleSource } from './types.ts';
 
-const textSchema = z.coerce.string().nullish().transform(text => text ?? '');
+const textSchema = z.coerce
+  .string()
+  .nullish()
+  .transform(text => text ?? '');
 const clashfinderSchema = z.object({
   name: z.string().optional(),
   timezone: z.string().optional(),
@@ -58,7 +61,10 @@ function parseJsonWithLines(text: string): unknown {
         : value,
     );
   } catch (error) {
-    throw new ScheduleError('schedule_unreadable', `invalid JSON: ${String(error)}`);
+    throw new ScheduleError(
+      'schedule_unreadable',
+      `invalid JSON: ${String(error)}`,
+    );
   }
 }
 

@@ -3,9 +3,17 @@ import { parseScheduleFile } from './parseSchedule.ts';
 import { describeSets } from '../../../../test/schedules.ts';
 
 function parseEvents(...events) {
-  const lines = events.flatMap(event => ['BEGIN:VEVENT', 'UID:shared', ...event, 'END:VEVENT']);
+  const lines = events.flatMap(event => [
+    'BEGIN:VEVENT',
+    'UID:shared',
+    ...event,
+    'END:VEVENT',
+  ]);
   const text = ['BEGIN:VCALENDAR', ...lines, 'END:VCALENDAR'].join('\r\n');
-  return parseScheduleFile({ name: 'a.ics', bytes: Buffer.from(text) }, { timeZone: 'Europe/Madrid' });
+  return parseScheduleFile(
+    { name: 'a.ics', bytes: Buffer.from(text) },
+    { timeZone: 'Europe/Madrid' },
+  );
 }
 
 it.each([
@@ -15,11 +23,16 @@ it.each([
   ['Windows-zoned', 'DTSTART;TZID=Romance Standard Time:20260605T010000'],
 ])('places a %s time in the festival zone', (_kind, start) => {
   const schedule = parseEvents([start, 'DURATION:PT45M', 'SUMMARY:Moth Club']);
-  expect(describeSets(schedule)).toEqual(['2026-06-04 | 01:00-01:45 | Moth Club']);
+  expect(describeSets(schedule)).toEqual([
+    '2026-06-04 | 01:00-01:45 | Moth Club',
+  ]);
 });
 
 it('reads an all-day event as a set without a time', () => {
-  const schedule = parseEvents(['DTSTART;VALUE=DATE:20260605', 'SUMMARY:Moth Club']);
+  const schedule = parseEvents([
+    'DTSTART;VALUE=DATE:20260605',
+    'SUMMARY:Moth Club',
+  ]);
   expect(describeSets(schedule)).toEqual(['2026-06-05 | Moth Club']);
 });
 
@@ -30,7 +43,9 @@ it('removes only the location from a summary', () => {
     'SUMMARY;LANGUAGE=en:Live at Dawn at ',
     ' Pier\\, North',
   ]);
-  expect(schedule.sets).toMatchObject([{ artistName: 'Live at Dawn', stage: 'Pier, North' }]);
+  expect(schedule.sets).toMatchObject([
+    { artistName: 'Live at Dawn', stage: 'Pier, North' },
+  ]);
 });
 
 it('keeps events that share a UID', () => {
@@ -57,7 +72,7 @@ it('reports cancelled, recurring and undated events by line', () => {
 
 it('refuses a file that ends inside an event', () => {
   const bytes = Buffer.from('BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:A');
-  expect(() => parseScheduleFile({ name: 'a.ics', bytes }, { timeZone: 'UTC' })).toThrow(
-    'the file ends inside',
-  );
+  expect(() =>
+    parseScheduleFile({ name: 'a.ics', bytes }, { timeZone: 'UTC' }),
+  ).toThrow('the file ends inside');
 });

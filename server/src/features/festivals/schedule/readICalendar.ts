@@ -1,5 +1,9 @@
 import { DateTime } from 'luxon';
-import ical, { type DateWithTimeZone, type ParameterValue, type VEvent } from 'node-ical';
+import ical, {
+  type DateWithTimeZone,
+  type ParameterValue,
+  type VEvent,
+} from 'node-ical';
 import { cleanName } from './cleanName.ts';
 import { ScheduleError } from './ScheduleError.ts';
 import type { ScheduleRow, ScheduleSource, SkipReason } from './types.ts';
@@ -11,13 +15,17 @@ interface Component {
 }
 
 /** Marks a floating time, which node-ical would otherwise read in the server's zone. */
-const FLOATING_TIME = /^(DT(?:START|END))(?:;VALUE=DATE-TIME)?:(\d{8}T\d{6})$/gm;
+const FLOATING_TIME =
+  /^(DT(?:START|END))(?:;VALUE=DATE-TIME)?:(\d{8}T\d{6})$/gm;
 
 /**
  * Events are parsed one at a time: node-ical reports no line numbers, and it
  * merges events that share a UID, which some festival sites give to all.
  */
-export function readICalendar(text: string, maxEventCount: number): ScheduleSource {
+export function readICalendar(
+  text: string,
+  maxEventCount: number,
+): ScheduleSource {
   const components = splitComponents(text);
   if (components.length > maxEventCount) {
     throw new ScheduleError(
@@ -63,23 +71,31 @@ function splitComponents(text: string): Component[] {
       components.push(current);
     }
     // Only text can end in a space that matters, where a line is folded.
-    current?.lines.push(/^(BEGIN|END|DT|STATUS|DURATION)/.test(line) ? marker : line);
+    current?.lines.push(
+      /^(BEGIN|END|DT|STATUS|DURATION)/.test(line) ? marker : line,
+    );
     if (marker === `END:${current?.type}`) {
       current = null;
     }
   }
   if (current) {
-    throw new ScheduleError('schedule_unreadable', 'the file ends inside this component', {
-      line: current.line,
-      value: `BEGIN:${current.type}`,
-    });
+    throw new ScheduleError(
+      'schedule_unreadable',
+      'the file ends inside this component',
+      {
+        line: current.line,
+        value: `BEGIN:${current.type}`,
+      },
+    );
   }
   return components;
 }
 
 function parseEvent(componentText: string): VEvent | undefined {
   try {
-    const calendar = ical.sync.parseICS(`BEGIN:VCALENDAR\n${componentText}\nEND:VCALENDAR`);
+    const calendar = ical.sync.parseICS(
+      `BEGIN:VCALENDAR\n${componentText}\nEND:VCALENDAR`,
+    );
     return Object.values(calendar).find(
       (component): component is VEvent => component?.type === 'VEVENT',
     );
@@ -99,7 +115,11 @@ function getSkipReason(event: VEvent | undefined): SkipReason | null {
   return event.rrule ? 'recurring' : null;
 }
 
-function buildRow(event: VEvent, line: number, isFloating: boolean): ScheduleRow {
+function buildRow(
+  event: VEvent,
+  line: number,
+  isFloating: boolean,
+): ScheduleRow {
   const stage = getText(event.location);
   const isAllDay = event.datetype === 'date';
   return {
@@ -113,7 +133,10 @@ function buildRow(event: VEvent, line: number, isFloating: boolean): ScheduleRow
   };
 }
 
-function formatTimestamp(date: DateWithTimeZone | undefined, isFloating: boolean): string {
+function formatTimestamp(
+  date: DateWithTimeZone | undefined,
+  isFloating: boolean,
+): string {
   if (!(date instanceof Date)) {
     return '';
   }

@@ -25,7 +25,11 @@ export function readLineUp(text: string): ScheduleSource {
   let date: string | null = null;
   let stage = '';
   for (const [index, rawLine] of text.split(/\r\n?|\n/).entries()) {
-    const line = rawLine.trim().replace(/\t+/g, ' | ').replace(/\s+/g, ' ').replace(BULLET, '');
+    const line = rawLine
+      .trim()
+      .replace(/\t+/g, ' | ')
+      .replace(/\s+/g, ' ')
+      .replace(BULLET, '');
     const stageHeading = STAGE_HEADING.exec(line);
     const timedSet = parseTimedSet(line);
     const position = { line: index + 1, date, end: '' };
@@ -54,7 +58,9 @@ function isDayHeading(line: string): boolean {
   );
 }
 
-function parseTimedSet(line: string): Pick<ScheduleRow, 'artistName' | 'stage' | 'start'> | null {
+function parseTimedSet(
+  line: string,
+): Pick<ScheduleRow, 'artistName' | 'stage' | 'start'> | null {
   if (line.length > MAX_TIMED_LINE_LENGTH) {
     return null;
   }

@@ -76,12 +76,16 @@ function isHeader(row: TableRow, rowIndex: number): boolean {
     column => findColumn(row, column) !== undefined,
   );
   const isOnlyColumn = rowIndex === 0 && row.cells.length === 1;
-  return findColumn(row, 'artist') !== undefined && (hasOtherColumn || isOnlyColumn);
+  return (
+    findColumn(row, 'artist') !== undefined && (hasOtherColumn || isOnlyColumn)
+  );
 }
 
 function findColumn(header: TableRow, column: Column): number | undefined {
   const keys = header.cells.map(getColumnKey);
-  return COLUMN_NAMES[column].map(name => keys.indexOf(name)).find(index => index >= 0);
+  return COLUMN_NAMES[column]
+    .map(name => keys.indexOf(name))
+    .find(index => index >= 0);
 }
 
 function getColumnKey(cell: string): string {

@@ -43,12 +43,14 @@ export function resolveDates(
   }
   const { startDate = '' } = options;
   const numericLabels = labels.filter(({ label }) => label.type === 'numeric');
-  const dateOrder = options.dateOrder ?? inferDateOrder(numericLabels, startDate);
+  const dateOrder =
+    options.dateOrder ?? inferDateOrder(numericLabels, startDate);
 
   return new Map(
     labels.flatMap(({ text, label }): [string, ResolvedDay][] => {
       const date = resolveLabel(label, dateOrder, startDate);
-      const isFestivalDay = label.type === 'weekday' || label.type === 'dayNumber';
+      const isFestivalDay =
+        label.type === 'weekday' || label.type === 'dayNumber';
       return date ? [[text.value, { date, isFestivalDay }]] : [];
     }),
   );
@@ -85,7 +87,8 @@ function inferDateOrder(
 function isPlausibleSpan(dates: string[], startDate: string): boolean {
   const sorted = [...dates, startDate].filter(Boolean).sort();
   return (
-    countDaysBetween(sorted[0] ?? '', sorted.at(-1) ?? '') <= PLAUSIBLE_SPAN_DAYS
+    countDaysBetween(sorted[0] ?? '', sorted.at(-1) ?? '') <=
+    PLAUSIBLE_SPAN_DAYS
   );
 }
 

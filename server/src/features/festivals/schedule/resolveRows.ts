@@ -19,8 +19,7 @@ import type {
 
 export type SetTime = Pick<ScheduledSet, 'date' | 'startsAt' | 'endsAt'>;
 export type ResolvedRow = { row: ScheduleRow } & (
-  | { time: SetTime; isUndated: boolean }
-  | { skipReason: SkipReason }
+  { time: SetTime; isUndated: boolean } | { skipReason: SkipReason }
 );
 
 type LocalTime = Extract<RowTime, { type: 'local' }>;
@@ -42,13 +41,16 @@ export function resolveRows(
   assertHalfDayIsKnown(localRows);
   // A row with only a weekday takes its date from the rows that have timestamps.
   const [firstInstantDate] = timedRows
-    .flatMap(({ time }) => (time?.type === 'instant' ? getFestivalDate(time.startsAt, timeZone) : []))
+    .flatMap(({ time }) =>
+      time?.type === 'instant' ? getFestivalDate(time.startsAt, timeZone) : [],
+    )
     .sort();
   const days = resolveDates(
     localRows.map(({ line, time }) => ({ line, value: time.dateText ?? '' })),
     { ...options, startDate: options.startDate ?? firstInstantDate },
   );
-  const dateKind = options.dateKind ?? inferDateKind(listDatedTimes(localRows, days));
+  const dateKind =
+    options.dateKind ?? inferDateKind(listDatedTimes(localRows, days));
 
   const resolvedRows = timedRows.map(({ row, time }): ResolvedRow => {
     if (!time) {
@@ -63,7 +65,10 @@ export function resolveRows(
         ? getFirstDay(row, options.startDate)
         : days.get(time.dateText);
     if (!day) {
-      return { row, skipReason: time.dateText ? 'invalid_date' : 'missing_date' };
+      return {
+        row,
+        skipReason: time.dateText ? 'invalid_date' : 'missing_date',
+      };
     }
     // A timestamp is a calendar date unless the caller says otherwise.
     const rowDateKind = time.isTimestamp ? options.dateKind : dateKind;
@@ -77,10 +82,18 @@ export function resolveRows(
   return { resolvedRows, dateKind };
 }
 
-function listDatedTimes(rows: LocalRow[], days: Map<string, ResolvedDay>): DatedTime[] {
+function listDatedTimes(
+  rows: LocalRow[],
+  days: Map<string, ResolvedDay>,
+): DatedTime[] {
   return rows.flatMap(({ line, time }) => {
     const day = days.get(time.dateText ?? '');
-    if (!day || day.isFestivalDay || time.isTimestamp || time.startMinutes === null) {
+    if (
+      !day ||
+      day.isFestivalDay ||
+      time.isTimestamp ||
+      time.startMinutes === null
+    ) {
       return [];
     }
     const text = `${time.dateText} ${time.clockText}`;
@@ -94,7 +107,10 @@ function assertHalfDayIsKnown(rows: LocalRow[]): void {
     ({ time }) => time.startMinutes !== null && !time.isTimestamp,
   );
   const ambiguous = clockRows.find(({ time }) => /^\d\b/.test(time.clockText));
-  if (ambiguous && !clockRows.some(({ time }) => hasExplicitHalfDay(time.clockText))) {
+  if (
+    ambiguous &&
+    !clockRows.some(({ time }) => hasExplicitHalfDay(time.clockText))
+  ) {
     throw new ScheduleError(
       'meridiem_required',
       'times must have am or pm, or use the 24-hour clock',
@@ -103,7 +119,10 @@ function assertHalfDayIsKnown(rows: LocalRow[]): void {
   }
 }
 
-function getFirstDay(row: ScheduleRow, startDate: string | undefined): ResolvedDay {
+function getFirstDay(
+  row: ScheduleRow,
+  startDate: string | undefined,
+): ResolvedDay {
   if (!startDate) {
     throw new ScheduleError(
       'start_date_required',
@@ -114,7 +133,11 @@ function getFirstDay(row: ScheduleRow, startDate: string | undefined): ResolvedD
   return { date: startDate, isFestivalDay: true };
 }
 
-function resolveLocalTime(time: LocalTime, day: ResolvedDay, timeZone: string): SetTime {
+function resolveLocalTime(
+  time: LocalTime,
+  day: ResolvedDay,
+  timeZone: string,
+): SetTime {
   if (time.startMinutes === null) {
     return { date: day.date, startsAt: null, endsAt: null };
   }
@@ -124,8 +147,13 @@ function resolveLocalTime(time: LocalTime, day: ResolvedDay, timeZone: string): 
   return buildSetTime(startsAt, time.end, timeZone);
 }
 
-function buildSetTime(startsAt: Date, end: Date | number | null, timeZone: string): SetTime {
-  const endsAt = typeof end === 'number' ? getNextInstant(startsAt, end, timeZone) : end;
+function buildSetTime(
+  startsAt: Date,
+  end: Date | number | null,
+  timeZone: string,
+): SetTime {
+  const endsAt =
+    typeof end === 'number' ? getNextInstant(startsAt, end, timeZone) : end;
   return {
     date: getFestivalDate(startsAt, timeZone),
     startsAt,

@@ -25,7 +25,8 @@ const TIMESTAMP = new RegExp(
   String.raw`^(.*?\d.*?)(?:T|,?\s+(?:at\s+)?)(${CLOCK_RANGE_PATTERN})(?:\.\d+)?$`,
   'i',
 );
-const ZONED_TIMESTAMP = /^(\d{4}-\d\d-\d\d)[T ](\d\d:[\d:.]+) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)$/;
+const ZONED_TIMESTAMP =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:[\d:.]+) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)$/;
 
 /** Returns null when the row's time is unreadable. */
 export function parseRowTime(row: ScheduleRow): RowTime | null {
@@ -39,8 +40,12 @@ export function parseRowTime(row: ScheduleRow): RowTime | null {
     return { type: 'instant', startsAt, end: parseEnd(row.end, null) };
   }
   const timestamp = splitTimestamp(start);
-  const isDateOnly = !timestamp && parseClockRange(start) === null && parseDayLabel(start) !== null;
-  const dateText = timestamp?.dateText ?? (isDateOnly ? start : removeTime(row.date));
+  const isDateOnly =
+    !timestamp &&
+    parseClockRange(start) === null &&
+    parseDayLabel(start) !== null;
+  const dateText =
+    timestamp?.dateText ?? (isDateOnly ? start : removeTime(row.date));
   const clockText = timestamp?.clockText ?? (isDateOnly ? '' : start);
   const range = parseClockRange(clockText);
   if (!range && !isUnknownValue(clockText)) {
@@ -57,7 +62,10 @@ export function parseRowTime(row: ScheduleRow): RowTime | null {
 }
 
 /** An unreadable end leaves the set without one; the start alone places it. */
-function parseEnd(text: string, range: ClockRange | null): Date | number | null {
+function parseEnd(
+  text: string,
+  range: ClockRange | null,
+): Date | number | null {
   const clockText = splitTimestamp(text)?.clockText ?? text;
   return (
     parseInstant(text) ??
@@ -77,7 +85,9 @@ function parseInstant(text: string): Date | null {
   return instant.isValid ? instant.toJSDate() : null;
 }
 
-function splitTimestamp(text: string): { dateText: string; clockText: string } | null {
+function splitTimestamp(
+  text: string,
+): { dateText: string; clockText: string } | null {
   const [, dateText = '', clockText = ''] = TIMESTAMP.exec(text) ?? [];
   return !parseClockRange(text) && parseDayLabel(dateText)
     ? { dateText, clockText }
