@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Show } from '../../model/show';
+import type { Show } from '../../api/generated';
 import type { Account } from './accounts';
 
 export type ShowInput = Partial<Show>;

@@ -1,4 +1,4 @@
-import type { Show } from '../../model/show';
+import type { Show } from '../../api/generated';
 import type { Account } from '../client/accounts';
 import type { StackAddresses } from '../stack/startStack';
 

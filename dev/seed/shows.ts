@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import dayjs from 'dayjs';
-import type { Show } from '../../model/show';
+import type { Show } from '../../api/generated';
 import type { Account } from '../client/accounts';
 import {
   createShow,
