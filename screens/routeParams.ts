@@ -4,7 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ShowFields } from '../model/show';
+import type { FestivalFields, ShowFields } from '../model/show';
 import type { FestivalRouteParams } from './festivals/routeParams';
 import type { FriendRouteParams } from './friends/routeParams';
 import type { ImportRouteParams } from './imports/routeParams';
@@ -19,11 +19,13 @@ export interface ConfirmationLink {
 
 export interface NewShowParams {
   /** The editor opens its details form when the artist or the date is missing. */
-  prefill: Partial<ShowFields>;
+  prefill: Partial<ShowFields & FestivalFields>;
   /** Opens the details form even when prefill is complete. */
   isManual?: boolean;
   /** Adds "Save and log another", which returns to the Log tab. */
   canLogAnother?: boolean;
+  /** The friend's show, when saving accepts its suggestion. */
+  suggestedShowId?: string;
 }
 
 export type ShareImageParams =

@@ -27,7 +27,7 @@ interface ShowTicketProps {
 }
 
 /** One of the user's own tickets. It reads the store itself, so an edit renders only this ticket. */
-export const ShowTicket = memo(function ShowTicket({
+export const ShowTicket = memo(function ShowTicketView({
   showId,
   width,
   onPress,

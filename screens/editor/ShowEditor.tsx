@@ -36,13 +36,14 @@ interface ShowEditorProps extends Partial<NewShowParams> {
 export function ShowEditor({
   existingShow,
   prefill,
+  suggestedShowId,
   isManual = false,
   canLogAnother = false,
 }: ShowEditorProps): ReactElement {
   const navigation =
     useNavigation<NativeStackNavigationProp<RootStackParams>>();
   const { haptics } = usePlatform();
-  const form = useShowForm(existingShow, prefill);
+  const form = useShowForm({ existingShow, prefill, suggestedShowId });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.hasChanges);
   const deleteSheet = useDisclosure();
   const [isEventOpen, setIsEventOpen] = useState(
@@ -50,7 +51,7 @@ export function ShowEditor({
   );
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const problems = hasTriedSaving ? form.problems : [];
-  const isFestivalSet = Boolean(existingShow?.festivalSetId);
+  const isFestivalSet = Boolean((existingShow ?? prefill)?.festivalSetId);
 
   const save = useAsyncAction(async (nextTab: 'Archive' | 'Log') => {
     setHasTriedSaving(true);

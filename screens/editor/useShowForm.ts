@@ -19,6 +19,7 @@ import { ShowNotFoundError } from '../../store/shows/errors';
 import { selectDefaultKind } from '../../store/shows/selectors';
 import { createShow, updateShow } from '../../store/shows/thunks';
 import { usePhotoUri } from '../../store/usePhotoUri';
+import type { NewShowParams } from '../routeParams';
 
 const EMPTY_FIELDS: ShowFields = {
   artistName: '',
@@ -37,6 +38,10 @@ const EMPTY_FIELDS: ShowFields = {
   taggedUserIds: [],
 };
 
+interface ShowFormOptions extends Partial<NewShowParams> {
+  existingShow?: DiaryShow;
+}
+
 export interface ShowForm {
   fields: ShowFields;
   designSeed: number;
@@ -50,10 +55,11 @@ export interface ShowForm {
 }
 
 /** The editor's state, for existingShow or else for a new show that starts from prefill. */
-export function useShowForm(
-  existingShow: DiaryShow | undefined,
-  prefill: Partial<ShowFields> = {},
-): ShowForm {
+export function useShowForm({
+  existingShow,
+  prefill,
+  suggestedShowId,
+}: ShowFormOptions): ShowForm {
   const dispatch = useAppDispatch();
   const [designSeed] = useState(existingShow?.designSeed ?? createDesignSeed);
   const [draft, dispatchDraft] = useReducer(
@@ -81,8 +87,10 @@ export function useShowForm(
   }
 
   function createFromDraft(): Promise<string> {
-    const newShow = { ...existingShow, ...getDraftFields(draft) };
-    return dispatch(createShow({ ...newShow, kind, designSeed, photoUri }));
+    const newShow = { ...prefill, ...existingShow, ...getDraftFields(draft) };
+    return dispatch(
+      createShow({ ...newShow, kind, designSeed, photoUri, suggestedShowId }),
+    );
   }
 
   async function saveShow(): Promise<string> {
