@@ -1,0 +1,91 @@
+import type { DiaryShow } from '../show';
+import { formatFestivalTitle } from '../ticket/ticketFacts';
+import { addToGroup, findMostFrequent, selectLargestGroups, type ShowGroups } from './groups';
+
+export interface RankedEntry {
+  key: string;
+  name: string;
+  /** Empty for an artist, and when it is unknown. */
+  city: string;
+  shows: DiaryShow[];
+}
+
+export interface Ranking {
+  /** Counts every artist, venue or festival, also those below the limit. */
+  distinctCount: number;
+  /** Most shows first. With shows sorted newest first, the one seen last wins a tie. */
+  entries: RankedEntry[];
+}
+
+type EntryLabel = Pick<RankedEntry, 'name' | 'city'>;
+
+function rankGroups(groups: ShowGroups, limit: number, getLabel: (shows: DiaryShow[], key: string) => EntryLabel): Ranking {
+  return {
+    distinctCount: groups.size,
+    entries: selectLargestGroups(groups, limit).map(([key, shows]) => ({ key, shows, ...getLabel(shows, key) })),
+  };
+}
+
+function getArtistSpelling(show: DiaryShow, artistKey: string): string {
+  const supportIndex = show.supportingArtistKeys.indexOf(artistKey);
+  return show.supportingArtists[supportIndex] ?? show.artistName;
+}
+
+/** A supporting artist counts like a headliner. */
+export function rankArtists(shows: readonly DiaryShow[], limit: number): Ranking {
+  const groups: ShowGroups = new Map();
+  shows.forEach(show => {
+    addToGroup(groups, show.artistKey, show);
+    if (show.supportingArtistKeys.length > 0) {
+      show.supportingArtistKeys.forEach(key => addToGroup(groups, key, show));
+    }
+  });
+  return rankGroups(groups, limit, (artistShows, key) => ({
+    name: findMostFrequent(artistShows.map(show => getArtistSpelling(show, key))),
+    city: '',
+  }));
+}
+
+/** Maps each venue name to its only known city, or to null when it has several. */
+function findOnlyCityKeys(shows: readonly DiaryShow[]): Map<string, string | null> {
+  const cityKeys = new Map<string, string | null>();
+  shows.forEach(({ venueKey, cityKey }) => {
+    const knownCityKey = cityKeys.get(venueKey);
+    if (cityKey !== '' && knownCityKey !== cityKey) {
+      cityKeys.set(venueKey, knownCityKey === undefined ? cityKey : null);
+    }
+  });
+  return cityKeys;
+}
+
+/** One name in two cities is two venues. A show without a city joins its venue unless that is ambiguous. */
+export function rankVenues(shows: readonly DiaryShow[], limit: number): Ranking {
+  const onlyCityKeys = findOnlyCityKeys(shows);
+  const groups: ShowGroups = new Map();
+  shows.forEach(show => {
+    const { venueKey } = show;
+    if (venueKey !== '') {
+      const isAmbiguous = onlyCityKeys.get(venueKey) === null;
+      // A normalized name contains no line break.
+      addToGroup(groups, isAmbiguous ? `${venueKey}\n${show.cityKey}` : venueKey, show);
+    }
+  });
+  return rankGroups(groups, limit, venueShows => ({
+    name: findMostFrequent(venueShows.map(show => show.venueName)),
+    city: findMostFrequent(venueShows.map(show => show.city).filter(Boolean)),
+  }));
+}
+
+/** Ranks editions by their circled sets. */
+export function rankFestivals(shows: readonly DiaryShow[], limit: number): Ranking {
+  const groups: ShowGroups = new Map();
+  shows.forEach(show => {
+    if (show.festivalEditionId !== null) {
+      addToGroup(groups, show.festivalEditionId, show);
+    }
+  });
+  return rankGroups(groups, limit, ([set]) => ({
+    name: set?.festival ? formatFestivalTitle(set.festival) : '',
+    city: set?.festival?.city ?? '',
+  }));
+}
