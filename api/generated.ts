@@ -5,6 +5,8 @@ export const addTagTypes = [
   "Pages",
   "Account",
   "Friends",
+  "Account deletion",
+  "Links",
   "Shows",
   "Media",
   "SetlistSearch",
@@ -81,6 +83,38 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Account", "Friends"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["Account deletion"],
+      }),
+      getOperatorLinks: build.query<
+        GetOperatorLinksApiResponse,
+        GetOperatorLinksApiArg
+      >({
+        query: () => ({ url: `/links` }),
+        providesTags: ["Links"],
+      }),
+      getDeletionPage: build.query<
+        GetDeletionPageApiResponse,
+        GetDeletionPageApiArg
+      >({
+        query: () => ({ url: `/delete-account` }),
+        providesTags: ["Pages"],
+      }),
+      submitDeletionPage: build.mutation<
+        SubmitDeletionPageApiResponse,
+        SubmitDeletionPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/delete-account`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Pages"],
       }),
       pullShows: build.query<PullShowsApiResponse, PullShowsApiArg>({
         query: (queryArg) => ({
@@ -347,6 +381,20 @@ export type UpdateAccountApiArg = {
   "Idempotency-Key"?: string;
   accountChanges: AccountChanges;
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type GetOperatorLinksApiResponse =
+  /** status 200 Success */ OperatorLinks;
+export type GetOperatorLinksApiArg = void;
+export type GetDeletionPageApiResponse = /** status 200 Success */ string;
+export type GetDeletionPageApiArg = void;
+export type SubmitDeletionPageApiResponse = /** status 200 Success */ string;
+export type SubmitDeletionPageApiArg = {
+  body: {
+    email?: string;
+    code?: string;
+  };
+};
 export type PullShowsApiResponse = /** status 200 Success */ ShowPull;
 export type PullShowsApiArg = {
   /** From the previous pull; omitted or empty for the first. */
@@ -586,6 +634,11 @@ export type AccountChanges = {
   /** A photoKey from POST /media. */
   avatarKey?: string | null;
   requiresFollowApproval?: boolean;
+};
+export type OperatorLinks = {
+  privacyUrl: string | null;
+  termsUrl: string | null;
+  contactUrl: string | null;
 };
 export type DatePrecision = "day" | "month" | "year";
 export type ShowFestival = {
@@ -836,6 +889,12 @@ export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  useDeleteAccountMutation,
+  useGetOperatorLinksQuery,
+  useLazyGetOperatorLinksQuery,
+  useGetDeletionPageQuery,
+  useLazyGetDeletionPageQuery,
+  useSubmitDeletionPageMutation,
   usePullShowsQuery,
   useLazyPullShowsQuery,
   useGetShowQuery,

@@ -21,7 +21,12 @@ interface AvatarProps {
 export function Avatar({ user, size }: AvatarProps): ReactElement {
   const photo = usePhotoUri({ photoKey: user.avatarKey ?? null }, 'thumbnail');
   const { palette } = getTicketDesign(hashText(user.id));
-  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: palette.background };
+  const disc = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: palette.background,
+  };
   const letter = { color: palette.foreground, fontSize: size * 0.46 };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
@@ -30,7 +35,13 @@ export function Avatar({ user, size }: AvatarProps): ReactElement {
           {getInitial(user.handle)}
         </Text>
       ) : (
-        <Image testID="avatar-photo" source={{ uri: photo.uri }} resizeMode="cover" accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+        <Image
+          testID="avatar-photo"
+          source={{ uri: photo.uri }}
+          resizeMode="cover"
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <Ring $size={size} />
     </View>

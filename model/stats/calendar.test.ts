@@ -1,5 +1,10 @@
 import { buildShow } from '../../test/support/buildShow';
-import { buildTimeline, findBiggestYear, groupByMonth, groupByYear } from './calendar';
+import {
+  buildTimeline,
+  findBiggestYear,
+  groupByMonth,
+  groupByYear,
+} from './calendar';
 
 function groupYears(...years: number[]) {
   return groupByYear(years.map(year => buildShow({ date: `${year}-01-01` })));
@@ -20,9 +25,15 @@ it('counts a month-only show in its month', () => {
 it.each([
   ['pads a single year to five', [2026], [2022, 2023, 2024, 2025, 2026]],
   ['fills a short gap', [2026, 2021], [2021, 2022, 2023, 2024, 2025, 2026]],
-  ['skips a long gap', [2026, 2022, 1969], [1969, 2022, 2023, 2024, 2025, 2026]],
+  [
+    'skips a long gap',
+    [2026, 2022, 1969],
+    [1969, 2022, 2023, 2024, 2025, 2026],
+  ],
 ])('buildTimeline %s', (_title, years, expectedYears) => {
-  expect(buildTimeline(groupYears(...years)).map(({ year }) => year)).toEqual(expectedYears);
+  expect(buildTimeline(groupYears(...years)).map(({ year }) => year)).toEqual(
+    expectedYears,
+  );
 });
 
 it.each([

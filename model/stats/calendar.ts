@@ -38,7 +38,9 @@ export function groupByMonth(yearShows: readonly DiaryShow[]): MonthGroups {
   const withoutMonth: DiaryShow[] = [];
   for (const show of yearShows) {
     const monthIndex = Number(show.date.slice(5, 7)) - 1;
-    (show.datePrecision === 'year' ? withoutMonth : months[monthIndex])?.push(show);
+    (show.datePrecision === 'year' ? withoutMonth : months[monthIndex])?.push(
+      show,
+    );
   }
   return { months, withoutMonth };
 }
@@ -52,7 +54,10 @@ export function buildTimeline(years: readonly YearGroup[]): YearGroup[] {
   years.forEach((group, index) => {
     timeline.push(group);
     const previousYear = years[index + 1]?.year;
-    const emptyYearCount = previousYear === undefined ? MIN_TIMELINE_YEARS - timeline.length : group.year - previousYear - 1;
+    const emptyYearCount =
+      previousYear === undefined
+        ? MIN_TIMELINE_YEARS - timeline.length
+        : group.year - previousYear - 1;
     if (emptyYearCount <= MAX_TIMELINE_GAP_YEARS) {
       for (let offset = 1; offset <= emptyYearCount; offset += 1) {
         timeline.push({ year: group.year - offset, shows: [] });
@@ -64,6 +69,10 @@ export function buildTimeline(years: readonly YearGroup[]): YearGroup[] {
 
 /** Returns the year with more shows than any other, or null when there is no other year or a tie. */
 export function findBiggestYear(years: readonly YearGroup[]): number | null {
-  const [first, second] = [...years].sort((left, right) => right.shows.length - left.shows.length);
-  return first && second && first.shows.length > second.shows.length ? first.year : null;
+  const [first, second] = [...years].sort(
+    (left, right) => right.shows.length - left.shows.length,
+  );
+  return first && second && first.shows.length > second.shows.length
+    ? first.year
+    : null;
 }

@@ -3,7 +3,11 @@ import type { DiaryShow } from '../show';
 /** Shows by key. Keys and shows keep the order in which they were added. */
 export type ShowGroups<Key = string> = Map<Key, DiaryShow[]>;
 
-export function addToGroup<Key>(groups: ShowGroups<Key>, key: Key, show: DiaryShow): void {
+export function addToGroup<Key>(
+  groups: ShowGroups<Key>,
+  key: Key,
+  show: DiaryShow,
+): void {
   const group = groups.get(key);
   if (group === undefined) {
     groups.set(key, [show]);
@@ -13,14 +17,19 @@ export function addToGroup<Key>(groups: ShowGroups<Key>, key: Key, show: DiarySh
 }
 
 /** Returns the largest groups first; the earlier group wins a tie. */
-export function selectLargestGroups<Key>(groups: ShowGroups<Key>, limit: number): [Key, DiaryShow[]][] {
+export function selectLargestGroups<Key>(
+  groups: ShowGroups<Key>,
+  limit: number,
+): [Key, DiaryShow[]][] {
   // Sorting thousands of artists to keep ten costs more than the rest of Stats.
   let largest: [Key, DiaryShow[]][] = [];
   let sizeToExceed = 0;
   groups.forEach((shows, key) => {
     if (shows.length > sizeToExceed) {
       largest.push([key, shows]);
-      largest = largest.sort((left, right) => right[1].length - left[1].length).slice(0, limit);
+      largest = largest
+        .sort((left, right) => right[1].length - left[1].length)
+        .slice(0, limit);
       sizeToExceed = largest[limit - 1]?.[1].length ?? 0;
     }
   });

@@ -1,6 +1,11 @@
 import type { DiaryShow } from '../show';
 import { formatFestivalTitle } from '../ticket/ticketFacts';
-import { addToGroup, findMostFrequent, selectLargestGroups, type ShowGroups } from './groups';
+import {
+  addToGroup,
+  findMostFrequent,
+  selectLargestGroups,
+  type ShowGroups,
+} from './groups';
 
 export interface RankedEntry {
   key: string;
@@ -19,10 +24,18 @@ export interface Ranking {
 
 type EntryLabel = Pick<RankedEntry, 'name' | 'city'>;
 
-function rankGroups(groups: ShowGroups, limit: number, getLabel: (shows: DiaryShow[], key: string) => EntryLabel): Ranking {
+function rankGroups(
+  groups: ShowGroups,
+  limit: number,
+  getLabel: (shows: DiaryShow[], key: string) => EntryLabel,
+): Ranking {
   return {
     distinctCount: groups.size,
-    entries: selectLargestGroups(groups, limit).map(([key, shows]) => ({ key, shows, ...getLabel(shows, key) })),
+    entries: selectLargestGroups(groups, limit).map(([key, shows]) => ({
+      key,
+      shows,
+      ...getLabel(shows, key),
+    })),
   };
 }
 
@@ -32,7 +45,10 @@ function getArtistSpelling(show: DiaryShow, artistKey: string): string {
 }
 
 /** A supporting artist counts like a headliner. */
-export function rankArtists(shows: readonly DiaryShow[], limit: number): Ranking {
+export function rankArtists(
+  shows: readonly DiaryShow[],
+  limit: number,
+): Ranking {
   const groups: ShowGroups = new Map();
   shows.forEach(show => {
     addToGroup(groups, show.artistKey, show);
@@ -41,13 +57,17 @@ export function rankArtists(shows: readonly DiaryShow[], limit: number): Ranking
     }
   });
   return rankGroups(groups, limit, (artistShows, key) => ({
-    name: findMostFrequent(artistShows.map(show => getArtistSpelling(show, key))),
+    name: findMostFrequent(
+      artistShows.map(show => getArtistSpelling(show, key)),
+    ),
     city: '',
   }));
 }
 
 /** Maps each venue name to its only known city, or to null when it has several. */
-function findOnlyCityKeys(shows: readonly DiaryShow[]): Map<string, string | null> {
+function findOnlyCityKeys(
+  shows: readonly DiaryShow[],
+): Map<string, string | null> {
   const cityKeys = new Map<string, string | null>();
   shows.forEach(({ venueKey, cityKey }) => {
     const knownCityKey = cityKeys.get(venueKey);
@@ -59,7 +79,10 @@ function findOnlyCityKeys(shows: readonly DiaryShow[]): Map<string, string | nul
 }
 
 /** One name in two cities is two venues. A show without a city joins its venue unless that is ambiguous. */
-export function rankVenues(shows: readonly DiaryShow[], limit: number): Ranking {
+export function rankVenues(
+  shows: readonly DiaryShow[],
+  limit: number,
+): Ranking {
   const onlyCityKeys = findOnlyCityKeys(shows);
   const groups: ShowGroups = new Map();
   shows.forEach(show => {
@@ -67,7 +90,11 @@ export function rankVenues(shows: readonly DiaryShow[], limit: number): Ranking 
     if (venueKey !== '') {
       const isAmbiguous = onlyCityKeys.get(venueKey) === null;
       // A normalized name contains no line break.
-      addToGroup(groups, isAmbiguous ? `${venueKey}\n${show.cityKey}` : venueKey, show);
+      addToGroup(
+        groups,
+        isAmbiguous ? `${venueKey}\n${show.cityKey}` : venueKey,
+        show,
+      );
     }
   });
   return rankGroups(groups, limit, venueShows => ({
@@ -77,7 +104,10 @@ export function rankVenues(shows: readonly DiaryShow[], limit: number): Ranking 
 }
 
 /** Ranks editions by their circled sets. */
-export function rankFestivals(shows: readonly DiaryShow[], limit: number): Ranking {
+export function rankFestivals(
+  shows: readonly DiaryShow[],
+  limit: number,
+): Ranking {
   const groups: ShowGroups = new Map();
   shows.forEach(show => {
     if (show.festivalEditionId !== null) {

@@ -11,18 +11,36 @@ function getStats(shows: Partial<DiaryShow>[], now = NOW) {
   return computeStats(shows.map(buildShow).sort(compareNewestFirst), now);
 }
 
-function buildSet(date: string, upcomingUntil: string, festivalEditionId = 'harbor') {
+function buildSet(
+  date: string,
+  upcomingUntil: string,
+  festivalEditionId = 'harbor',
+) {
   const year = Number(date.slice(0, 4));
-  const festival = { name: 'Harbor Lights', year, city: 'Portland', startDate: date, endDate: date, stage: null, upcomingUntil };
+  const festival = {
+    name: 'Harbor Lights',
+    year,
+    city: 'Portland',
+    startDate: date,
+    endDate: date,
+    stage: null,
+    upcomingUntil,
+  };
   return { date, festivalEditionId, festival };
 }
 
 function summarize({ entries }: Ranking) {
-  return entries.map(({ name, city, shows }) => `${name}|${city}|${shows.length}`);
+  return entries.map(
+    ({ name, city, shows }) => `${name}|${city}|${shows.length}`,
+  );
 }
 
 it('returns empty stats without shows', () => {
-  expect(getStats([])).toMatchObject({ showCount: 0, years: [], artists: { distinctCount: 0, entries: [] } });
+  expect(getStats([])).toMatchObject({
+    showCount: 0,
+    years: [],
+    artists: { distinctCount: 0, entries: [] },
+  });
 });
 
 it('leaves out a set that has not started', () => {
@@ -54,19 +72,33 @@ it('merges spelling variants under the most frequent spelling', () => {
 });
 
 it('counts supporting artists as artists, and their night once', () => {
-  const stats = getStats([{ supportingArtists: ['MUNA', 'muna', 'Phoebe Bridgers'] }]);
-  expect(summarize(stats.artists).map(line => line.toLowerCase())).toEqual(['phoebe bridgers||1', 'muna||1']);
-  expect(summarize(stats.venues)).toEqual(['Red Rocks Amphitheatre|Morrison|1']);
+  const stats = getStats([
+    { supportingArtists: ['MUNA', 'muna', 'Phoebe Bridgers'] },
+  ]);
+  expect(summarize(stats.artists).map(line => line.toLowerCase())).toEqual([
+    'phoebe bridgers||1',
+    'muna||1',
+  ]);
+  expect(summarize(stats.venues)).toEqual([
+    'Red Rocks Amphitheatre|Morrison|1',
+  ]);
 });
 
 it('separates one venue name in two cities', () => {
   const cities = ['Detroit', 'Philadelphia', 'Philadelphia'];
-  const stats = getStats(cities.map(city => ({ venueName: 'The Fillmore', city })));
-  expect(summarize(stats.venues)).toEqual(['The Fillmore|Philadelphia|2', 'The Fillmore|Detroit|1']);
+  const stats = getStats(
+    cities.map(city => ({ venueName: 'The Fillmore', city })),
+  );
+  expect(summarize(stats.venues)).toEqual([
+    'The Fillmore|Philadelphia|2',
+    'The Fillmore|Detroit|1',
+  ]);
 });
 
 it('adds a show without a city to the only venue of that name', () => {
-  const stats = getStats(['', '', 'London'].map(city => ({ venueName: 'Roundhouse', city })));
+  const stats = getStats(
+    ['', '', 'London'].map(city => ({ venueName: 'Roundhouse', city })),
+  );
   expect(summarize(stats.venues)).toEqual(['Roundhouse|London|3']);
 });
 
@@ -75,26 +107,41 @@ it('ranks no venue for a show without one', () => {
 });
 
 it('lists five festivals and counts them all', () => {
-  const sets = [...'abcdef'].map(id => buildSet('2025-07-18', '2025-07-18T20:00:00Z', id));
+  const sets = [...'abcdef'].map(id =>
+    buildSet('2025-07-18', '2025-07-18T20:00:00Z', id),
+  );
   const { festivals } = getStats(sets);
   expect([festivals.entries.length, festivals.distinctCount]).toEqual([5, 6]);
 });
 
 it('groups ratings from four stars down to unrated', () => {
   const { ratings } = getStats([4, 4, 1, null].map(stars => ({ stars })));
-  expect(ratings.map(({ stars, shows }) => [stars, shows.length])).toEqual([[4, 2], [3, 0], [2, 0], [1, 1], [null, 1]]);
+  expect(ratings.map(({ stars, shows }) => [stars, shows.length])).toEqual([
+    [4, 2],
+    [3, 0],
+    [2, 0],
+    [1, 1],
+    [null, 1],
+  ]);
 });
 
 it('agrees with a full sort on the ten largest artist counts', async () => {
   await fc.assert(
-    fc.property(fc.array(fc.nat(25), { maxLength: 120, size: 'max' }), artistNumbers => {
-      const expectedCounts = [...new Set(artistNumbers)]
-        .map(number => artistNumbers.filter(other => other === number).length)
-        .sort((left, right) => right - left)
-        .slice(0, 10);
-      const { artists } = getStats(artistNumbers.map(number => ({ artistName: `Band ${number}` })));
-      expect(artists.entries.map(entry => entry.shows.length)).toEqual(expectedCounts);
-    }),
+    fc.property(
+      fc.array(fc.nat(25), { maxLength: 120, size: 'max' }),
+      artistNumbers => {
+        const expectedCounts = [...new Set(artistNumbers)]
+          .map(number => artistNumbers.filter(other => other === number).length)
+          .sort((left, right) => right - left)
+          .slice(0, 10);
+        const { artists } = getStats(
+          artistNumbers.map(number => ({ artistName: `Band ${number}` })),
+        );
+        expect(artists.entries.map(entry => entry.shows.length)).toEqual(
+          expectedCounts,
+        );
+      },
+    ),
     { seed: 6, numRuns: 50 },
   );
 });
@@ -109,10 +156,17 @@ it.each([
     const { years } = require('./stats').computeStats(${JSON.stringify(shows)}, new Date('${now}'));
     const getMonthIndex = shows => require('./calendar').groupByMonth(shows).months.findIndex(month => month.length > 0);
     console.log(JSON.stringify(years.map(({ year, shows }) => [year, getMonthIndex(shows)])));`;
-  const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
-    cwd: __dirname,
-    env: { ...process.env, TZ: timeZone },
-    encoding: 'utf8',
-  });
-  expect(JSON.parse(output)).toEqual([[2027, 0], [2026, 11]]);
+  const output = execFileSync(
+    process.execPath,
+    ['--require', 'tsx/cjs', '--eval', script],
+    {
+      cwd: __dirname,
+      env: { ...process.env, TZ: timeZone },
+      encoding: 'utf8',
+    },
+  );
+  expect(JSON.parse(output)).toEqual([
+    [2027, 0],
+    [2026, 11],
+  ]);
 });

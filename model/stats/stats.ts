@@ -1,6 +1,11 @@
 import { isUpcoming, type DiaryShow } from '../show';
 import { groupByYear, type YearGroup } from './calendar';
-import { rankArtists, rankFestivals, rankVenues, type Ranking } from './rankings';
+import {
+  rankArtists,
+  rankFestivals,
+  rankVenues,
+  type Ranking,
+} from './rankings';
 
 export interface RatingGroup {
   /** Null for the unrated shows. */
@@ -23,12 +28,18 @@ const TOP_ARTIST_COUNT = 10;
 const TOP_VENUE_COUNT = 10;
 const TOP_FESTIVAL_COUNT = 5;
 
-export function filterAttended(shows: readonly DiaryShow[], now: Date): DiaryShow[] {
+export function filterAttended(
+  shows: readonly DiaryShow[],
+  now: Date,
+): DiaryShow[] {
   return shows.filter(show => !isUpcoming(show, now));
 }
 
 function groupByRating(shows: readonly DiaryShow[]): RatingGroup[] {
-  const groups = [null, 1, 2, 3, 4].map((stars): RatingGroup => ({ stars, shows: [] }));
+  const groups = [null, 1, 2, 3, 4].map((stars): RatingGroup => ({
+    stars,
+    shows: [],
+  }));
   shows.forEach(show => groups[show.stars ?? 0]?.shows.push(show));
   return groups.reverse();
 }

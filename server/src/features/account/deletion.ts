@@ -1,0 +1,93 @@
+import { rm } from 'node:fs/promises';
+import { eq, sql } from 'drizzle-orm';
+import type { Config } from '../../config.ts';
+import type { AppContext } from '../../context.ts';
+import {
+  type Database,
+  queryRows,
+  runInTransaction,
+} from '../../db/database.ts';
+import { invites } from '../../db/schema/social.ts';
+import { emailCodes, users } from '../../db/schema/users.ts';
+import { getUserMediaDirectory } from '../media/storage.ts';
+
+/** Removes everything of the user's, and leaves an anonymous `deleted` row under the same id. */
+export async function deleteAccount(
+  context: AppContext,
+  userId: string,
+): Promise<void> {
+  await runInTransaction(context.pool, db => deleteAccountRows(db, userId));
+  try {
+    await deleteAccountFiles(context.config, userId);
+  } catch (err) {
+    // The account is gone and nothing serves the files; purgeDeletedAccountsJob retries.
+    context.logger.error(
+      { err },
+      'media directory of a deleted account was not removed',
+    );
+  }
+}
+
+export function deleteAccountFiles(
+  config: Config,
+  userId: string,
+): Promise<void> {
+  return rm(getUserMediaDirectory(config, userId), {
+    recursive: true,
+    force: true,
+  });
+}
+
+/** Needs a transaction. Safe to repeat. */
+export async function deleteAccountRows(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
+  if (!user) {
+    return;
+  }
+  await detachFromFriends(db, userId);
+  await db
+    .update(invites)
+    .set({ state: 'expired', claimedBy: null })
+    .where(eq(invites.inviterId, userId));
+  if (user.email !== null) {
+    await db.delete(emailCodes).where(eq(emailCodes.email, user.email));
+  }
+  // Every table that belongs to a user cascades from this row, so a new table needs no code here.
+  await db.delete(users).where(eq(users.id, userId));
+  await db.insert(users).values({
+    id: userId,
+    // Longer than a valid handle, so nobody can have chosen it.
+    handle: `deleted_${userId}`,
+    status: 'deleted',
+    createdAt: user.status === 'deleted' ? user.createdAt : new Date(),
+  });
+}
+
+/** Handles the references that no foreign key covers. */
+async function detachFromFriends(db: Database, userId: string): Promise<void> {
+  // A new revision makes the friends' phones pull these shows without the tag.
+  await queryRows(
+    db,
+    sql`with tagged as (
+          select shows.id, shows.user_id from show_mates join shows on shows.id = show_id
+          where mate_user_id = ${userId}
+        ), owners as (
+          update users set revision = revision + 1 where id in (select user_id from tagged)
+          returning id, revision
+        )
+        update shows set revision = owners.revision from owners
+        where shows.user_id = owners.id and shows.id in (select id from tagged)`,
+  );
+  await queryRows(
+    db,
+    sql`update shows set suggested_show_id = null
+        where suggested_show_id in (select id from shows where user_id = ${userId})`,
+  );
+}
