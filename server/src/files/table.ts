@@ -23,3 +23,9 @@ export class RowLimitError extends Error {
     super(`the table has more than maxRowCount (${maxRowCount}) rows`);
   }
 }
+
+export interface Sheet {
+  /** Null for delimited text. */
+  name: string | null;
+  rows: TableRow[];
+}

@@ -1,0 +1,150 @@
+import { normalizeName } from '../../shows/names.ts';
+import { findMonth } from './monthNames.ts';
+
+export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** A part is 0 when it is unknown. year can have two digits, which its string keeps. */
+export interface DateParts {
+  year: string;
+  month: number;
+  day: number;
+}
+
+/** One reading under "any", or one per order when the order decides. */
+export type DateReadings = Partial<Record<DateOrder | 'any', DateParts>>;
+
+const TIME_PATTERN =
+  /(?:(?<=\d)t|\b)\d{1,2}(?::\d\d){1,2}(?:\.\d+)? ?(?:[ap]\.?m\.?|z|[+-]\d\d:?\d\d)?|\b\d{1,2}(?:\.\d\d)? ?[ap]\.?m\b|\b\d{1,2} ?h ?\d{0,2}\b|(?:gmt|utc) ?[+-][\d:]+/g;
+/** "-/07/2022", "??.??.2019" and "2019-xx-xx". */
+const UNKNOWN_PART_PATTERN = /(?<![^/. ])-{1,2}(?=[/.])|\b[x_]{1,2}\b|\?+(?=[/.-])/g;
+/** The end of "24-26/06/2016" and of "24.-26.06.2016". */
+const DAY_RANGE_PATTERN = /^(\d{1,2})\.?-\d{1,2}(?=([/.])\d{1,2}\2\d)/;
+const MONTH_DAY_RANGE_PATTERN = /^(\d{1,2}\/\d{1,2})-\d{1,2}(?=\/\d)/;
+const YEARLESS_RANGE_PATTERN = /\p{L}\.? \d+ ?[-&] ?\d+$|\p{L}\.?$/u;
+/** In "mar. 4 juil." and "mar, 4 de julio", "mar" is Tuesday and not March. */
+const TUESDAY_PATTERN = /^mar\W+(?=\d+(?:er)? (?!to |and )\p{L}|\d+[/.]\d)/u;
+const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+const DAY_MS = 86_400_000;
+
+/**
+ * Reads a date as people write it; a range gives its first day.
+ * Returns null when text is no date.
+ */
+export function readDateText(
+  text: string,
+): DateReadings | null {
+  if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
+    return readSerialNumber(parseInt(text, 10));
+  }
+  const dateText = normalizeName(text)
+    .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
+    .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1/$2/$3')
+    .replace(TUESDAY_PATTERN, '')
+    .replace(TIME_PATTERN, ' ')
+    .replace(UNKNOWN_PART_PATTERN, '0')
+    .replace(DAY_RANGE_PATTERN, '$1')
+    .replace(MONTH_DAY_RANGE_PATTERN, '$1');
+  const numbers = dateText.match(/\d+/g) ?? [];
+  if (numbers.some(digits => digits.length === 3 || digits.length > 4)) {
+    return null;
+  }
+  const months = (dateText.match(/\p{L}{3,}/gu) ?? []).flatMap(
+    word => findMonth(word) ?? [],
+  );
+  if (months.length > 0) {
+    return { any: readNamedMonth(dateText, numbers, months) };
+  }
+  // "1990s" is a decade, and "4 Jully 2019" is not April 2019.
+  if (/\d'?s\b|\d\W*\p{sc=Latin}{4,}\W*\d{4}$/u.test(dateText)) {
+    return null;
+  }
+  return readNumbers(numbers);
+}
+
+/** A date cell that lost its format shows the days since the spreadsheet epoch. */
+function readSerialNumber(dayCount: number): DateReadings {
+  const date = new Date(SPREADSHEET_EPOCH_MS + dayCount * DAY_MS);
+  return {
+    any: createParts(
+      String(date.getUTCFullYear()),
+      date.getUTCMonth() + 1,
+      date.getUTCDate(),
+    ),
+  };
+}
+
+function readNamedMonth(
+  text: string,
+  numbers: string[],
+  months: number[],
+): DateParts {
+  const shortNumbers = numbers.filter(digits => !isFullYear(digits));
+  const [month] = months;
+  const fullYears = numbers.filter(isFullYear);
+  if (fullYears[0]) {
+    const endsInNextYear =
+      fullYears.length === 1 && month === 12 && months.at(-1) === 1;
+    const year = Number(fullYears[0]) - (endsInNextYear ? 1 : 0);
+    return createParts(String(year), month, shortNumbers[0]);
+  }
+  const [first, second] = shortNumbers;
+  if (second === undefined) {
+    return /'\d\d$/.test(text) || Number(first) > 31
+      ? createParts(first, month)
+      : createParts('', month, first);
+  }
+  // "4 Jul 19" ends with its year; "June 24-26" and "30 Jun - 2 Jul" have none.
+  const isRange = months.length > 1 || YEARLESS_RANGE_PATTERN.test(text);
+  const hasYear = shortNumbers.length > 2 || !isRange;
+  return createParts(hasYear ? shortNumbers.at(-1) : '', month, first);
+}
+
+function readNumbers(numbers: string[]): DateReadings | null {
+  const [first, second, third] = numbers;
+  if (first === undefined) {
+    return null;
+  }
+  if (isFullYear(first)) {
+    // "2018-2019" does not say which year.
+    return second !== undefined && isFullYear(second)
+      ? null
+      : { any: createParts(first, second, third) };
+  }
+  if (second === undefined) {
+    return { any: createParts('', 0, first) };
+  }
+  if (isFullYear(second) || (third === undefined && Number(second) > 31)) {
+    return { any: createParts(second, first) };
+  }
+  const year = findRangeYear(numbers);
+  const canStartWithYear = first.length === 2 && third?.length === 2;
+  return {
+      day_first: createParts(year, second, first),
+      month_first: createParts(year, first, second),
+      ...(canStartWithYear && {
+        year_first: createParts(first, second, third),
+      }),
+  };
+}
+
+/** "24/06 - 26/06/2016" has its year only at the end, and "24/06 - 26/06" has none. */
+function findRangeYear(numbers: string[]): string | undefined {
+  const fullYear = numbers.find(isFullYear);
+  if (fullYear ?? numbers.length === 4) {
+    return fullYear;
+  }
+  return numbers.length === 5 ? numbers[4] : numbers[2];
+}
+
+function isFullYear(digits: string): boolean {
+  return digits.length === 4;
+}
+
+function createParts(
+  year: string = '',
+  month: string | number = 0,
+  day: string | number = 0,
+): DateParts {
+  return { year, month: Number(month), day: Number(day) };
+}
