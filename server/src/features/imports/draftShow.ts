@@ -19,6 +19,7 @@ export const WARNING_REASONS = [
   'supporting_artists_truncated',
   'date_order_differs',
   'photo_missing',
+  'festival_missing',
 ] as const;
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
@@ -40,6 +41,7 @@ export interface RestoredFields {
   designSeed: number;
   visibility: 'followers' | 'private';
   createdAt: string;
+  updatedAt: string;
   festivalEditionId: string | null;
   festivalSetId: string | null;
   /** The photo's entry name in the zip. */

@@ -27,7 +27,7 @@ export interface TableLayout {
 }
 
 export const MAX_COLUMN_COUNT = 256;
-const HEADER_SEARCH_ROW_COUNT = 30;
+export const HEADER_SEARCH_ROW_COUNT = 30;
 const SAMPLE_ROW_COUNT = 200;
 const MAX_LABEL_LENGTH = 80;
 

@@ -114,7 +114,7 @@ function applyYearHeadings(rows: RowValues[], tableRows: TableRow[]): RowValues[
   });
 }
 
-function findAmbiguousExample(
+export function findAmbiguousExample(
   dates: { text: string; candidates: DateCandidates }[],
 ): DateOrderInfo['example'] | null {
   const example = dates.find(({ candidates }) => isAmbiguousDate(candidates));

@@ -1,0 +1,74 @@
+import type { TableRow } from '../../../files/table.ts';
+import { createCsvRowReader } from '../../exports/csv.ts';
+import { exportedShowSchema } from '../../exports/format.ts';
+import { formatSummary, shortenText, type ParsedRows } from '../draftShow.ts';
+import { chooseDate, detectDateOrder, readDateCandidates } from '../history/dates.ts';
+import type { DateOrder } from '../history/dateText.ts';
+import { findAmbiguousExample, type DateOrderInfo } from '../history/parseHistory.ts';
+
+interface ExportRecord {
+  lineNumber: number | null;
+  value: unknown;
+}
+
+const DATE_SUFFIXES = { day: '', month: '-01', year: '-01-01' };
+
+/** Validates the shows of an export, which its owner may have edited. */
+export function parseExportedShows(records: ExportRecord[]): ParsedRows {
+  const rows: ParsedRows = { shows: [], skippedRows: [], warnings: [] };
+  for (const { lineNumber, value } of records) {
+    const result = exportedShowSchema.safeParse(value, { reportInput: true });
+    if (!result.success) {
+      const { artistName, venueName, date } = Object(value) as Record<string, unknown>;
+      const input = result.error.issues[0]?.input;
+      rows.skippedRows.push({
+        lineNumber,
+        reason: 'invalid_value',
+        summary: formatSummary([artistName, venueName, date].filter(part => typeof part === 'string')),
+        value: typeof input === 'string' || typeof input === 'number' ? shortenText(String(input)) : null,
+      });
+      continue;
+    }
+    const { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot, ...show } = result.data;
+    const suffix = DATE_SUFFIXES[show.datePrecision];
+    rows.shows.push({
+      ...show,
+      date: show.date.slice(0, show.date.length - suffix.length) + suffix,
+      lineNumber,
+      restored: { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot },
+    });
+  }
+  return rows;
+}
+
+/** Reads shows.csv. Its dates are read like any file's, because a spreadsheet rewrites them on saving. */
+export function parseExportCsv(
+  header: TableRow,
+  rows: TableRow[],
+  chosenOrder: DateOrder | undefined,
+  currentYear: number,
+): ParsedRows & { dateOrder: DateOrderInfo | null } {
+  const readRow = createCsvRowReader(header.cells);
+  const records = rows.map(({ lineNumber, cells }) => {
+    const value = readRow(cells);
+    const text = String(value.date);
+    const candidates = readDateCandidates({ date: text, year: '', month: '', day: '' }, currentYear);
+    return { lineNumber, value, text, candidates };
+  });
+  const dates = records.flatMap(({ text, candidates }) =>
+    typeof candidates === 'string' ? [] : { text, candidates },
+  );
+  const order = chosenOrder ?? detectDateOrder(dates.map(date => date.candidates));
+  const example = findAmbiguousExample(dates);
+  const parsedRows = parseExportedShows(
+    records.map(({ lineNumber, value, text, candidates }) => ({
+      lineNumber,
+      value: {
+        ...value,
+        date: typeof candidates === 'string' ? text : chooseDate(candidates, order ?? 'month_first').date,
+        photoFile: null,
+      },
+    })),
+  );
+  return { ...parsedRows, dateOrder: example && { order, example } };
+}
