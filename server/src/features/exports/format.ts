@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { datePrecision, showKind, showVisibility } from '../../db/schema/shows.ts';
-import { createTextSchema, dateSchema, idSchema, instantSchema, nameSchema, optionalNameSchema } from '../../http/schemas.ts';
-import { MAX_REVIEW_LENGTH, MAX_SUPPORTING_ARTIST_COUNT } from '../shows/limits.ts';
+import { instantSchema } from '../../http/schemas.ts';
+import { FAVORITE_SLOT_COUNT } from '../favorites/schemas.ts';
+import { detailsSchema, eventSchema } from '../shows/schemas.ts';
 
 /** Raise it only with a reader for every earlier version; test/fixtures holds a zip of each. */
 export const EXPORT_VERSION = 1;
@@ -10,24 +10,10 @@ export const JSON_FILE_NAME = 'houselights.json';
 export const CSV_FILE_NAME = 'shows.csv';
 
 /** The fields that a restore reads. They are validated like any other input. */
-export const exportedShowSchema = z.object({
-  artistName: nameSchema,
-  artistMbid: optionalNameSchema.nullable(),
-  venueName: optionalNameSchema,
-  city: optionalNameSchema,
-  date: dateSchema,
-  datePrecision: z.enum(datePrecision.enumValues),
-  supportingArtists: z.array(nameSchema).max(MAX_SUPPORTING_ARTIST_COUNT),
-  setlistId: nameSchema.nullable(),
-  setlistUrl: z.url().nullable(),
-  festivalEditionId: idSchema.nullable(),
-  festivalSetId: idSchema.nullable(),
-  stars: z.int().min(1).max(4).nullable(),
-  review: createTextSchema(MAX_REVIEW_LENGTH).nullable(),
-  kind: z.enum(showKind.enumValues),
+export const exportedShowSchema = eventSchema.extend({
+  ...detailsSchema.omit({ photoKey: true, taggedUserIds: true }).shape,
   designSeed: z.uint32(),
-  visibility: z.enum(showVisibility.enumValues),
-  favoriteSlot: z.int().min(1).max(4).nullable(),
+  favoriteSlot: z.int().min(1).max(FAVORITE_SLOT_COUNT).nullable(),
   /** The photo's path in the zip. */
   photoFile: z.string().nullable(),
   createdAt: instantSchema,

@@ -32,9 +32,9 @@ export async function writeExport(context: AppContext, userId: string, output: W
   archive.on('warning', err => context.logger.warn({ err }, 'export skipped a photo'));
   archive.append(createCsvStream(shows), { name: CSV_FILE_NAME });
   archive.append(Readable.from(generateJson(account, shows)), { name: JSON_FILE_NAME });
-  for (const [name, photoKey] of photoKeysByFile) {
+  for (const [name, key] of photoKeysByFile) {
     const entry = { name, store: true };
-    archive.file(getPhotoPath(context.config, photoKey), entry);
+    archive.file(getPhotoPath(context.config, { userId, key }, 'full'), entry);
   }
   try {
     await Promise.all([pipeline(archive, output), archive.finalize()]);

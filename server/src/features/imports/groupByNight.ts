@@ -1,4 +1,4 @@
-import { MAX_SUPPORTING_ARTIST_COUNT } from '../shows/limits.ts';
+import { MAX_SUPPORTING_ARTIST_COUNT } from '../shows/schemas.ts';
 import { normalizeName } from '../shows/names.ts';
 import type { DraftShow } from './draftShow.ts';
 import { removeRepeatedActs } from './history/acts.ts';

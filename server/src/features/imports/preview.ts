@@ -3,7 +3,8 @@ import type { Request, Response } from 'express';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
-import { getLatestDate, MAX_SHOW_COUNT } from '../shows/limits.ts';
+import { getLatestToday } from '../shows/events.ts';
+import { MAX_SHOW_COUNT } from '../shows/schemas.ts';
 import type { DraftShow } from './draftShow.ts';
 import { groupByNight } from './groupByNight.ts';
 import { planImport, type ImportPlan } from './plan.ts';
@@ -75,7 +76,7 @@ export async function createPlan(
   drafts: DraftShow[],
 ): Promise<ImportPlan> {
   const existingShows = await listExistingShows(db, userId);
-  const plan = planImport(id, drafts, existingShows, getLatestDate());
+  const plan = planImport(id, drafts, existingShows, getLatestToday());
   const showCount = existingShows.length + plan.shows.length;
   if (showCount > MAX_SHOW_COUNT) {
     throw new ApiError(422, 'show_limit_reached', `an account holds at most ${MAX_SHOW_COUNT} shows, and the import would make ${showCount}`, {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { importSource, importState } from '../../db/schema/imports.ts';
-import { datePrecision, showKind, showVisibility } from '../../db/schema/shows.ts';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { detailsSchema, eventSchema } from '../shows/schemas.ts';
 import { SKIP_REASONS, WARNING_REASONS } from './draftShow.ts';
 import { DATE_ORDERS } from './history/dateText.ts';
 import { COLUMN_FIELDS } from './history/headers.ts';
@@ -12,7 +12,7 @@ import { SOURCE_FORMATS } from './readFile.ts';
 const columnFieldSchema = z.enum(COLUMN_FIELDS).meta({ id: 'ImportColumnField' });
 const dateOrderSchema = z.enum(DATE_ORDERS).meta({ id: 'ImportDateOrder' });
 const ratingScaleSchema = z.literal(RATING_SCALES).meta({ id: 'ImportRatingScale' });
-const visibilitySchema = z.enum(showVisibility.enumValues);
+const visibilitySchema = detailsSchema.shape.visibility;
 
 export const importOptionsSchema = z
   .object({
@@ -63,11 +63,11 @@ const previewShowSchema = z
     venueName: z.string(),
     city: z.string(),
     date: dateSchema,
-    datePrecision: z.enum(datePrecision.enumValues),
+    datePrecision: eventSchema.shape.datePrecision,
     setlistId: z.string().nullable(),
     stars: z.int().nullable(),
     review: z.string().nullable(),
-    kind: z.enum(showKind.enumValues),
+    kind: detailsSchema.shape.kind,
     designSeed: z.int(),
   })
   .meta({ id: 'ImportPreviewShow' });
@@ -121,7 +121,7 @@ export const undoResultSchema = z
         id: idSchema,
         artistName: z.string(),
         date: dateSchema,
-        datePrecision: z.enum(datePrecision.enumValues),
+        datePrecision: eventSchema.shape.datePrecision,
         reason: z.enum(['edited', 'pinned', 'tagged']),
       }),
     ),

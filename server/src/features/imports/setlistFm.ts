@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type Database } from '../../db/database.ts';
 import { importPages, imports } from '../../db/schema/imports.ts';
-import { ApiError } from '../../http/errors.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
-import { listAttendedSetlists, type Setlist } from '../setlists/provider.ts';
+import { listAttendedSetlists } from '../setlists/provider/client.ts';
+import { ProviderUnavailableError } from '../setlists/provider/errors.ts';
+import type { Setlist, SetlistPage } from '../setlists/provider/responses.ts';
 import type { DraftShow } from './draftShow.ts';
 import { MAX_ROW_COUNT } from './limits.ts';
 import { insertImport, type ImportRecord } from './records.ts';
@@ -20,7 +21,7 @@ const PROFILE_URL_PATTERN = /setlist\.fm\/(?:user|attended|concerts|stats\/user)
 
 export async function startSetlistFmImport(context: AppContext, db: Database, userId: string, userNameOrUrl: string): Promise<ImportRecord> {
   if (!context.config.SETLISTFM_API_KEY) {
-    throw new ApiError(503, 'setlists_unavailable', 'SETLISTFM_API_KEY is not set');
+    throw new ProviderUnavailableError('SETLISTFM_API_KEY is not set');
   }
   const name = PROFILE_URL_PATTERN.exec(userNameOrUrl)?.[1] ?? userNameOrUrl.replace(/^@/, '');
   const { record } = await insertImport(db, { id: randomUUID(), userId, source: 'setlistfm', name, state: 'fetching' });
@@ -41,13 +42,13 @@ export const fetchAttendedPageJob: Job<PageRequest> = {
       return;
     }
     try {
-      const result = await listAttendedSetlists(context, record.name, request.page);
+      const result = await listAttendedSetlists({ context, priority: 'background' }, record.name, request.page);
       await runInTransaction(context.pool, db => storePage(context, db, record, result));
     } catch (error) {
-      if (!(error instanceof ApiError)) {
+      if (!(error instanceof ProviderUnavailableError)) {
         throw error;
       }
-      const delaySeconds = Number(error.details?.retryAfterSeconds ?? DEFAULT_RETRY_DELAY_SECONDS);
+      const delaySeconds = error.retryAfterSeconds ?? DEFAULT_RETRY_DELAY_SECONDS;
       await runInTransaction(context.pool, db => postponePage(context, db, request, delaySeconds));
     }
   },
@@ -57,7 +58,7 @@ async function storePage(
   context: AppContext,
   db: Database,
   record: ImportRecord,
-  { setlists, total, hasMore }: { setlists: Setlist[]; total: number; hasMore: boolean },
+  { setlists, total, hasMore }: SetlistPage,
 ): Promise<void> {
   const request = { importId: record.id, page: record.nextPage };
   const processedCount = record.processedCount + setlists.length;
@@ -97,7 +98,7 @@ function getFailureCode(processedCount: number, totalCount: number): string | nu
   return Math.max(processedCount, totalCount) > MAX_ROW_COUNT ? 'too_many_rows' : null;
 }
 
-function isAwaitingPage({ importId, page }: PageRequest): ReturnType<typeof and> {
+function isAwaitingPage({ importId, page }: PageRequest): SQL | undefined {
   return and(eq(imports.id, importId), eq(imports.state, 'fetching'), eq(imports.nextPage, page));
 }
 

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../../http/schemas.ts';
-import { MAX_REVIEW_LENGTH, MAX_SUPPORTING_ARTIST_COUNT } from '../../shows/limits.ts';
+import { MAX_REVIEW_LENGTH, MAX_SUPPORTING_ARTIST_COUNT } from '../../shows/schemas.ts';
 import { normalizeName } from '../../shows/names.ts';
 import {
   createShowReport,

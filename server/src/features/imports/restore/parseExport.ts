@@ -1,6 +1,7 @@
 import type { TableRow } from '../../../files/table.ts';
 import { createCsvRowReader } from '../../exports/csv.ts';
 import { exportedShowSchema } from '../../exports/format.ts';
+import { truncateDate } from '../../shows/events.ts';
 import { formatSummary, shortenText, type ParsedRows } from '../draftShow.ts';
 import { chooseDate, detectDateOrder, readDateCandidates } from '../history/dates.ts';
 import type { DateOrder } from '../history/dateText.ts';
@@ -10,8 +11,6 @@ interface ExportRecord {
   lineNumber: number | null;
   value: unknown;
 }
-
-const DATE_SUFFIXES = { day: '', month: '-01', year: '-01-01' };
 
 /** Validates the shows of an export, which its owner may have edited. */
 export function parseExportedShows(records: ExportRecord[]): ParsedRows {
@@ -30,10 +29,9 @@ export function parseExportedShows(records: ExportRecord[]): ParsedRows {
       continue;
     }
     const { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot, ...show } = result.data;
-    const suffix = DATE_SUFFIXES[show.datePrecision];
     rows.shows.push({
       ...show,
-      date: show.date.slice(0, show.date.length - suffix.length) + suffix,
+      date: truncateDate(result.data),
       lineNumber,
       restored: { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot },
     });
