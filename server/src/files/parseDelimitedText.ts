@@ -78,7 +78,7 @@ function scoreDelimiter(sample: string, delimiter: string): number {
     to: DELIMITER_SAMPLE_ROW_COUNT,
   });
   const scores = [...Map.groupBy(records, cells => cells.length)].map(
-    ([width, group]) => (group.length / records.length) * Math.log2(width),
+    ([width, group]) => (group.length / records.length) ** 2 * Math.log2(width),
   );
   return Math.max(0, ...scores);
 }

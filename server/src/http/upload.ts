@@ -5,6 +5,8 @@ import { ApiError, ValidationError } from './errors.ts';
 
 export interface UploadOptions {
   maxBytes: number;
+  /** Leaves the body unread, for a handler that streams the file to disk and enforces maxBytes itself. */
+  isStreamed?: boolean;
 }
 
 export interface UploadedFile {

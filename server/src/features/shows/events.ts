@@ -46,7 +46,7 @@ export async function resolveEvent<
   return resolved;
 }
 
-function truncateDate({ date, datePrecision }: ShowEvent): string {
+export function truncateDate({ date, datePrecision }: ShowEvent): string {
   return {
     day: date,
     month: `${date.slice(0, 7)}-01`,

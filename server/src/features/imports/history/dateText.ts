@@ -46,6 +46,11 @@ export function readDateText(
     .replace(DAY_RANGE_PATTERN, '$1')
     .replace(MONTH_DAY_RANGE_PATTERN, '$1');
   const numbers = dateText.match(/\d+/g) ?? [];
+  if (numbers.length === 0) {
+    // Only a month's name alone is a date, to be completed by a year column.
+    const month = findMonth(dateText.replace(/\.$/, ''));
+    return month ? { any: createParts('', month) } : null;
+  }
   if (numbers.some(digits => digits.length === 3 || digits.length > 4)) {
     return null;
   }
@@ -101,10 +106,7 @@ function readNamedMonth(
 }
 
 function readNumbers(numbers: string[]): DateReadings | null {
-  const [first, second, third] = numbers;
-  if (first === undefined) {
-    return null;
-  }
+  const [first = '', second, third] = numbers;
   if (isFullYear(first)) {
     // "2018-2019" does not say which year.
     return second !== undefined && isFullYear(second)
