@@ -14,6 +14,8 @@ export const addTagTypes = [
   "Festivals",
   "FestivalPreviews",
   "TimeZones",
+  "ImportPreview",
+  "Imports",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -348,6 +350,89 @@ const injectedRtkApi = api
           providesTags: ["TimeZones"],
         },
       ),
+      uploadImportFile: build.mutation<
+        UploadImportFileApiResponse,
+        UploadImportFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/preview`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ImportPreview"],
+      }),
+      startSetlistFmImport: build.mutation<
+        StartSetlistFmImportApiResponse,
+        StartSetlistFmImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/setlistfm`,
+          method: "POST",
+          body: queryArg.body,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: () => ({ url: `/imports` }),
+        providesTags: ["Imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Imports"],
+      }),
+      discardImport: build.mutation<
+        DiscardImportApiResponse,
+        DiscardImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/preview`,
+          method: "POST",
+          body: queryArg.importOptions,
+        }),
+        invalidatesTags: ["ImportPreview"],
+      }),
+      confirmImport: build.mutation<
+        ConfirmImportApiResponse,
+        ConfirmImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/confirm`,
+          method: "POST",
+          body: queryArg.importOptions,
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/undo`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>(
+        {
+          query: () => ({ url: `/account/export` }),
+          providesTags: ["Account"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -591,6 +676,50 @@ export type ListTimeZonesApiResponse = /** status 200 Success */ {
   timeZones: string[];
 };
 export type ListTimeZonesApiArg = void;
+export type UploadImportFileApiResponse =
+  /** status 200 Success */ ImportPreview;
+export type UploadImportFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type StartSetlistFmImportApiResponse = /** status 202 Success */ Import;
+export type StartSetlistFmImportApiArg = {
+  "Idempotency-Key"?: string;
+  body: {
+    /** A setlist.fm user name, or the address of the profile. */
+    userName: string;
+  };
+};
+export type ListImportsApiResponse = /** status 200 Success */ {
+  imports: Import[];
+};
+export type ListImportsApiArg = void;
+export type GetImportApiResponse = /** status 200 Success */ Import;
+export type GetImportApiArg = {
+  id: string;
+};
+export type DiscardImportApiResponse = unknown;
+export type DiscardImportApiArg = {
+  id: string;
+};
+export type PreviewImportApiResponse = /** status 200 Success */ ImportPreview;
+export type PreviewImportApiArg = {
+  id: string;
+  importOptions: ImportOptions;
+};
+export type ConfirmImportApiResponse = /** status 200 Success */ Import;
+export type ConfirmImportApiArg = {
+  id: string;
+  importOptions: ImportOptions;
+};
+export type UndoImportApiResponse = /** status 200 Success */ ImportUndoResult;
+export type UndoImportApiArg = {
+  id: string;
+  "Idempotency-Key"?: string;
+};
+export type ExportAccountApiResponse = /** status 200 Success */ Blob;
+export type ExportAccountApiArg = void;
 export type ErrorResponse = {
   error: {
     /** Stable and snake_case. */
@@ -877,6 +1006,153 @@ export type FestivalPreview = {
     text: string;
   }[];
 };
+export type ImportPreviewShow = {
+  lineNumber: number | null;
+  artistName: string;
+  supportingArtists: string[];
+  venueName: string;
+  city: string;
+  date: string;
+  datePrecision: DatePrecision;
+  setlistId: string | null;
+  stars: number | null;
+  review: string | null;
+  kind: ShowKind;
+  designSeed: number;
+};
+export type ImportSkippedRow = {
+  lineNumber: number | null;
+  /** The artist, venue and date as the source has them. */
+  summary: string;
+  /** The cell that caused the report. */
+  value: string | null;
+  reason:
+    | "missing_artist"
+    | "missing_date"
+    | "missing_year"
+    | "invalid_date"
+    | "future_date"
+    | "not_attended"
+    | "name_too_long"
+    | "invalid_value"
+    | "repeated_row"
+    | "already_logged";
+};
+export type ImportWarning = {
+  lineNumber: number | null;
+  /** The artist, venue and date as the source has them. */
+  summary: string;
+  /** The cell that caused the report. */
+  value: string | null;
+  reason:
+    | "review_truncated"
+    | "invalid_rating"
+    | "supporting_artists_truncated"
+    | "date_order_differs"
+    | "photo_missing"
+    | "festival_missing";
+};
+export type ImportColumnField =
+  | "artist"
+  | "supportingArtists"
+  | "date"
+  | "year"
+  | "month"
+  | "day"
+  | "venue"
+  | "city"
+  | "festival"
+  | "rating"
+  | "review"
+  | "status"
+  | "setlist";
+export type ImportColumn = {
+  index: number;
+  header: string;
+  sample: string;
+  field: ImportColumnField | null;
+};
+export type ImportDateOrder = "day_first" | "month_first" | "year_first";
+export type ImportRatingScale = 4 | 5 | 10 | 100;
+export type ImportPreview = {
+  importId: string;
+  name: string;
+  format: "table" | "concert_archives" | "houselights" | "setlistfm";
+  shows: ImportPreviewShow[];
+  skippedRows: ImportSkippedRow[];
+  /** Shows that are imported with a change. */
+  warnings: ImportWarning[];
+  sheets: {
+    names: string[];
+    index: number;
+  } | null;
+  columns: ImportColumn[];
+  /** Null when no date reads both ways. */
+  dateOrder: {
+    /** While null, confirming requires the option dateOrder. */
+    order: ImportDateOrder | null;
+    example: {
+      text: string;
+      dayFirst: string;
+      monthFirst: string;
+    };
+  } | null;
+  rating: {
+    scale: ImportRatingScale;
+    mappings: {
+      stars: number;
+      lowest: string;
+      highest: string;
+    }[];
+  } | null;
+  /** The acts that groupsByNight makes supporting artists. */
+  groupableActCount: number;
+  photoCount: number;
+  /** Null for an export, which has each show's own. */
+  defaultVisibility: ShowVisibility | null;
+};
+export type Import = {
+  id: string;
+  source: "file" | "setlistfm";
+  /** The file name or the setlist.fm user name. */
+  name: string;
+  state: "fetching" | "draft" | "saving" | "completed" | "undone" | "failed";
+  /** Setlists while fetching, photos while saving. */
+  processedCount: number;
+  totalCount: number | null;
+  /** Set while the fetch waits for setlist.fm. */
+  resumesAt: string | null;
+  failureCode: string | null;
+  importedCount: number;
+  skippedCount: number;
+  /** Shows that the undo left, because they were edited, pinned or tagged. */
+  keptCount: number;
+  createdAt: string;
+};
+export type ImportOptions = {
+  sheetIndex?: number;
+  /** Replaces the detected columns. A column that is not listed is not imported. */
+  columns?: {
+    index: number;
+    field: ImportColumnField;
+  }[];
+  dateOrder?: ImportDateOrder;
+  ratingScale?: ImportRatingScale;
+  /** Makes the acts of one venue and day one show. */
+  groupsByNight?: boolean;
+  /** Defaults to the preview's defaultVisibility. */
+  visibility?: ShowVisibility;
+};
+export type ImportUndoResult = {
+  deletedCount: number;
+  keptShows: {
+    id: string;
+    artistName: string;
+    date: string;
+    datePrecision: DatePrecision;
+    reason: "edited" | "pinned" | "tagged";
+  }[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -926,4 +1202,16 @@ export const {
   usePreviewSetlistLineUpMutation,
   useListTimeZonesQuery,
   useLazyListTimeZonesQuery,
+  useUploadImportFileMutation,
+  useStartSetlistFmImportMutation,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useDiscardImportMutation,
+  usePreviewImportMutation,
+  useConfirmImportMutation,
+  useUndoImportMutation,
+  useExportAccountQuery,
+  useLazyExportAccountQuery,
 } = injectedRtkApi;

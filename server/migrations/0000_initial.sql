@@ -1,3 +1,5 @@
+CREATE TYPE "public"."import_source" AS ENUM('file', 'setlistfm');--> statement-breakpoint
+CREATE TYPE "public"."import_state" AS ENUM('fetching', 'draft', 'saving', 'completed', 'undone', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('shared_show', 'suggestion', 'invite_claimed', 'new_follower');--> statement-breakpoint
 CREATE TYPE "public"."request_priority" AS ENUM('live', 'background');--> statement-breakpoint
 CREATE TYPE "public"."date_precision" AS ENUM('day', 'month', 'year');--> statement-breakpoint
@@ -43,6 +45,31 @@ CREATE TABLE "festival_sets" (
 	"is_listed" boolean DEFAULT true NOT NULL,
 	"author_id" uuid,
 	"is_cancelled" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_pages" (
+	"import_id" uuid NOT NULL,
+	"page" integer NOT NULL,
+	"shows" jsonb NOT NULL,
+	CONSTRAINT "import_pages_import_id_page_pk" PRIMARY KEY("import_id","page")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source" "import_source" NOT NULL,
+	"name" text NOT NULL,
+	"state" "import_state" NOT NULL,
+	"processed_count" integer DEFAULT 0 NOT NULL,
+	"total_count" integer,
+	"next_page" integer DEFAULT 1 NOT NULL,
+	"resumes_at" timestamp (3) with time zone,
+	"failure_code" text,
+	"imported_count" integer DEFAULT 0 NOT NULL,
+	"skipped_count" integer DEFAULT 0 NOT NULL,
+	"kept_count" integer DEFAULT 0 NOT NULL,
+	"pinned_show_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -238,6 +265,8 @@ CREATE TABLE "users" (
 ALTER TABLE "festival_editions" ADD CONSTRAINT "festival_editions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "festival_sets" ADD CONSTRAINT "festival_sets_edition_id_festival_editions_id_fk" FOREIGN KEY ("edition_id") REFERENCES "public"."festival_editions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "festival_sets" ADD CONSTRAINT "festival_sets_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_pages" ADD CONSTRAINT "import_pages_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -272,6 +301,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_avatar_key_media_key_fk" FOREIGN KEY (
 CREATE INDEX "festival_editions_author_id_index" ON "festival_editions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "festival_sets_edition_id_index" ON "festival_sets" USING btree ("edition_id");--> statement-breakpoint
 CREATE INDEX "festival_sets_author_id_index" ON "festival_sets" USING btree ("author_id") WHERE author_id is not null;--> statement-breakpoint
+CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_actor_id_user_id_type_ref_id_index" ON "notifications" USING btree ("actor_id","user_id","type","ref_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint

@@ -46,7 +46,11 @@ export interface RouteInput<Auth, Params, Query, Body, Upload> {
   params: Parsed<Params>;
   query: Parsed<Query>;
   body: Parsed<Body>;
-  file: Upload extends { isStreamed: true } ? undefined : Upload extends UploadOptions ? UploadedFile : undefined;
+  file: Upload extends { isStreamed: true }
+    ? undefined
+    : Upload extends UploadOptions
+      ? UploadedFile
+      : undefined;
   /** The request's transaction, if it has one. */
   db: Database;
   context: AppContext;

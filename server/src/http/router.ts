@@ -45,7 +45,9 @@ async function handleRequest(
 
   // The body is read last, so that a refused caller cannot make the server buffer it.
   const file =
-    route.upload && !route.upload.isStreamed ? await readUpload(request, response, route.upload) : undefined;
+    route.upload && !route.upload.isStreamed
+      ? await readUpload(request, response, route.upload)
+      : undefined;
   if (route.body && !route.upload) {
     await (route.isForm ? readForm : readJson)(request, response);
   }

@@ -1,4 +1,13 @@
-import { index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { users } from './users.ts';
 
@@ -21,7 +30,9 @@ export const imports = pgTable(
   'imports',
   {
     id: uuid().primaryKey(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     source: importSource().notNull(),
     /** The file name or the setlist.fm user name. */
     name: text().notNull(),
@@ -48,7 +59,9 @@ export const imports = pgTable(
 export const importPages = pgTable(
   'import_pages',
   {
-    importId: uuid().notNull().references(() => imports.id, { onDelete: 'cascade' }),
+    importId: uuid()
+      .notNull()
+      .references(() => imports.id, { onDelete: 'cascade' }),
     page: integer().notNull(),
     shows: jsonb().$type<object[]>().notNull(),
   },

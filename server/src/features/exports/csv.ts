@@ -38,26 +38,41 @@ const NUMBER_PATTERN = /^'*(?:0\d+|\d+e\d+)$/i;
 export function formatCsvRow(show: ExportedShow): string[] {
   return COLUMNS.map(({ key }) => {
     const value = show[key];
-    const text = Array.isArray(value) ? value.map(escapeListItem).join('\n') : String(value ?? '');
+    const text = Array.isArray(value)
+      ? value.map(escapeListItem).join('\n')
+      : String(value ?? '');
     return needsApostrophe(text) ? `'${text}` : text;
   });
 }
 
 export function isExportHeader(cells: string[]): boolean {
   const headers = cells.map(normalizeHeader);
-  return ['artist', 'ticket design', 'logged at'].every(header => headers.includes(header));
+  return ['artist', 'ticket design', 'logged at'].every(header =>
+    headers.includes(header),
+  );
 }
 
 /** Creates the inverse of formatCsvRow for a file with these headers. Its result is not validated. */
-export function createCsvRowReader(headerCells: string[]): (cells: string[]) => Record<string, unknown> {
+export function createCsvRowReader(
+  headerCells: string[],
+): (cells: string[]) => Record<string, unknown> {
   const headers = headerCells.map(normalizeHeader);
-  const columns = COLUMNS.map(column => ({ ...column, index: headers.indexOf(normalizeHeader(column.header)) }));
+  const columns = COLUMNS.map(column => ({
+    ...column,
+    index: headers.indexOf(normalizeHeader(column.header)),
+  }));
   return cells =>
-    Object.fromEntries(columns.map(({ key, type, index }) => [key, readCell(cells[index] ?? '', type)]));
+    Object.fromEntries(
+      columns.map(({ key, type, index }) => [
+        key,
+        readCell(cells[index] ?? '', type),
+      ]),
+    );
 }
 
 function readCell(cell: string, type: CellType): unknown {
-  const text = cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
+  const text =
+    cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
   switch (type) {
     case 'text':
       return text.trim();
@@ -66,7 +81,10 @@ function readCell(cell: string, type: CellType): unknown {
     case 'number':
       return text.trim() ? Number(text) : null;
     case 'list':
-      return text.split(/\r?\n/).filter(item => item.trim()).map(unescapeListItem);
+      return text
+        .split(/\r?\n/)
+        .filter(item => item.trim())
+        .map(unescapeListItem);
   }
 }
 
@@ -80,7 +98,9 @@ function escapeListItem(item: string): string {
 }
 
 function unescapeListItem(item: string): string {
-  return item.replace(/\\([\\n])/g, (_, character) => (character === 'n' ? '\n' : '\\'));
+  return item.replace(/\\([\\n])/g, (_, character) =>
+    character === 'n' ? '\n' : '\\',
+  );
 }
 
 function normalizeHeader(header: string): string {

@@ -13,9 +13,14 @@ export interface ExportedAccount {
   blocked: string[];
 }
 
-export type ShowWithPhotoKey = Omit<ExportedShow, 'photoFile'> & { photoKey: string | null };
+export type ShowWithPhotoKey = Omit<ExportedShow, 'photoFile'> & {
+  photoKey: string | null;
+};
 
-export function findAccount(db: Database, userId: string): Promise<ExportedAccount> {
+export function findAccount(
+  db: Database,
+  userId: string,
+): Promise<ExportedAccount> {
   return queryRow(
     db,
     sql`select handle, email, avatar_key as "avatarKey",
@@ -31,7 +36,10 @@ export function findAccount(db: Database, userId: string): Promise<ExportedAccou
 }
 
 /** One statement, so that the CSV, the JSON and the photos describe the same moment. */
-export function listShows(db: Database, userId: string): Promise<ShowWithPhotoKey[]> {
+export function listShows(
+  db: Database,
+  userId: string,
+): Promise<ShowWithPhotoKey[]> {
   return queryRows(
     db,
     sql`select s.artist_name as "artistName", s.artist_mbid as "artistMbid",

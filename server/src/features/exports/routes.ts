@@ -6,7 +6,8 @@ export const exportRoutes: Route[] = [
     method: 'get',
     path: '/account/export',
     operationId: 'exportAccount',
-    summary: 'Streams a zip of the account: shows.csv, houselights.json and the photos',
+    summary:
+      'Streams a zip of the account: shows.csv, houselights.json and the photos',
     tags: ['Account'],
     authorization: 'user',
     rateLimit: { name: 'export', requestCount: 10, windowSeconds: 3600 },

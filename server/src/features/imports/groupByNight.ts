@@ -3,7 +3,8 @@ import { normalizeName } from '../shows/names.ts';
 import type { DraftShow } from './draftShow.ts';
 import { removeRepeatedActs } from './history/acts.ts';
 
-const SUPPORT_NOTE_PATTERN = /^(?:support|supporting|support act|opener|opening act)$/i;
+const SUPPORT_NOTE_PATTERN =
+  /^(?:support|supporting|support act|opener|opening act)$/i;
 
 /**
  * Turns the acts of one venue and day into one show with supporting artists.
@@ -26,10 +27,15 @@ function groupNight(shows: DraftShow[]): DraftShow[] {
   }
   const headlinerKey = normalizeName(headliner.artistName);
   const { openers = [], separateShows = [] } = Object.groupBy(others, show =>
-    hasOwnOpinion(show) || normalizeName(show.artistName) === headlinerKey ? 'separateShows' : 'openers',
+    hasOwnOpinion(show) || normalizeName(show.artistName) === headlinerKey
+      ? 'separateShows'
+      : 'openers',
   );
   const supportingArtists = removeRepeatedActs(
-    [headliner, ...openers].flatMap(show => [show.artistName, ...show.supportingArtists]),
+    [headliner, ...openers].flatMap(show => [
+      show.artistName,
+      ...show.supportingArtists,
+    ]),
   ).slice(1);
   return supportingArtists.length > MAX_SUPPORTING_ARTIST_COUNT
     ? shows
@@ -49,5 +55,7 @@ function isMarkedAsSupport(show: DraftShow): boolean {
 }
 
 function hasOwnOpinion(show: DraftShow): boolean {
-  return show.stars !== null || (show.review !== null && !isMarkedAsSupport(show));
+  return (
+    show.stars !== null || (show.review !== null && !isMarkedAsSupport(show))
+  );
 }

@@ -16,11 +16,27 @@ export const deleteAbandonedImportsJob: Job = {
     const isDayOld = lt(imports.createdAt, sql`now() - interval '1 day'`);
     // A long history can wait days for the provider's quota.
     const isWeekOld = lt(imports.createdAt, sql`now() - interval '7 days'`);
-    await db.delete(imports).where(and(isUnconfirmed, or(and(eq(imports.source, 'file'), isDayOld), isWeekOld)));
-    await db.update(imports).set({ state: 'failed', failureCode: 'internal_error' }).where(and(eq(imports.state, 'saving'), isDayOld));
+    await db
+      .delete(imports)
+      .where(
+        and(
+          isUnconfirmed,
+          or(and(eq(imports.source, 'file'), isDayOld), isWeekOld),
+        ),
+      );
+    await db
+      .update(imports)
+      .set({ state: 'failed', failureCode: 'internal_error' })
+      .where(and(eq(imports.state, 'saving'), isDayOld));
 
-    const uploadIds = await listUploadsBefore(config, new Date(Date.now() - UPLOAD_IDLE_TIMEOUT_MS));
-    const pendingImports = await db.select({ id: imports.id }).from(imports).where(inArray(imports.state, ['draft', 'saving']));
+    const uploadIds = await listUploadsBefore(
+      config,
+      new Date(Date.now() - UPLOAD_IDLE_TIMEOUT_MS),
+    );
+    const pendingImports = await db
+      .select({ id: imports.id })
+      .from(imports)
+      .where(inArray(imports.state, ['draft', 'saving']));
     const pendingIds = new Set(pendingImports.map(record => record.id));
     for (const id of uploadIds.filter(uploadId => !pendingIds.has(uploadId))) {
       await deleteUpload(config, id);
@@ -28,4 +44,8 @@ export const deleteAbandonedImportsJob: Job = {
   },
 };
 
-export const importJobs: Job[] = [fetchAttendedPageJob, restorePhotosJob, deleteAbandonedImportsJob];
+export const importJobs: Job[] = [
+  fetchAttendedPageJob,
+  restorePhotosJob,
+  deleteAbandonedImportsJob,
+];

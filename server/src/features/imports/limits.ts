@@ -10,11 +10,21 @@ export const MAX_WORKBOOK_CELL_COUNT = 5_000_000;
 export const MAX_ROW_COUNT = 20_000;
 
 export function createFileSizeError(maxBytes: number): ApiError {
-  return new ApiError(413, 'file_too_large', `file must be at most ${maxBytes / MEGABYTE} MB`, { maxBytes });
+  return new ApiError(
+    413,
+    'file_too_large',
+    `file must be at most ${maxBytes / MEGABYTE} MB`,
+    { maxBytes },
+  );
 }
 
 export function createRowLimitError(): ApiError {
-  return new ApiError(413, 'too_many_rows', `file must have at most ${MAX_ROW_COUNT} rows`, {
-    maxRowCount: MAX_ROW_COUNT,
-  });
+  return new ApiError(
+    413,
+    'too_many_rows',
+    `file must have at most ${MAX_ROW_COUNT} rows`,
+    {
+      maxRowCount: MAX_ROW_COUNT,
+    },
+  );
 }

@@ -1,6 +1,11 @@
 import { hash } from 'node:crypto';
 import { getNameKey, normalizeName } from '../shows/names.ts';
-import { createShowReport, type DraftShow, type ParsedRows, type RestoredFields } from './draftShow.ts';
+import {
+  createShowReport,
+  type DraftShow,
+  type ParsedRows,
+  type RestoredFields,
+} from './draftShow.ts';
 import { ShowIndex, type IndexedShow } from './showIndex.ts';
 
 /** The columns of a saved show that planning compares. */
@@ -44,7 +49,10 @@ export function planImport(
     }
     if (draft.date > latestDate && !show.festivalSetId) {
       plan.skippedRows.push(createShowReport(draft, 'future_date'));
-    } else if (savedIndex.hasDuplicate(show) || (!draft.restored && savedIndex.hasOpener(show))) {
+    } else if (
+      savedIndex.hasDuplicate(show) ||
+      (!draft.restored && savedIndex.hasOpener(show))
+    ) {
       plan.skippedRows.push(createShowReport(draft, 'already_logged'));
     } else if (plannedIndex.hasDuplicate(show)) {
       plan.skippedRows.push(createShowReport(draft, 'repeated_row'));
@@ -69,10 +77,16 @@ function indexExistingShows(existingShows: ExistingShow[]): ShowIndex {
   return index;
 }
 
-function createPlannedShow(importId: string, draft: DraftShow, occurrenceCounts: Map<string, number>): PlannedShow {
+function createPlannedShow(
+  importId: string,
+  draft: DraftShow,
+  occurrenceCounts: Map<string, number>,
+): PlannedShow {
   const { restored, date, datePrecision, setlistId } = draft;
   const nameKey = getNameKey(draft.artistName, draft.venueName);
-  let importFingerprint = restored ? getRestoreFingerprint(restored) : `${nameKey} ${date} ${datePrecision} ${setlistId ?? ''}`;
+  let importFingerprint = restored
+    ? getRestoreFingerprint(restored)
+    : `${nameKey} ${date} ${datePrecision} ${setlistId ?? ''}`;
   if (!restored && datePrecision !== 'day') {
     // Two rows that both say "2019" are two shows.
     const count = (occurrenceCounts.get(importFingerprint) ?? 0) + 1;
@@ -89,19 +103,34 @@ function createPlannedShow(importId: string, draft: DraftShow, occurrenceCounts:
     importFingerprint,
     kind: restored?.kind ?? 'repeat',
     // Random through importId, and the same in the preview as in the archive.
-    designSeed: restored?.designSeed ?? parseInt(hash('sha256', importId + importFingerprint).slice(0, 8), 16),
+    designSeed:
+      restored?.designSeed ??
+      parseInt(hash('sha256', importId + importFingerprint).slice(0, 8), 16),
   };
 }
 
 /** These two fields never change, and a restore keeps them. */
-function getRestoreFingerprint({ designSeed, createdAt }: Pick<ExistingShow, 'designSeed' | 'createdAt'>): string {
+function getRestoreFingerprint({
+  designSeed,
+  createdAt,
+}: Pick<ExistingShow, 'designSeed' | 'createdAt'>): string {
   return `${designSeed} ${Date.parse(createdAt)}`;
 }
 
 /** The earliest night with an act is its first; having opened for someone counts. Saved shows keep their kind. */
-function assignKinds(plannedShows: PlannedShow[], existingShows: ExistingShow[]): void {
-  const earliestNights = new Map<string, { date: string; headlinedShow?: PlannedShow }>();
-  const recordAct = (name: string, date: string, headlinedShow?: PlannedShow): void => {
+function assignKinds(
+  plannedShows: PlannedShow[],
+  existingShows: ExistingShow[],
+): void {
+  const earliestNights = new Map<
+    string,
+    { date: string; headlinedShow?: PlannedShow }
+  >();
+  const recordAct = (
+    name: string,
+    date: string,
+    headlinedShow?: PlannedShow,
+  ): void => {
     const key = normalizeName(name);
     const earliestNight = earliestNights.get(key);
     if (!earliestNight || date < earliestNight.date) {
@@ -111,7 +140,9 @@ function assignKinds(plannedShows: PlannedShow[], existingShows: ExistingShow[])
   for (const { artistName, supportingArtists, date } of existingShows) {
     [artistName, ...supportingArtists].forEach(name => recordAct(name, date));
   }
-  plannedShows.forEach(show => recordAct(show.draft.artistName, show.date, show));
+  plannedShows.forEach(show =>
+    recordAct(show.draft.artistName, show.date, show),
+  );
   for (const { draft } of plannedShows) {
     draft.supportingArtists.forEach(name => recordAct(name, draft.date));
   }

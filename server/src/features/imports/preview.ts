@@ -15,14 +15,21 @@ import { getDefaultVisibility, readSource } from './source.ts';
 import { deleteUpload, receiveUpload } from './upload.ts';
 
 /** Keeps the upload as a draft, but only when it can be read. */
-export async function previewUpload(context: AppContext, userId: string, request: Request, response: Response): Promise<ImportPreview> {
+export async function previewUpload(
+  context: AppContext,
+  userId: string,
+  request: Request,
+  response: Response,
+): Promise<ImportPreview> {
   const id = randomUUID();
   const name = await receiveUpload(context.config, id, request, response);
   try {
     const draft = { id, userId, name, source: 'file', state: 'draft' } as const;
     const preview = await previewImport(context, draft, {});
     const { replacedIds } = await insertImport(context.db, draft);
-    await Promise.all(replacedIds.map(replacedId => deleteUpload(context.config, replacedId)));
+    await Promise.all(
+      replacedIds.map(replacedId => deleteUpload(context.config, replacedId)),
+    );
     return preview;
   } catch (error) {
     await deleteUpload(context.config, id);
@@ -37,8 +44,14 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const source = await readSource(context, record, options);
   const groupedDrafts = groupByNight(source.shows);
-  const plan = await createPlan(context.db, record, options.groupsByNight ? groupedDrafts : source.shows);
-  const skippedLineNumbers = new Set(plan.skippedRows.flatMap(row => row.lineNumber ?? []));
+  const plan = await createPlan(
+    context.db,
+    record,
+    options.groupsByNight ? groupedDrafts : source.shows,
+  );
+  const skippedLineNumbers = new Set(
+    plan.skippedRows.flatMap(row => row.lineNumber ?? []),
+  );
   return {
     importId: record.id,
     name: record.name,
@@ -57,14 +70,19 @@ export async function previewImport(
       kind,
       designSeed,
     })),
-    skippedRows: [...source.skippedRows, ...plan.skippedRows].sort((a, b) => (a.lineNumber ?? 0) - (b.lineNumber ?? 0)),
-    warnings: source.warnings.filter(warning => !skippedLineNumbers.has(warning.lineNumber ?? 0)),
+    skippedRows: [...source.skippedRows, ...plan.skippedRows].sort(
+      (a, b) => (a.lineNumber ?? 0) - (b.lineNumber ?? 0),
+    ),
+    warnings: source.warnings.filter(
+      warning => !skippedLineNumbers.has(warning.lineNumber ?? 0),
+    ),
     sheets: source.sheets,
     columns: source.columns,
     dateOrder: source.dateOrder,
     rating: source.rating,
     groupableActCount: source.shows.length - groupedDrafts.length,
-    photoCount: plan.shows.filter(show => show.draft.restored?.photoFile).length,
+    photoCount: plan.shows.filter(show => show.draft.restored?.photoFile)
+      .length,
     defaultVisibility: getDefaultVisibility(source) ?? null,
   };
 }
@@ -79,9 +97,14 @@ export async function createPlan(
   const plan = planImport(id, drafts, existingShows, getLatestToday());
   const showCount = existingShows.length + plan.shows.length;
   if (showCount > MAX_SHOW_COUNT) {
-    throw new ApiError(422, 'show_limit_reached', `an account holds at most ${MAX_SHOW_COUNT} shows, and the import would make ${showCount}`, {
-      maxShowCount: MAX_SHOW_COUNT,
-    });
+    throw new ApiError(
+      422,
+      'show_limit_reached',
+      `an account holds at most ${MAX_SHOW_COUNT} shows, and the import would make ${showCount}`,
+      {
+        maxShowCount: MAX_SHOW_COUNT,
+      },
+    );
   }
   return plan;
 }

@@ -4,12 +4,18 @@ import type { shows } from '../../db/schema/shows.ts';
 import type { ExistingShow } from './plan.ts';
 import type { UndoResult } from './schemas.ts';
 
-export type NewShowRow = Omit<typeof shows.$inferInsert, 'userId' | 'revision' | 'createdAt' | 'updatedAt'> & {
+export type NewShowRow = Omit<
+  typeof shows.$inferInsert,
+  'userId' | 'revision' | 'createdAt' | 'updatedAt'
+> & {
   createdAt?: string;
   updatedAt?: string;
 };
 
-export function listExistingShows(db: Database, userId: string): Promise<ExistingShow[]> {
+export function listExistingShows(
+  db: Database,
+  userId: string,
+): Promise<ExistingShow[]> {
   return queryRows(
     db,
     sql`select artist_name as "artistName", venue_name as "venueName",
@@ -24,7 +30,11 @@ export function listExistingShows(db: Database, userId: string): Promise<Existin
 /** Festival tickets are left unpublished, because publishShows knows when they are due. */
 export async function insertShows(
   db: Database,
-  { userId, importId, revision }: { userId: string; importId: string; revision: number },
+  {
+    userId,
+    importId,
+    revision,
+  }: { userId: string; importId: string; revision: number },
   rows: NewShowRow[],
 ): Promise<void> {
   await queryRows(
@@ -64,7 +74,10 @@ export async function pinFavorites(
         select ${userId}, slot, "showId" from json_to_recordset(${JSON.stringify(pins)}) as pin (slot smallint, "showId" uuid)
         on conflict do nothing returning show_id as "showId"`,
   );
-  await queryRows(db, sql`update users set favorites_revision = ${revision}, favorites_updated_at = now() where id = ${userId}`);
+  await queryRows(
+    db,
+    sql`update users set favorites_revision = ${revision}, favorites_updated_at = now() where id = ${userId}`,
+  );
   return pinned.map(row => row.showId);
 }
 
@@ -75,7 +88,9 @@ export function listImportedShows(
   db: Database,
   importId: string,
   pinnedShowIds: string[],
-): Promise<(Omit<KeptShow, 'reason'> & { reason: KeptShow['reason'] | null })[]> {
+): Promise<
+  (Omit<KeptShow, 'reason'> & { reason: KeptShow['reason'] | null })[]
+> {
   return queryRows(
     db,
     sql`select id, artist_name as "artistName", date, date_precision as "datePrecision",

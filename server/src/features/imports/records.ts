@@ -9,19 +9,45 @@ export type ImportRecord = typeof imports.$inferSelect;
 const MAX_LISTED_IMPORT_COUNT = 100;
 
 /** States in which nothing is saved, and which the user can discard. */
-export const isUnconfirmed = inArray(imports.state, ['fetching', 'draft', 'failed']);
+export const isUnconfirmed = inArray(imports.state, [
+  'fetching',
+  'draft',
+  'failed',
+]);
 
-export async function getImport(db: Database, userId: string, id: string): Promise<ImportRecord> {
-  return requireRecord(await db.select().from(imports).where(isOwnImport(userId, id)));
+export async function getImport(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<ImportRecord> {
+  return requireRecord(
+    await db.select().from(imports).where(isOwnImport(userId, id)),
+  );
 }
 
 /** getImport with a row lock, so that two requests cannot both change the state. */
-export async function lockImport(db: Database, userId: string, id: string): Promise<ImportRecord> {
-  return requireRecord(await db.select().from(imports).where(isOwnImport(userId, id)).for('no key update'));
+export async function lockImport(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<ImportRecord> {
+  return requireRecord(
+    await db
+      .select()
+      .from(imports)
+      .where(isOwnImport(userId, id))
+      .for('no key update'),
+  );
 }
 
-export async function updateImport(db: Database, id: string, values: Partial<ImportRecord>): Promise<ImportRecord> {
-  return requireRecord(await db.update(imports).set(values).where(eq(imports.id, id)).returning());
+export async function updateImport(
+  db: Database,
+  id: string,
+  values: Partial<ImportRecord>,
+): Promise<ImportRecord> {
+  return requireRecord(
+    await db.update(imports).set(values).where(eq(imports.id, id)).returning(),
+  );
 }
 
 /** Replaces the user's unconfirmed import from the same source, and returns the ids that it replaced. */
@@ -31,25 +57,48 @@ export async function insertImport(
 ): Promise<{ record: ImportRecord; replacedIds: string[] }> {
   const replaced = await db
     .delete(imports)
-    .where(and(eq(imports.userId, values.userId), eq(imports.source, values.source), isUnconfirmed))
+    .where(
+      and(
+        eq(imports.userId, values.userId),
+        eq(imports.source, values.source),
+        isUnconfirmed,
+      ),
+    )
     .returning({ id: imports.id });
-  const record = requireRecord(await db.insert(imports).values(values).returning());
+  const record = requireRecord(
+    await db.insert(imports).values(values).returning(),
+  );
   return { record, replacedIds: replaced.map(row => row.id) };
 }
 
 /** A file that was previewed and left is not history. */
-export function listImports(db: Database, userId: string): Promise<ImportRecord[]> {
+export function listImports(
+  db: Database,
+  userId: string,
+): Promise<ImportRecord[]> {
   return db
     .select()
     .from(imports)
-    .where(and(eq(imports.userId, userId), or(eq(imports.source, 'setlistfm'), ne(imports.state, 'draft'))))
+    .where(
+      and(
+        eq(imports.userId, userId),
+        or(eq(imports.source, 'setlistfm'), ne(imports.state, 'draft')),
+      ),
+    )
     .orderBy(desc(imports.createdAt))
     .limit(MAX_LISTED_IMPORT_COUNT);
 }
 
-export function assertState(record: ImportRecord, ...expectedStates: ImportRecord['state'][]): void {
+export function assertState(
+  record: ImportRecord,
+  ...expectedStates: ImportRecord['state'][]
+): void {
   if (!expectedStates.includes(record.state)) {
-    throw new ApiError(409, 'import_state_conflict', `state must be ${expectedStates.join(' or ')}, received ${record.state}`);
+    throw new ApiError(
+      409,
+      'import_state_conflict',
+      `state must be ${expectedStates.join(' or ')}, received ${record.state}`,
+    );
   }
 }
 

@@ -3,27 +3,45 @@ import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { MAX_EXPORT_ZIP_BYTES } from './limits.ts';
 import { previewImport, previewUpload } from './preview.ts';
-import { assertState, getImport, listImports, toImportResponse } from './records.ts';
-import { importListSchema, importOptionsSchema, importPreviewSchema, importSchema, setlistFmImportSchema, undoResultSchema } from './schemas.ts';
+import {
+  assertState,
+  getImport,
+  listImports,
+  toImportResponse,
+} from './records.ts';
+import {
+  importListSchema,
+  importOptionsSchema,
+  importPreviewSchema,
+  importSchema,
+  setlistFmImportSchema,
+  undoResultSchema,
+} from './schemas.ts';
 import { confirmImport, discardImport, undoImport } from './service.ts';
 import { startSetlistFmImport } from './setlistFm.ts';
 
 /** Previewing and confirming both parse the whole file. */
-const PARSE_RATE_LIMIT: RateLimit = { name: 'import_parse', requestCount: 120, windowSeconds: 600 };
+const PARSE_RATE_LIMIT: RateLimit = {
+  name: 'import_parse',
+  requestCount: 120,
+  windowSeconds: 600,
+};
 
 export const importRoutes: Route[] = [
   defineRoute({
     method: 'post',
     path: '/imports/preview',
     operationId: 'uploadImportFile',
-    summary: 'Reads a CSV, TSV or .xlsx file (10 MB) or an export zip (2 GB) into a draft, and saves no show',
+    summary:
+      'Reads a CSV, TSV or .xlsx file (10 MB) or an export zip (2 GB) into a draft, and saves no show',
     tags: ['ImportPreview'],
     authorization: 'user',
     rateLimit: { name: 'import_upload', requestCount: 30, windowSeconds: 3600 },
     upload: { maxBytes: MAX_EXPORT_ZIP_BYTES, isStreamed: true },
     response: importPreviewSchema,
     isTransactional: false,
-    handle: ({ context, userId, request, response }) => previewUpload(context, userId, request, response),
+    handle: ({ context, userId, request, response }) =>
+      previewUpload(context, userId, request, response),
   }),
   defineRoute({
     method: 'post',
@@ -32,11 +50,18 @@ export const importRoutes: Route[] = [
     summary: "Starts fetching a setlist.fm user's attended shows into a draft",
     tags: ['Imports'],
     authorization: 'user',
-    rateLimit: { name: 'import_setlistfm', requestCount: 10, windowSeconds: 86_400 },
+    rateLimit: {
+      name: 'import_setlistfm',
+      requestCount: 10,
+      windowSeconds: 86_400,
+    },
     body: setlistFmImportSchema,
     status: 202,
     response: importSchema,
-    handle: async ({ context, db, userId, body }) => toImportResponse(await startSetlistFmImport(context, db, userId, body.userName)),
+    handle: async ({ context, db, userId, body }) =>
+      toImportResponse(
+        await startSetlistFmImport(context, db, userId, body.userName),
+      ),
   }),
   defineRoute({
     method: 'get',
@@ -46,7 +71,9 @@ export const importRoutes: Route[] = [
     tags: ['Imports'],
     authorization: 'user',
     response: importListSchema,
-    handle: async ({ db, userId }) => ({ imports: (await listImports(db, userId)).map(toImportResponse) }),
+    handle: async ({ db, userId }) => ({
+      imports: (await listImports(db, userId)).map(toImportResponse),
+    }),
   }),
   defineRoute({
     method: 'get',
@@ -57,7 +84,8 @@ export const importRoutes: Route[] = [
     authorization: 'user',
     params: idParamsSchema,
     response: importSchema,
-    handle: async ({ db, userId, params }) => toImportResponse(await getImport(db, userId, params.id)),
+    handle: async ({ db, userId, params }) =>
+      toImportResponse(await getImport(db, userId, params.id)),
   }),
   defineRoute({
     method: 'post',
@@ -81,7 +109,8 @@ export const importRoutes: Route[] = [
     method: 'post',
     path: '/imports/{id}/confirm',
     operationId: 'confirmImport',
-    summary: "Saves a draft's shows atomically; an export with photos stays `saving` until a job has stored them",
+    summary:
+      "Saves a draft's shows atomically; an export with photos stays `saving` until a job has stored them",
     tags: ['Imports'],
     authorization: 'user',
     rateLimit: PARSE_RATE_LIMIT,
@@ -89,13 +118,15 @@ export const importRoutes: Route[] = [
     body: importOptionsSchema,
     response: importSchema,
     isTransactional: false,
-    handle: async ({ context, userId, params, body }) => toImportResponse(await confirmImport(context, userId, params.id, body)),
+    handle: async ({ context, userId, params, body }) =>
+      toImportResponse(await confirmImport(context, userId, params.id, body)),
   }),
   defineRoute({
     method: 'post',
     path: '/imports/{id}/undo',
     operationId: 'undoImport',
-    summary: "Deletes an import's shows, except those edited, pinned or tagged since",
+    summary:
+      "Deletes an import's shows, except those edited, pinned or tagged since",
     tags: ['Imports'],
     authorization: 'user',
     params: idParamsSchema,
@@ -111,6 +142,7 @@ export const importRoutes: Route[] = [
     authorization: 'user',
     params: idParamsSchema,
     isTransactional: false,
-    handle: ({ context, userId, params }) => discardImport(context, userId, params.id),
+    handle: ({ context, userId, params }) =>
+      discardImport(context, userId, params.id),
   }),
 ];

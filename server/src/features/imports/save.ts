@@ -27,7 +27,9 @@ export async function saveImport(
   photoKeysByFile = new Map<string, string>(),
 ): Promise<ImportRecord> {
   const { id: importId, userId } = record;
-  const drafts = options.groupsByNight ? groupByNight(source.shows) : source.shows;
+  const drafts = options.groupsByNight
+    ? groupByNight(source.shows)
+    : source.shows;
   const visibility = options.visibility ?? getDefaultVisibility(source);
 
   const savedRecord = await runInTransaction(context.pool, async db => {
@@ -37,7 +39,9 @@ export async function saveImport(
       return lockedRecord;
     }
     const plan = await createPlan(db, record, drafts);
-    const rows = plan.shows.map(show => toShowRow(show, visibility, photoKeysByFile));
+    const rows = plan.shows.map(show =>
+      toShowRow(show, visibility, photoKeysByFile),
+    );
     await insertShows(db, { userId, importId, revision }, rows);
     await publishRows(db, userId, rows);
 
@@ -60,7 +64,11 @@ export async function saveImport(
 }
 
 /** An undefined column is left out of the JSON, which is shorter than a null. */
-function toShowRow(show: PlannedShow, visibility: ImportOptions['visibility'], photoKeysByFile: Map<string, string>): NewShowRow {
+function toShowRow(
+  show: PlannedShow,
+  visibility: ImportOptions['visibility'],
+  photoKeysByFile: Map<string, string>,
+): NewShowRow {
   const { draft } = show;
   const { restored } = draft;
   return {
@@ -84,17 +92,32 @@ function toShowRow(show: PlannedShow, visibility: ImportOptions['visibility'], p
     photoKey: photoKeysByFile.get(restored?.photoFile ?? ''),
     designSeed: show.designSeed,
     // No option publishes a show that was "Only me" in an export.
-    visibility: restored?.visibility === 'private' ? 'private' : (visibility ?? restored?.visibility),
+    visibility:
+      restored?.visibility === 'private'
+        ? 'private'
+        : (visibility ?? restored?.visibility),
     createdAt: restored?.createdAt,
     updatedAt: restored?.updatedAt,
   };
 }
 
-async function publishRows(db: Database, userId: string, rows: NewShowRow[]): Promise<void> {
+async function publishRows(
+  db: Database,
+  userId: string,
+  rows: NewShowRow[],
+): Promise<void> {
   const { festivalRows = [], publishedRows = [] } = Object.groupBy(
     rows.filter(row => row.visibility === 'followers'),
     row => (row.festivalEditionId ? 'festivalRows' : 'publishedRows'),
   );
-  await announceShows(db, userId, publishedRows.map(row => row.id));
-  await publishShows(db, userId, festivalRows.map(row => row.id));
+  await announceShows(
+    db,
+    userId,
+    publishedRows.map(row => row.id),
+  );
+  await publishShows(
+    db,
+    userId,
+    festivalRows.map(row => row.id),
+  );
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { importSource, importState } from '../../db/schema/imports.ts';
-import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/schemas.ts';
 import { detailsSchema, eventSchema } from '../shows/schemas.ts';
 import { SKIP_REASONS, WARNING_REASONS } from './draftShow.ts';
 import { DATE_ORDERS } from './history/dateText.ts';
@@ -9,9 +14,13 @@ import { MAX_COLUMN_COUNT } from './history/layout.ts';
 import { RATING_SCALES } from './history/ratings.ts';
 import { SOURCE_FORMATS } from './readFile.ts';
 
-const columnFieldSchema = z.enum(COLUMN_FIELDS).meta({ id: 'ImportColumnField' });
+const columnFieldSchema = z
+  .enum(COLUMN_FIELDS)
+  .meta({ id: 'ImportColumnField' });
 const dateOrderSchema = z.enum(DATE_ORDERS).meta({ id: 'ImportDateOrder' });
-const ratingScaleSchema = z.literal(RATING_SCALES).meta({ id: 'ImportRatingScale' });
+const ratingScaleSchema = z
+  .literal(RATING_SCALES)
+  .meta({ id: 'ImportRatingScale' });
 const visibilitySchema = detailsSchema.shape.visibility;
 
 export const importOptionsSchema = z
@@ -21,11 +30,18 @@ export const importOptionsSchema = z
       .array(z.object({ index: z.int().min(0), field: columnFieldSchema }))
       .max(MAX_COLUMN_COUNT)
       .optional()
-      .describe('Replaces the detected columns. A column that is not listed is not imported.'),
+      .describe(
+        'Replaces the detected columns. A column that is not listed is not imported.',
+      ),
     dateOrder: dateOrderSchema.optional(),
     ratingScale: ratingScaleSchema.optional(),
-    groupsByNight: z.boolean().optional().describe('Makes the acts of one venue and day one show.'),
-    visibility: visibilitySchema.optional().describe("Defaults to the preview's defaultVisibility."),
+    groupsByNight: z
+      .boolean()
+      .optional()
+      .describe('Makes the acts of one venue and day one show.'),
+    visibility: visibilitySchema
+      .optional()
+      .describe("Defaults to the preview's defaultVisibility."),
   })
   .meta({ id: 'ImportOptions' });
 
@@ -42,13 +58,21 @@ export const importSchema = z
     source: z.enum(importSource.enumValues),
     name: z.string().describe('The file name or the setlist.fm user name.'),
     state: z.enum(importState.enumValues),
-    processedCount: z.int().describe('Setlists while fetching, photos while saving.'),
+    processedCount: z
+      .int()
+      .describe('Setlists while fetching, photos while saving.'),
     totalCount: z.int().nullable(),
-    resumesAt: instantSchema.nullable().describe('Set while the fetch waits for setlist.fm.'),
+    resumesAt: instantSchema
+      .nullable()
+      .describe('Set while the fetch waits for setlist.fm.'),
     failureCode: z.string().nullable(),
     importedCount: z.int(),
     skippedCount: z.int(),
-    keptCount: z.int().describe('Shows that the undo left, because they were edited, pinned or tagged.'),
+    keptCount: z
+      .int()
+      .describe(
+        'Shows that the undo left, because they were edited, pinned or tagged.',
+      ),
     createdAt: instantSchema,
   })
   .meta({ id: 'Import' });
@@ -74,7 +98,9 @@ const previewShowSchema = z
 
 const rowReportShape = {
   lineNumber: z.int().nullable(),
-  summary: z.string().describe('The artist, venue and date as the source has them.'),
+  summary: z
+    .string()
+    .describe('The artist, venue and date as the source has them.'),
   value: z.string().nullable().describe('The cell that caused the report.'),
 };
 
@@ -84,32 +110,57 @@ export const importPreviewSchema = z
     name: z.string(),
     format: z.enum(SOURCE_FORMATS),
     shows: z.array(previewShowSchema),
-    skippedRows: z.array(z.object({ ...rowReportShape, reason: z.enum(SKIP_REASONS) }).meta({ id: 'ImportSkippedRow' })),
+    skippedRows: z.array(
+      z
+        .object({ ...rowReportShape, reason: z.enum(SKIP_REASONS) })
+        .meta({ id: 'ImportSkippedRow' }),
+    ),
     warnings: z
-      .array(z.object({ ...rowReportShape, reason: z.enum(WARNING_REASONS) }).meta({ id: 'ImportWarning' }))
+      .array(
+        z
+          .object({ ...rowReportShape, reason: z.enum(WARNING_REASONS) })
+          .meta({ id: 'ImportWarning' }),
+      )
       .describe('Shows that are imported with a change.'),
     sheets: z.object({ names: z.array(z.string()), index: z.int() }).nullable(),
     columns: z.array(
       z
-        .object({ index: z.int(), header: z.string(), sample: z.string(), field: columnFieldSchema.nullable() })
+        .object({
+          index: z.int(),
+          header: z.string(),
+          sample: z.string(),
+          field: columnFieldSchema.nullable(),
+        })
         .meta({ id: 'ImportColumn' }),
     ),
     dateOrder: z
       .object({
-        order: dateOrderSchema.nullable().describe('While null, confirming requires the option dateOrder.'),
-        example: z.object({ text: z.string(), dayFirst: dateSchema, monthFirst: dateSchema }),
+        order: dateOrderSchema
+          .nullable()
+          .describe('While null, confirming requires the option dateOrder.'),
+        example: z.object({
+          text: z.string(),
+          dayFirst: dateSchema,
+          monthFirst: dateSchema,
+        }),
       })
       .nullable()
       .describe('Null when no date reads both ways.'),
     rating: z
       .object({
         scale: ratingScaleSchema,
-        mappings: z.array(z.object({ stars: z.int(), lowest: z.string(), highest: z.string() })),
+        mappings: z.array(
+          z.object({ stars: z.int(), lowest: z.string(), highest: z.string() }),
+        ),
       })
       .nullable(),
-    groupableActCount: z.int().describe('The acts that groupsByNight makes supporting artists.'),
+    groupableActCount: z
+      .int()
+      .describe('The acts that groupsByNight makes supporting artists.'),
     photoCount: z.int(),
-    defaultVisibility: visibilitySchema.nullable().describe("Null for an export, which has each show's own."),
+    defaultVisibility: visibilitySchema
+      .nullable()
+      .describe("Null for an export, which has each show's own."),
   })
   .meta({ id: 'ImportPreview' });
 

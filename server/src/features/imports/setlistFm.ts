@@ -17,15 +17,32 @@ interface PageRequest {
 }
 
 const DEFAULT_RETRY_DELAY_SECONDS = 60;
-const PROFILE_URL_PATTERN = /setlist\.fm\/(?:user|attended|concerts|stats\/user)\/([^/?#\s]+)/i;
+const PROFILE_URL_PATTERN =
+  /setlist\.fm\/(?:user|attended|concerts|stats\/user)\/([^/?#\s]+)/i;
 
-export async function startSetlistFmImport(context: AppContext, db: Database, userId: string, userNameOrUrl: string): Promise<ImportRecord> {
+export async function startSetlistFmImport(
+  context: AppContext,
+  db: Database,
+  userId: string,
+  userNameOrUrl: string,
+): Promise<ImportRecord> {
   if (!context.config.SETLISTFM_API_KEY) {
     throw new ProviderUnavailableError('SETLISTFM_API_KEY is not set');
   }
-  const name = PROFILE_URL_PATTERN.exec(userNameOrUrl)?.[1] ?? userNameOrUrl.replace(/^@/, '');
-  const { record } = await insertImport(db, { id: randomUUID(), userId, source: 'setlistfm', name, state: 'fetching' });
-  await enqueueJob(context, db, fetchAttendedPageJob, { importId: record.id, page: 1 });
+  const name =
+    PROFILE_URL_PATTERN.exec(userNameOrUrl)?.[1] ??
+    userNameOrUrl.replace(/^@/, '');
+  const { record } = await insertImport(db, {
+    id: randomUUID(),
+    userId,
+    source: 'setlistfm',
+    name,
+    state: 'fetching',
+  });
+  await enqueueJob(context, db, fetchAttendedPageJob, {
+    importId: record.id,
+    page: 1,
+  });
   return record;
 }
 
@@ -37,19 +54,31 @@ export const fetchAttendedPageJob: Job<PageRequest> = {
   name: 'fetch-attended-page',
   queueOptions: { retryLimit: 20, retryDelay: 5, expireInSeconds: 60 },
   async handle(context, request) {
-    const [record] = await context.db.select().from(imports).where(isAwaitingPage(request));
+    const [record] = await context.db
+      .select()
+      .from(imports)
+      .where(isAwaitingPage(request));
     if (!record) {
       return;
     }
     try {
-      const result = await listAttendedSetlists({ context, priority: 'background' }, record.name, request.page);
-      await runInTransaction(context.pool, db => storePage(context, db, record, result));
+      const result = await listAttendedSetlists(
+        { context, priority: 'background' },
+        record.name,
+        request.page,
+      );
+      await runInTransaction(context.pool, db =>
+        storePage(context, db, record, result),
+      );
     } catch (error) {
       if (!(error instanceof ProviderUnavailableError)) {
         throw error;
       }
-      const delaySeconds = error.retryAfterSeconds ?? DEFAULT_RETRY_DELAY_SECONDS;
-      await runInTransaction(context.pool, db => postponePage(context, db, request, delaySeconds));
+      const delaySeconds =
+        error.retryAfterSeconds ?? DEFAULT_RETRY_DELAY_SECONDS;
+      await runInTransaction(context.pool, db =>
+        postponePage(context, db, request, delaySeconds),
+      );
     }
   },
 };
@@ -78,32 +107,62 @@ async function storePage(
   if (!updatedRecord || failureCode) {
     return;
   }
-  await db.insert(importPages).values({ ...request, shows: setlists.map(toDraftShow) });
+  await db
+    .insert(importPages)
+    .values({ ...request, shows: setlists.map(toDraftShow) });
   if (hasMore) {
-    await enqueueJob(context, db, fetchAttendedPageJob, { ...request, page: request.page + 1 });
+    await enqueueJob(context, db, fetchAttendedPageJob, {
+      ...request,
+      page: request.page + 1,
+    });
   }
 }
 
-async function postponePage(context: AppContext, db: Database, request: PageRequest, delaySeconds: number): Promise<void> {
+async function postponePage(
+  context: AppContext,
+  db: Database,
+  request: PageRequest,
+  delaySeconds: number,
+): Promise<void> {
   const resumesAt = new Date(Date.now() + delaySeconds * 1000);
   await db.update(imports).set({ resumesAt }).where(isAwaitingPage(request));
-  await enqueueJob(context, db, fetchAttendedPageJob, request, { startAfter: resumesAt });
+  await enqueueJob(context, db, fetchAttendedPageJob, request, {
+    startAfter: resumesAt,
+  });
 }
 
 /** The provider answers an unknown user and one without shows alike. */
-function getFailureCode(processedCount: number, totalCount: number): string | null {
+function getFailureCode(
+  processedCount: number,
+  totalCount: number,
+): string | null {
   if (processedCount === 0) {
     return 'no_attended_setlists';
   }
-  return Math.max(processedCount, totalCount) > MAX_ROW_COUNT ? 'too_many_rows' : null;
+  return Math.max(processedCount, totalCount) > MAX_ROW_COUNT
+    ? 'too_many_rows'
+    : null;
 }
 
 function isAwaitingPage({ importId, page }: PageRequest): SQL | undefined {
-  return and(eq(imports.id, importId), eq(imports.state, 'fetching'), eq(imports.nextPage, page));
+  return and(
+    eq(imports.id, importId),
+    eq(imports.state, 'fetching'),
+    eq(imports.nextPage, page),
+  );
 }
 
 function toDraftShow(setlist: Setlist): DraftShow {
-  const { artistName, artistMbid, venueName, city, date, setlistId, setlistUrl, songCount } = setlist;
+  const {
+    artistName,
+    artistMbid,
+    venueName,
+    city,
+    date,
+    setlistId,
+    setlistUrl,
+    songCount,
+  } = setlist;
   return {
     lineNumber: null,
     artistName,

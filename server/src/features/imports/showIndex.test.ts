@@ -5,11 +5,18 @@ import { ShowIndex } from './showIndex.ts';
 
 function buildIndexedShow(overrides) {
   const show = { ...duplicates.base, ...overrides };
-  return { ...show, nameKey: getNameKey(show.artistName, show.venueName), importFingerprint: null };
+  return {
+    ...show,
+    nameKey: getNameKey(show.artistName, show.venueName),
+    importFingerprint: null,
+  };
 }
 
-test.each(duplicates.cases)('hasDuplicate is $isDuplicate for $title', ({ existing, candidate, isDuplicate }) => {
-  const index = new ShowIndex();
-  index.addShow(buildIndexedShow(existing));
-  expect(index.hasDuplicate(buildIndexedShow(candidate))).toBe(isDuplicate);
-});
+test.each(duplicates.cases)(
+  'hasDuplicate is $isDuplicate for $title',
+  ({ existing, candidate, isDuplicate }) => {
+    const index = new ShowIndex();
+    index.addShow(buildIndexedShow(existing));
+    expect(index.hasDuplicate(buildIndexedShow(candidate))).toBe(isDuplicate);
+  },
+);

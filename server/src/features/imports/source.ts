@@ -2,7 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { importPages } from '../../db/schema/imports.ts';
 import type { DraftShow } from './draftShow.ts';
-import { NO_TABLE_DETAILS, readImportFile, type ParsedSource } from './readFile.ts';
+import {
+  NO_TABLE_DETAILS,
+  readImportFile,
+  type ParsedSource,
+} from './readFile.ts';
 import type { ImportRecord } from './records.ts';
 import { resolveFestivalLinks } from './restore/festivalLinks.ts';
 import type { ImportOptions } from './schemas.ts';
@@ -15,17 +19,34 @@ export async function readSource(
   options: ImportOptions,
 ): Promise<ParsedSource> {
   if (source === 'setlistfm') {
-    const pages = await db.select().from(importPages).where(eq(importPages.importId, id)).orderBy(importPages.page);
+    const pages = await db
+      .select()
+      .from(importPages)
+      .where(eq(importPages.importId, id))
+      .orderBy(importPages.page);
     const shows = pages.flatMap(page => page.shows as DraftShow[]);
-    return { ...NO_TABLE_DETAILS, format: 'setlistfm', shows, skippedRows: [], warnings: [] };
+    return {
+      ...NO_TABLE_DETAILS,
+      format: 'setlistfm',
+      shows,
+      skippedRows: [],
+      warnings: [],
+    };
   }
-  const file = await readImportFile(getUploadPath(config, id), options, new Date().getFullYear());
+  const file = await readImportFile(
+    getUploadPath(config, id),
+    options,
+    new Date().getFullYear(),
+  );
   await resolveFestivalLinks(db, file);
   return file;
 }
 
 /** Notes were written for their author alone. An export has each show's own visibility. */
-export function getDefaultVisibility({ format, shows }: ParsedSource): ImportOptions['visibility'] {
+export function getDefaultVisibility({
+  format,
+  shows,
+}: ParsedSource): ImportOptions['visibility'] {
   if (format === 'houselights') {
     return undefined;
   }

@@ -6,7 +6,11 @@ import multer from 'multer';
 import type { Config } from '../../config.ts';
 import { ApiError, ValidationError } from '../../http/errors.ts';
 import { readCellLine } from './history/cells.ts';
-import { createFileSizeError, MAX_EXPORT_ZIP_BYTES, MAX_FILE_BYTES } from './limits.ts';
+import {
+  createFileSizeError,
+  MAX_EXPORT_ZIP_BYTES,
+  MAX_FILE_BYTES,
+} from './limits.ts';
 
 /** What the multipart envelope adds to the file's size. */
 const MAX_ENVELOPE_BYTES = 16_384;
@@ -33,7 +37,9 @@ export async function receiveUpload(
       filename: (_request, _file, callback) => callback(null, importId),
     }),
     fileFilter(_request, file, callback) {
-      const isZip = /\.zip$/i.test(file.originalname) || file.mimetype === 'application/zip';
+      const isZip =
+        /\.zip$/i.test(file.originalname) ||
+        file.mimetype === 'application/zip';
       const maxBytes = isZip ? MAX_EXPORT_ZIP_BYTES : MAX_FILE_BYTES;
       if (declaredByteCount > maxBytes + MAX_ENVELOPE_BYTES) {
         callback(createFileSizeError(maxBytes));
@@ -42,19 +48,29 @@ export async function receiveUpload(
       }
     },
   });
-  await promisify(parser.single('file'))(request, response).catch(throwUploadError);
+  await promisify(parser.single('file'))(request, response).catch(
+    throwUploadError,
+  );
   if (!request.file) {
     throw new ValidationError('file', 'is required, as multipart/form-data');
   }
-  return readCellLine(request.file.originalname.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed());
+  return readCellLine(
+    request.file.originalname.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed(),
+  );
 }
 
-export async function deleteUpload(config: Config, importId: string): Promise<void> {
+export async function deleteUpload(
+  config: Config,
+  importId: string,
+): Promise<void> {
   await rm(getUploadPath(config, importId), { force: true });
 }
 
 /** Lists the import ids of the uploads that were last written before `time`. */
-export async function listUploadsBefore(config: Config, time: Date): Promise<string[]> {
+export async function listUploadsBefore(
+  config: Config,
+  time: Date,
+): Promise<string[]> {
   const directory = getUploadDirectory(config);
   const importIds: string[] = [];
   for (const importId of await readdir(directory).catch(() => [])) {
@@ -75,7 +91,10 @@ function throwUploadError(error: unknown): never {
     throw createFileSizeError(MAX_EXPORT_ZIP_BYTES);
   }
   // An error with a syscall is the disk's, not the client's.
-  if (error instanceof ApiError || (error instanceof Error && 'syscall' in error)) {
+  if (
+    error instanceof ApiError ||
+    (error instanceof Error && 'syscall' in error)
+  ) {
     throw error;
   }
   throw new ValidationError('file', `malformed upload (${String(error)})`);

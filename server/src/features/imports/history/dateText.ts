@@ -17,7 +17,8 @@ export type DateReadings = Partial<Record<DateOrder | 'any', DateParts>>;
 const TIME_PATTERN =
   /(?:(?<=\d)t|\b)\d{1,2}(?::\d\d){1,2}(?:\.\d+)? ?(?:[ap]\.?m\.?|z|[+-]\d\d:?\d\d)?|\b\d{1,2}(?:\.\d\d)? ?[ap]\.?m\b|\b\d{1,2} ?h ?\d{0,2}\b|(?:gmt|utc) ?[+-][\d:]+/g;
 /** "-/07/2022", "??.??.2019" and "2019-xx-xx". */
-const UNKNOWN_PART_PATTERN = /(?<![^/. ])-{1,2}(?=[/.])|\b[x_]{1,2}\b|\?+(?=[/.-])/g;
+const UNKNOWN_PART_PATTERN =
+  /(?<![^/. ])-{1,2}(?=[/.])|\b[x_]{1,2}\b|\?+(?=[/.-])/g;
 /** The end of "24-26/06/2016" and of "24.-26.06.2016". */
 const DAY_RANGE_PATTERN = /^(\d{1,2})\.?-\d{1,2}(?=([/.])\d{1,2}\2\d)/;
 const MONTH_DAY_RANGE_PATTERN = /^(\d{1,2}\/\d{1,2})-\d{1,2}(?=\/\d)/;
@@ -31,9 +32,7 @@ const DAY_MS = 86_400_000;
  * Reads a date as people write it; a range gives its first day.
  * Returns null when text is no date.
  */
-export function readDateText(
-  text: string,
-): DateReadings | null {
+export function readDateText(text: string): DateReadings | null {
   if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
     return readSerialNumber(parseInt(text, 10));
   }
@@ -122,11 +121,11 @@ function readNumbers(numbers: string[]): DateReadings | null {
   const year = findRangeYear(numbers);
   const canStartWithYear = first.length === 2 && third?.length === 2;
   return {
-      day_first: createParts(year, second, first),
-      month_first: createParts(year, first, second),
-      ...(canStartWithYear && {
-        year_first: createParts(first, second, third),
-      }),
+    day_first: createParts(year, second, first),
+    month_first: createParts(year, first, second),
+    ...(canStartWithYear && {
+      year_first: createParts(first, second, third),
+    }),
   };
 }
 

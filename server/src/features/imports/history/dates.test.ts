@@ -4,12 +4,18 @@ import { chooseDate, readDateCandidates } from './dates.ts';
 
 /** Returns the known part of the date, or the problem. */
 function readDate(date, otherCells = {}, order = 'day_first') {
-  const candidates = readDateCandidates({ date, year: '', month: '', day: '', ...otherCells }, 2027);
+  const candidates = readDateCandidates(
+    { date, year: '', month: '', day: '', ...otherCells },
+    2027,
+  );
   if (typeof candidates === 'string') {
     return candidates;
   }
   const result = chooseDate(candidates, order);
-  return result.date.slice(0, { day: 10, month: 7, year: 4 }[result.datePrecision]);
+  return result.date.slice(
+    0,
+    { day: 10, month: 7, year: 4 }[result.datePrecision],
+  );
 }
 
 test.each([
@@ -91,7 +97,9 @@ test('takes a missing year from the year column', () => {
 });
 
 test('builds a date from year, month and day columns', () => {
-  expect(readDate('', { year: '2016', month: 'März', day: '3' })).toBe('2016-03-03');
+  expect(readDate('', { year: '2016', month: 'März', day: '3' })).toBe(
+    '2016-03-03',
+  );
 });
 
 test.each([
@@ -104,11 +112,30 @@ test.each([
 test('reads any date as Intl spells it in the main European languages', async () => {
   await fc.assert(
     fc.property(
-      fc.date({ min: new Date('1960-01-01'), max: new Date('2026-12-31'), noInvalidDate: true }),
-      fc.constantFrom('en-US', 'en-GB', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'sv', 'da', 'pl'),
+      fc.date({
+        min: new Date('1960-01-01'),
+        max: new Date('2026-12-31'),
+        noInvalidDate: true,
+      }),
+      fc.constantFrom(
+        'en-US',
+        'en-GB',
+        'fr',
+        'de',
+        'es',
+        'it',
+        'pt',
+        'nl',
+        'sv',
+        'da',
+        'pl',
+      ),
       fc.constantFrom('short', 'medium', 'long', 'full'),
       (date, locale, dateStyle) => {
-        const text = date.toLocaleDateString(locale, { dateStyle, timeZone: 'UTC' });
+        const text = date.toLocaleDateString(locale, {
+          dateStyle,
+          timeZone: 'UTC',
+        });
         const order = locale === 'en-US' ? 'month_first' : 'day_first';
         expect(readDate(text, {}, order)).toBe(date.toISOString().slice(0, 10));
       },

@@ -65,19 +65,23 @@ export function chooseDate(
   candidates: DateCandidates,
   dateOrder: DateOrder,
 ): ShowDate {
-  const showDate = candidates.any ?? candidates[dateOrder] ?? Object.values(candidates)[0];
+  const showDate =
+    candidates.any ?? candidates[dateOrder] ?? Object.values(candidates)[0];
   if (!showDate) {
     throw new Error('candidates must hold at least one date');
   }
   return showDate;
 }
 
-export function isAmbiguousDate({ day_first, month_first }: DateCandidates): boolean {
+export function isAmbiguousDate({
+  day_first,
+  month_first,
+}: DateCandidates): boolean {
   return Boolean(
     day_first &&
-      month_first &&
-      day_first.date !== month_first.date &&
-      day_first.datePrecision === month_first.datePrecision,
+    month_first &&
+    day_first.date !== month_first.date &&
+    day_first.datePrecision === month_first.datePrecision,
   );
 }
 
@@ -124,7 +128,8 @@ function fillParts(parts: DateParts, cells: DateCells): DateParts {
   const [monthWord = ''] = normalizeName(cells.month).match(/\p{L}+/u) ?? [];
   return {
     year: cells.year.match(/\d+/)?.[0] ?? '',
-    month: parts.month || (findMonth(monthWord) ?? (parseInt(cells.month, 10) || 0)),
+    month:
+      parts.month || (findMonth(monthWord) ?? (parseInt(cells.month, 10) || 0)),
     day: parts.day || parseInt(cells.day, 10) || 0,
   };
 }
@@ -134,7 +139,13 @@ function toShowDate(parts: DateParts, currentYear: number): ShowDate | null {
   const year = expandYear(parts.year, currentYear);
   const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const isValid =
-    year >= MIN_YEAR && year <= 9999 && month >= 0 && month <= 12 && day >= 0 && day <= dayCount && (month > 0 || day === 0);
+    year >= MIN_YEAR &&
+    year <= 9999 &&
+    month >= 0 &&
+    month <= 12 &&
+    day >= 0 &&
+    day <= dayCount &&
+    (month > 0 || day === 0);
   if (!isValid) {
     return null;
   }
@@ -149,7 +160,9 @@ function expandYear(digits: string, currentYear: number): number {
   if (digits.length !== 2) {
     return year;
   }
-  return year + 2000 <= currentYear + MAX_YEARS_AHEAD ? year + 2000 : year + 1900;
+  return year + 2000 <= currentYear + MAX_YEARS_AHEAD
+    ? year + 2000
+    : year + 1900;
 }
 
 function padPart(value: number): string {

@@ -50,7 +50,9 @@ export function detectLayout(rows: TableRow[]): TableLayout {
 export function countKnownHeaders(row: TableRow): number {
   const meanings = row.cells
     .slice(0, MAX_COLUMN_COUNT)
-    .flatMap(cell => matchHeader(cell.slice(0, MAX_LABEL_LENGTH))?.meaning ?? []);
+    .flatMap(
+      cell => matchHeader(cell.slice(0, MAX_LABEL_LENGTH))?.meaning ?? [],
+    );
   return new Set(meanings).size;
 }
 
@@ -76,7 +78,10 @@ function findHeaderIndex(rows: TableRow[]): number {
 }
 
 function isRepeatedHeader(row: TableRow, header?: TableRow): boolean {
-  return header?.cells.every((cell, index) => cell === (row.cells[index] ?? '')) ?? false;
+  return (
+    header?.cells.every((cell, index) => cell === (row.cells[index] ?? '')) ??
+    false
+  );
 }
 
 function listColumns(headers: string[], dataRows: TableRow[]): Column[] {
@@ -84,15 +89,20 @@ function listColumns(headers: string[], dataRows: TableRow[]): Column[] {
     (max, row) => Math.max(max, row.cells.length),
     headers.length,
   );
-  return Array.from({ length: Math.min(width, MAX_COLUMN_COUNT) }, (_, index): Column => {
-    const sampleRow = dataRows.find(row => row.cells[index] && readCellLine(row.cells[index]));
-    return {
-      index,
-      header: shortenText(headers[index] ?? ''),
-      sample: shortenText(readCellLine(sampleRow?.cells[index])),
-      field: null,
-    };
-  }).filter(column => column.header || column.sample);
+  return Array.from(
+    { length: Math.min(width, MAX_COLUMN_COUNT) },
+    (_, index): Column => {
+      const sampleRow = dataRows.find(
+        row => row.cells[index] && readCellLine(row.cells[index]),
+      );
+      return {
+        index,
+        header: shortenText(headers[index] ?? ''),
+        sample: shortenText(readCellLine(sampleRow?.cells[index])),
+        field: null,
+      };
+    },
+  ).filter(column => column.header || column.sample);
 }
 
 function assignByHeader(columns: Column[], sampleRows: TableRow[]): void {
@@ -102,9 +112,17 @@ function assignByHeader(columns: Column[], sampleRows: TableRow[]): void {
       return match ? [{ column, ...match }] : [];
     })
     // "location" comes last, because it takes whichever of venue and city is left.
-    .sort((a, b) => Number(a.meaning === 'location') - Number(b.meaning === 'location') || a.rank - b.rank);
+    .sort(
+      (a, b) =>
+        Number(a.meaning === 'location') - Number(b.meaning === 'location') ||
+        a.rank - b.rank,
+    );
   for (const { column, meaning } of matches) {
-    const field = chooseField(meaning, hasField(columns, 'venue'), listValues(column, sampleRows));
+    const field = chooseField(
+      meaning,
+      hasField(columns, 'venue'),
+      listValues(column, sampleRows),
+    );
     if (field === 'supportingArtists' || !hasField(columns, field)) {
       column.field = field;
     } else if (field === 'artist' && isNumberedHeader(column.header)) {
@@ -122,7 +140,10 @@ function chooseField(
     return hasVenue ? 'city' : 'venue';
   }
   // "Note" and "Nota" mean a rating in French, German, Spanish and Portuguese.
-  if (meaning === 'review' && holdsMostly(values, text => readRating(text) !== null)) {
+  if (
+    meaning === 'review' &&
+    holdsMostly(values, text => readRating(text) !== null)
+  ) {
     return 'rating';
   }
   return meaning;
@@ -148,8 +169,12 @@ function assignByContent(
   sampleRows: TableRow[],
   isHeaderless: boolean,
 ): void {
-  const hasNoKnownHeader = isHeaderless || columns.every(column => !column.field);
-  const assignFirst = (field: ColumnField, isMatch: (text: string) => boolean): void => {
+  const hasNoKnownHeader =
+    isHeaderless || columns.every(column => !column.field);
+  const assignFirst = (
+    field: ColumnField,
+    isMatch: (text: string) => boolean,
+  ): void => {
     const column = columns.find(
       item => !item.field && holdsMostly(listValues(item, sampleRows), isMatch),
     );
@@ -169,7 +194,9 @@ function assignByContent(
 
 /** The links decide, because their header can be "Link" and a "Setlist" column can hold "Yes". */
 function assignSetlistColumn(columns: Column[], dataRows: TableRow[]): void {
-  const candidates = columns.filter(column => !column.field || column.field === 'setlist');
+  const candidates = columns.filter(
+    column => !column.field || column.field === 'setlist',
+  );
   const linkColumn = candidates.find(({ index }) =>
     dataRows.some(row => readSetlistLink(row.cells[index]?.trim() ?? '')),
   );
@@ -192,7 +219,10 @@ function countValues(row: TableRow): number {
   return row.cells.filter(cell => cell.trim() !== '').length;
 }
 
-function holdsMostly(values: string[], isMatch: (text: string) => boolean): boolean {
+function holdsMostly(
+  values: string[],
+  isMatch: (text: string) => boolean,
+): boolean {
   return values.filter(isMatch).length * 2 > values.length;
 }
 
@@ -208,5 +238,7 @@ function isDateLike(cell: string): boolean {
 }
 
 function isNameLike(text: string): boolean {
-  return /\p{L}.|.\p{L}/u.test(text) && !/^https?:/i.test(text) && !isDateLike(text);
+  return (
+    /\p{L}.|.\p{L}/u.test(text) && !/^https?:/i.test(text) && !isDateLike(text)
+  );
 }

@@ -39,7 +39,9 @@ function listSpellings(locale: string): { name: string; month: number }[] {
   ).map(options => new Intl.DateTimeFormat(locale, options));
   return Array.from({ length: 12 }, (_, monthIndex) =>
     formats
-      .map(format => normalizeName(format.format(new Date(2001, monthIndex, 15))))
+      .map(format =>
+        normalizeName(format.format(new Date(2001, monthIndex, 15))),
+      )
       .flatMap(text => text.match(/\p{L}{3,}/gu) ?? [])
       .flatMap(name => [
         name,

@@ -51,7 +51,9 @@ export function parseHistory(
 ): ParsedHistory {
   const layout = detectLayout(table);
   const columns = applyColumnChoices(layout.columns, options.columns);
-  const isConcertArchives = isConcertArchivesHeader(columns.map(column => column.header));
+  const isConcertArchives = isConcertArchivesHeader(
+    columns.map(column => column.header),
+  );
   const rows = applyYearHeadings(
     readRowValues(layout.dataRows, columns, isConcertArchives),
     layout.dataRows,
@@ -62,7 +64,9 @@ export function parseHistory(
     candidates: readDateCandidates(row.dateCells, currentYear),
   }));
   const dates = datedRows.flatMap(({ row, candidates }) =>
-    typeof candidates === 'string' ? [] : { text: row.dateCells.date, candidates },
+    typeof candidates === 'string'
+      ? []
+      : { text: row.dateCells.date, candidates },
   );
   const order =
     options.dateOrder ??
@@ -72,10 +76,13 @@ export function parseHistory(
 
   const ratingTexts = rows.map(row => row.rating).filter(Boolean);
   const ratingScale =
-    options.ratingScale ?? detectRatingScale(getHeader(columns, 'rating'), ratingTexts);
+    options.ratingScale ??
+    detectRatingScale(getHeader(columns, 'rating'), ratingTexts);
 
   const settings = { dateOrder: order ?? 'month_first', ratingScale };
-  const results = datedRows.map(({ row, candidates }) => parseRow(row, candidates, settings));
+  const results = datedRows.map(({ row, candidates }) =>
+    parseRow(row, candidates, settings),
+  );
   const example = findAmbiguousExample(dates);
   return {
     isConcertArchives,
@@ -83,7 +90,10 @@ export function parseHistory(
     dateOrder: example && { order, example },
     rating:
       ratingTexts.length > 0
-        ? { scale: ratingScale, mappings: listRatingMappings(ratingTexts, ratingScale) }
+        ? {
+            scale: ratingScale,
+            mappings: listRatingMappings(ratingTexts, ratingScale),
+          }
         : null,
     shows: results.flatMap(result => result.shows),
     skippedRows: results.flatMap(result => result.skippedRows),
@@ -91,19 +101,32 @@ export function parseHistory(
   };
 }
 
-function applyColumnChoices(columns: Column[], choices: HistoryOptions['columns']): Column[] {
+function applyColumnChoices(
+  columns: Column[],
+  choices: HistoryOptions['columns'],
+): Column[] {
   if (!choices) {
     return columns;
   }
-  const fieldsByIndex = new Map(choices.map(({ index, field }) => [index, field]));
-  return columns.map(column => ({ ...column, field: fieldsByIndex.get(column.index) ?? null }));
+  const fieldsByIndex = new Map(
+    choices.map(({ index, field }) => [index, field]),
+  );
+  return columns.map(column => ({
+    ...column,
+    field: fieldsByIndex.get(column.index) ?? null,
+  }));
 }
 
 /** A row that holds nothing but a year is a heading, and dates the rows below it that lack one. */
-function applyYearHeadings(rows: RowValues[], tableRows: TableRow[]): RowValues[] {
+function applyYearHeadings(
+  rows: RowValues[],
+  tableRows: TableRow[],
+): RowValues[] {
   let headingYear = '';
   return rows.flatMap((row, index) => {
-    const text = row.venueName ? '' : (tableRows[index]?.cells.join('').trim() ?? '');
+    const text = row.venueName
+      ? ''
+      : (tableRows[index]?.cells.join('').trim() ?? '');
     if (/^(?:19|20)\d\d$/.test(text)) {
       headingYear = text;
       return [];
@@ -120,7 +143,11 @@ export function findAmbiguousExample(
   const example = dates.find(({ candidates }) => isAmbiguousDate(candidates));
   const { day_first, month_first } = example?.candidates ?? {};
   return example && day_first && month_first
-    ? { text: example.text, dayFirst: day_first.date, monthFirst: month_first.date }
+    ? {
+        text: example.text,
+        dayFirst: day_first.date,
+        monthFirst: month_first.date,
+      }
     : null;
 }
 

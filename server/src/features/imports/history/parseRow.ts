@@ -1,5 +1,8 @@
 import { MAX_NAME_LENGTH } from '../../../http/schemas.ts';
-import { MAX_REVIEW_LENGTH, MAX_SUPPORTING_ARTIST_COUNT } from '../../shows/schemas.ts';
+import {
+  MAX_REVIEW_LENGTH,
+  MAX_SUPPORTING_ARTIST_COUNT,
+} from '../../shows/schemas.ts';
 import { normalizeName } from '../../shows/names.ts';
 import {
   createShowReport,
@@ -85,12 +88,25 @@ export function parseRow(
   return { shows: [show], skippedRows: [], warnings };
 }
 
-function skipRow(row: RowValues, reason: SkipReason, value: string): ParsedRows {
-  const summary = formatSummary([row.acts[0] ?? '', row.venueName, getDateText(row)]);
+function skipRow(
+  row: RowValues,
+  reason: SkipReason,
+  value: string,
+): ParsedRows {
+  const summary = formatSummary([
+    row.acts[0] ?? '',
+    row.venueName,
+    getDateText(row),
+  ]);
   return {
     shows: [],
     skippedRows: [
-      { lineNumber: row.lineNumber, reason, summary, value: shortenText(value) || null },
+      {
+        lineNumber: row.lineNumber,
+        reason,
+        summary,
+        value: shortenText(value) || null,
+      },
     ],
     warnings: [],
   };

@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { convertToStars, detectRatingScale, listRatingMappings } from './ratings.ts';
+import {
+  convertToStars,
+  detectRatingScale,
+  listRatingMappings,
+} from './ratings.ts';
 
 test.each([
   ['Rating', ['1', '4'], 4],

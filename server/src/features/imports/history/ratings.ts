@@ -54,7 +54,9 @@ export function detectRatingScale(
   const hasFraction = values.some(value => !Number.isInteger(value));
   return (
     RATING_SCALES.find(scale => scale === headerNumber) ??
-    RATING_SCALES.find(scale => scale >= maxValue && !(scale === 4 && hasFraction)) ??
+    RATING_SCALES.find(
+      scale => scale >= maxValue && !(scale === 4 && hasFraction),
+    ) ??
     100
   );
 }

@@ -1,8 +1,16 @@
 import type { TableRow } from '../../../files/table.ts';
-import { createActSplitter, hasActSeparator, removeRepeatedActs } from './acts.ts';
+import {
+  createActSplitter,
+  hasActSeparator,
+  removeRepeatedActs,
+} from './acts.ts';
 import { readCellLine, readCellText } from './cells.ts';
 import type { DateCells } from './dates.ts';
-import { isLineupHeader, isNumberedHeader, type ColumnField } from './headers.ts';
+import {
+  isLineupHeader,
+  isNumberedHeader,
+  type ColumnField,
+} from './headers.ts';
 import type { Column } from './layout.ts';
 
 /** A row's text by meaning; '' where the table has no such column. */
@@ -40,7 +48,9 @@ export function readRowValues(
     !isConcertArchives &&
     supportingColumns.length === 0 &&
     !artistCells.some(hasActSeparator);
-  const splitActs = createActSplitter(isCommaSeparatedLineup ? [] : artistCells);
+  const splitActs = createActSplitter(
+    isCommaSeparatedLineup ? [] : artistCells,
+  );
 
   const readActs = (row: TableRow): string[] => {
     const mainActs = splitActs(getCell(row, 'artist'), isCommaSeparatedLineup);
@@ -76,6 +86,8 @@ function readLocation(
   cityText: string | null,
 ): Pick<RowValues, 'venueName' | 'city'> {
   const [venueName = '', city = ''] =
-    cityText === null ? venueText.split(',') : [venueText, ...cityText.split(',')];
+    cityText === null
+      ? venueText.split(',')
+      : [venueText, ...cityText.split(',')];
   return { venueName: venueName.trim(), city: city.trim() };
 }

@@ -3,9 +3,16 @@ import { createCsvRowReader } from '../../exports/csv.ts';
 import { exportedShowSchema } from '../../exports/format.ts';
 import { truncateDate } from '../../shows/events.ts';
 import { formatSummary, shortenText, type ParsedRows } from '../draftShow.ts';
-import { chooseDate, detectDateOrder, readDateCandidates } from '../history/dates.ts';
+import {
+  chooseDate,
+  detectDateOrder,
+  readDateCandidates,
+} from '../history/dates.ts';
 import type { DateOrder } from '../history/dateText.ts';
-import { findAmbiguousExample, type DateOrderInfo } from '../history/parseHistory.ts';
+import {
+  findAmbiguousExample,
+  type DateOrderInfo,
+} from '../history/parseHistory.ts';
 
 interface ExportRecord {
   lineNumber: number | null;
@@ -18,22 +25,53 @@ export function parseExportedShows(records: ExportRecord[]): ParsedRows {
   for (const { lineNumber, value } of records) {
     const result = exportedShowSchema.safeParse(value, { reportInput: true });
     if (!result.success) {
-      const { artistName, venueName, date } = Object(value) as Record<string, unknown>;
+      const { artistName, venueName, date } = Object(value) as Record<
+        string,
+        unknown
+      >;
       const input = result.error.issues[0]?.input;
       rows.skippedRows.push({
         lineNumber,
         reason: 'invalid_value',
-        summary: formatSummary([artistName, venueName, date].filter(part => typeof part === 'string')),
-        value: typeof input === 'string' || typeof input === 'number' ? shortenText(String(input)) : null,
+        summary: formatSummary(
+          [artistName, venueName, date].filter(
+            part => typeof part === 'string',
+          ),
+        ),
+        value:
+          typeof input === 'string' || typeof input === 'number'
+            ? shortenText(String(input))
+            : null,
       });
       continue;
     }
-    const { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot, ...show } = result.data;
+    const {
+      kind,
+      designSeed,
+      visibility,
+      createdAt,
+      updatedAt,
+      festivalEditionId,
+      festivalSetId,
+      photoFile,
+      favoriteSlot,
+      ...show
+    } = result.data;
     rows.shows.push({
       ...show,
       date: truncateDate(result.data),
       lineNumber,
-      restored: { kind, designSeed, visibility, createdAt, updatedAt, festivalEditionId, festivalSetId, photoFile, favoriteSlot },
+      restored: {
+        kind,
+        designSeed,
+        visibility,
+        createdAt,
+        updatedAt,
+        festivalEditionId,
+        festivalSetId,
+        photoFile,
+        favoriteSlot,
+      },
     });
   }
   return rows;
@@ -50,20 +88,27 @@ export function parseExportCsv(
   const records = rows.map(({ lineNumber, cells }) => {
     const value = readRow(cells);
     const text = String(value.date);
-    const candidates = readDateCandidates({ date: text, year: '', month: '', day: '' }, currentYear);
+    const candidates = readDateCandidates(
+      { date: text, year: '', month: '', day: '' },
+      currentYear,
+    );
     return { lineNumber, value, text, candidates };
   });
   const dates = records.flatMap(({ text, candidates }) =>
     typeof candidates === 'string' ? [] : { text, candidates },
   );
-  const order = chosenOrder ?? detectDateOrder(dates.map(date => date.candidates));
+  const order =
+    chosenOrder ?? detectDateOrder(dates.map(date => date.candidates));
   const example = findAmbiguousExample(dates);
   const parsedRows = parseExportedShows(
     records.map(({ lineNumber, value, text, candidates }) => ({
       lineNumber,
       value: {
         ...value,
-        date: typeof candidates === 'string' ? text : chooseDate(candidates, order ?? 'month_first').date,
+        date:
+          typeof candidates === 'string'
+            ? text
+            : chooseDate(candidates, order ?? 'month_first').date,
         photoFile: null,
       },
     })),

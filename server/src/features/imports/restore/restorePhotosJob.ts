@@ -17,46 +17,87 @@ import { openUploadedZip } from './exportZip.ts';
  * Stores an export's photos, and then saves its shows in one transaction. The
  * photos of an interrupted run are orphans, which the media cleanup removes.
  */
-export const restorePhotosJob: Job<{ importId: string; visibility: ImportOptions['visibility'] }> = {
+export const restorePhotosJob: Job<{
+  importId: string;
+  visibility: ImportOptions['visibility'];
+}> = {
   name: 'restore-export-photos',
-  queueOptions: { retryLimit: 5, retryDelay: 5, expireInSeconds: 3600, heartbeatSeconds: 30 },
+  queueOptions: {
+    retryLimit: 5,
+    retryDelay: 5,
+    expireInSeconds: 3600,
+    heartbeatSeconds: 30,
+  },
   concurrency: 2,
   async handle(context, { importId, visibility }) {
-    const [record] = await context.db.select().from(imports).where(and(eq(imports.id, importId), eq(imports.state, 'saving')));
+    const [record] = await context.db
+      .select()
+      .from(imports)
+      .where(and(eq(imports.id, importId), eq(imports.state, 'saving')));
     if (!record) {
       return;
     }
     try {
       const source = await readSource(context, record, {});
       const plan = await createPlan(context.db, record, source.shows);
-      const photoFiles = new Set(plan.shows.flatMap(show => show.draft.restored?.photoFile ?? []));
-      const photoKeysByFile = await storePhotos(context, record, [...photoFiles]);
-      await saveImport(context, record, source, { visibility }, photoKeysByFile);
+      const photoFiles = new Set(
+        plan.shows.flatMap(show => show.draft.restored?.photoFile ?? []),
+      );
+      const photoKeysByFile = await storePhotos(context, record, [
+        ...photoFiles,
+      ]);
+      await saveImport(
+        context,
+        record,
+        source,
+        { visibility },
+        photoKeysByFile,
+      );
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      await context.db.update(imports).set({ state: 'failed', failureCode: error.code }).where(eq(imports.id, importId));
+      await context.db
+        .update(imports)
+        .set({ state: 'failed', failureCode: error.code })
+        .where(eq(imports.id, importId));
     }
   },
 };
 
 /** An unreadable photo is left out, so processedCount ends below totalCount. */
-async function storePhotos(context: AppContext, record: ImportRecord, photoFiles: string[]): Promise<Map<string, string>> {
-  using archive = await openUploadedZip(getUploadPath(context.config, record.id));
+async function storePhotos(
+  context: AppContext,
+  record: ImportRecord,
+  photoFiles: string[],
+): Promise<Map<string, string>> {
+  using archive = await openUploadedZip(
+    getUploadPath(context.config, record.id),
+  );
   const photoKeysByFile = new Map<string, string>();
   for (const photoFile of photoFiles) {
     const entry = archive.entries.get(photoFile);
     try {
       if (entry) {
-        photoKeysByFile.set(photoFile, await storePhoto(context, context.db, record.userId, await archive.readEntry(entry)));
+        photoKeysByFile.set(
+          photoFile,
+          await storePhoto(
+            context,
+            context.db,
+            record.userId,
+            await archive.readEntry(entry),
+          ),
+        );
       }
     } catch (error) {
       if (!(error instanceof ApiError || error instanceof CorruptZipError)) {
         throw error;
       }
     }
-    await updateImport(context.db, record.id, { processedCount: photoKeysByFile.size, totalCount: photoFiles.length });
+    await updateImport(context.db, record.id, {
+      processedCount: photoKeysByFile.size,
+      totalCount: photoFiles.length,
+    });
   }
   return photoKeysByFile;
 }
