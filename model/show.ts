@@ -1,6 +1,7 @@
 import type { Show } from '../api/generated';
 import { normalizeName } from './names';
 
+export type { Show };
 export type ShowKind = Show['kind'];
 export type DatePrecision = Show['datePrecision'];
 export type ShowVisibility = Show['visibility'];

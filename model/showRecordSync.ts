@@ -1,5 +1,5 @@
 import type { Show } from '../api/generated';
-import { toDiaryShow } from './show';
+import { toDiaryShow, type DiaryShow } from './show';
 import { hasEdit } from './showChanges';
 import {
   editRecord,
@@ -19,6 +19,12 @@ function isSameField(left: ShowMutation, right: ShowMutation): boolean {
     right.type === 'update' &&
     left.field === right.field
   );
+}
+
+function getLatest(instant: string | undefined, otherInstant: string): string {
+  return instant !== undefined && instant > otherInstant
+    ? instant
+    : otherInstant;
 }
 
 export function replaceMutation(
@@ -42,6 +48,15 @@ export function needsUpload(
     typeof mutation.changes.localPhotoName === 'string' &&
     mutation.changes.photoKey === null
   );
+}
+
+export function setPhotoKey(
+  mutation: ShowMutation,
+  photoKey: string | null,
+): ShowMutation {
+  return mutation.type === 'update'
+    ? { ...mutation, changes: { ...mutation.changes, photoKey } }
+    : mutation;
 }
 
 /** Returns the mutations of record that may be sent now, in any order. */
@@ -102,34 +117,46 @@ export function receiveDeletion(record: ShowRecord): ShowRecord | null {
   return { ...record, isDeletedElsewhere: true };
 }
 
-/** Removes update from the queue. record.base must already hold the server's outcome. */
+/**
+ * Removes update from the queue. record.base must already hold the server's
+ * current version; outcome is the response, and baseAtSend the version before it.
+ */
 export function acknowledgeUpdate(
   record: ShowRecord,
   update: UpdateMutation,
+  { outcome, baseAtSend }: { outcome: Show; baseAtSend: DiaryShow },
 ): ShowRecord {
   const { base } = record;
   const remaining = record.mutations.filter(mutation => mutation !== update);
   if (!hasEdit(base, update)) {
     return { ...record, mutations: remaining };
   }
+  // The phone's next edit of the field must not lose to this one, but must not
+  // borrow the stamp of another phone's later edit either.
+  const isOwnStamp =
+    hasEdit(baseAtSend, update) || outcome.updatedAt > baseAtSend.updatedAt;
   return {
     ...record,
     base: {
       ...base,
       localPhotoName: update.changes.localPhotoName ?? base.localPhotoName,
     },
-    // The phone's next edit of the field must not lose to this one.
     mutations: remaining.map(mutation =>
-      isSameField(mutation, update)
-        ? { ...mutation, baseUpdatedAt: base.updatedAt }
+      isOwnStamp &&
+      mutation.type === 'update' &&
+      mutation.field === update.field
+        ? {
+            ...mutation,
+            baseUpdatedAt: getLatest(mutation.baseUpdatedAt, outcome.updatedAt),
+          }
         : mutation,
     ),
   };
 }
 
 /**
- * Records a permanent refusal and keeps what the user wrote. The server stores
- * an outcome under its key, so the next attempt needs the new one in stamp.
+ * Records a permanent refusal and keeps what the user wrote. The next attempt
+ * is a new request, and takes its key from stamp.
  */
 export function refuseMutation(
   record: ShowRecord,

@@ -39,7 +39,7 @@ const FORMAT_VERSION_KEY = 'device/formatVersion';
 const SESSION_KEY = 'device/session';
 const SETTINGS_KEY = 'device/settings';
 
-/** Rejects when storage or the keychain cannot be read, or the format is unknown. */
+/** Rejects when storage cannot be read or its format is unknown. */
 export async function loadDeviceState({
   storage,
   keychain,
@@ -71,7 +71,8 @@ export async function loadDeviceState({
       settings,
     };
   }
-  const token = await keychain.readToken();
+  // A keychain that stays unreadable must not lock the user out; signing in again loses nothing.
+  const token = await keychain.readToken().catch(() => null);
   return { session: token === null ? EXPIRED : session, token, settings };
 }
 

@@ -73,10 +73,12 @@ function retryResolvedDuplicates(account: Account): AppThunk {
   });
 }
 
-/** A 5xx or a failed upload may concern one show only; other failures concern all. */
+/** No response, a 401 and a 429 concern all shows, except that an upload can fail for its size alone. */
 function affectsOneShow(error: unknown, { mutation }: QueuedMutation): boolean {
   const status = isApiError(error) ? error.status : undefined;
-  return status === undefined ? needsUpload(mutation) : status >= 500;
+  return status === undefined
+    ? needsUpload(mutation)
+    : status !== 401 && status !== 429;
 }
 
 /** Sends mutations one at a time until none is ready. */

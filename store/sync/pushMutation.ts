@@ -1,26 +1,25 @@
-import { isApiError, type ApiError } from '../../api/errors';
 import type { Show, UploadedPhoto } from '../../api/generated';
 import { getUploadRequest } from '../../api/uploadRequest';
 import {
-  UNSENT,
   type MutationStamp,
   type ShowMutation,
   type ShowRecord,
-  type SyncProblem,
 } from '../../model/showRecord';
 import {
   acknowledgeUpdate,
   needsUpload,
-  receiveDeletion,
   receiveShow,
   refuseMutation,
   replaceMutation,
+  setPhotoKey,
 } from '../../model/showRecordSync';
 import { sendAsAccount, type Account } from '../account';
+import type { DiaryState } from '../shows/diaryReducer';
 import { updateDiary } from '../shows/updateDiary';
 import type { AppThunk } from '../types';
 import { getMutationRequest } from './mutationRequests';
 import { pullChanges } from './pullChanges';
+import { applyRefusal, isRefusal } from './refusals';
 
 export interface QueuedMutation {
   showId: string;
@@ -33,35 +32,31 @@ type RecordUpdater = (
   stamp: MutationStamp,
 ) => ShowRecord | null;
 
-/** Does nothing when the user or a pull has removed the mutation since it was read. */
+/** Returns undefined when the user or a pull has removed the mutation since it was read. */
+function findQueued(
+  diary: DiaryState,
+  { showId, mutation: { idempotencyKey } }: QueuedMutation,
+): { record: ShowRecord; mutation: ShowMutation } | undefined {
+  const record = diary.unsyncedRecords.get(showId);
+  const mutation = record?.mutations.find(
+    other => other.idempotencyKey === idempotencyKey,
+  );
+  return record && mutation && { record, mutation };
+}
+
 function updateRecord(
   account: Account,
   queued: QueuedMutation,
   getRecordUpdate: RecordUpdater,
 ): AppThunk {
   return updateDiary(account, (diary, createStamp) => {
-    const record = diary.unsyncedRecords.get(queued.showId);
-    const mutation = record?.mutations.find(
-      ({ idempotencyKey }) => idempotencyKey === queued.mutation.idempotencyKey,
-    );
-    if (record === undefined || mutation === undefined) {
+    const found = findQueued(diary, queued);
+    if (found === undefined) {
       return null;
     }
-    return {
-      records: {
-        [queued.showId]: getRecordUpdate(record, mutation, createStamp()),
-      },
-    };
+    const record = getRecordUpdate(found.record, found.mutation, createStamp());
+    return { records: { [queued.showId]: record } };
   });
-}
-
-function setPhotoKey(
-  mutation: ShowMutation,
-  photoKey: string | null,
-): ShowMutation {
-  return mutation.type === 'update'
-    ? { ...mutation, changes: { ...mutation.changes, photoKey } }
-    : mutation;
 }
 
 function uploadPhoto(
@@ -105,20 +100,13 @@ function sendMutation(account: Account, queued: QueuedMutation): AppThunk {
         ),
       );
     }
-    const sentRecord = getState().diary.unsyncedRecords.get(queued.showId);
-    const isStillQueued = sentRecord?.mutations.some(
-      ({ idempotencyKey }) => idempotencyKey === queued.mutation.idempotencyKey,
-    );
-    if (sentRecord === undefined || !isStillQueued) {
+    const sent = findQueued(getState().diary, queued);
+    if (sent === undefined) {
       return;
     }
 
-    const show = await dispatch(
-      sendAsAccount<Show>(
-        account,
-        getMutationRequest(sentRecord, queued.mutation),
-      ),
-    );
+    const request = getMutationRequest(sent.record, sent.mutation);
+    const outcome = await dispatch(sendAsAccount<Show>(account, request));
     if (isRetry) {
       // The response to a retry is the first outcome, which may be older than what was pulled since.
       await dispatch(pullChanges(account));
@@ -128,37 +116,19 @@ function sendMutation(account: Account, queued: QueuedMutation): AppThunk {
         if (mutation.type === 'delete') {
           return null;
         }
-        if (mutation.type !== 'update') {
-          return record.isDeletedElsewhere ? record : receiveShow(record, show);
+        if (mutation.type === 'create') {
+          return record.isDeletedElsewhere
+            ? record
+            : receiveShow(record, outcome);
         }
-        return acknowledgeUpdate(
-          isRetry ? record : receiveShow(record, show),
-          mutation,
-        );
+        const current = isRetry ? record : receiveShow(record, outcome);
+        return acknowledgeUpdate(current, mutation, {
+          outcome,
+          baseAtSend: sent.record.base,
+        });
       }),
     );
   };
-}
-
-/** A response without a code comes from a proxy, and says nothing about the mutation. */
-function isPermanentRefusal(
-  error: unknown,
-): error is ApiError & { code: string } {
-  return (
-    isApiError(error) &&
-    error.kind === 'refused' &&
-    error.status !== 401 &&
-    error.code !== undefined
-  );
-}
-
-function getProblem({
-  code,
-  details,
-}: ApiError & { code: string }): SyncProblem {
-  return typeof details?.existingShowId === 'string'
-    ? { type: 'duplicate', existingShowId: details.existingShowId }
-    : { type: 'refused', code };
 }
 
 /** Rejects when the mutation is worth retrying later. */
@@ -175,30 +145,13 @@ export function pushMutation(
       );
       return 'sent';
     } catch (error) {
-      if (!isPermanentRefusal(error)) {
+      if (!isRefusal(error)) {
         throw error;
       }
       await dispatch(
-        updateRecord(account, queued, (record, mutation, stamp) => {
-          if (error.code === 'photo_not_found') {
-            // The server removed the upload as an orphan before it was attached.
-            return replaceMutation(record, mutation, {
-              ...setPhotoKey(mutation, null),
-              ...UNSENT,
-              idempotencyKey: stamp.idempotencyKey,
-            });
-          }
-          if (
-            error.code === 'show_deleted' ||
-            (error.status === 404 && mutation.type !== 'create')
-          ) {
-            return receiveDeletion(record);
-          }
-          if (mutation.type === 'delete') {
-            throw error;
-          }
-          return refuseMutation(record, mutation, getProblem(error), stamp);
-        }),
+        updateRecord(account, queued, (record, mutation, stamp) =>
+          applyRefusal(record, mutation, error, stamp),
+        ),
       );
       return 'refused';
     }
