@@ -9,6 +9,13 @@ export const addTagTypes = [
   "Links",
   "Shows",
   "Media",
+  "Feed",
+  "Mates",
+  "Notifications",
+  "Invites",
+  "UnreadCount",
+  "Push",
+  "Reports",
   "SetlistSearch",
   "Setlists",
   "Festivals",
@@ -196,6 +203,371 @@ const injectedRtkApi = api
         }),
         providesTags: ["Media"],
       }),
+      searchUsers: build.query<SearchUsersApiResponse, SearchUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          params: {
+            handle: queryArg.handle,
+          },
+        }),
+        providesTags: ["Friends"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
+        }),
+        providesTags: ["Friends"],
+      }),
+      listUserShows: build.query<ListUserShowsApiResponse, ListUserShowsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.userId))}/shows`,
+            params: {
+              cursor: queryArg.cursor,
+              festivalEditionId: queryArg.festivalEditionId,
+            },
+          }),
+          providesTags: ["Friends"],
+        },
+      ),
+      listFollowing: build.query<ListFollowingApiResponse, ListFollowingApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/follows`,
+            params: {
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["Friends"],
+        },
+      ),
+      listFollowers: build.query<ListFollowersApiResponse, ListFollowersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/followers`,
+            params: {
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["Friends"],
+        },
+      ),
+      listFollowRequests: build.query<
+        ListFollowRequestsApiResponse,
+        ListFollowRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/follow-requests`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Friends"],
+      }),
+      listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+        query: () => ({ url: `/friends` }),
+        providesTags: ["Friends"],
+      }),
+      followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
+        query: (queryArg) => ({
+          url: `/follows/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Friends", "Feed", "Mates", "Notifications"],
+      }),
+      unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/follows/${encodeURIComponent(String(queryArg.userId))}`,
+            method: "DELETE",
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Friends", "Feed", "Mates", "Notifications"],
+        },
+      ),
+      approveFollower: build.mutation<
+        ApproveFollowerApiResponse,
+        ApproveFollowerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/followers/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Friends", "Feed", "Mates", "Notifications"],
+      }),
+      removeFollower: build.mutation<
+        RemoveFollowerApiResponse,
+        RemoveFollowerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/followers/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Friends", "Feed", "Mates", "Notifications"],
+      }),
+      listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+        query: (queryArg) => ({
+          url: `/feed`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Feed"],
+      }),
+      listTopMates: build.query<ListTopMatesApiResponse, ListTopMatesApiArg>({
+        query: (queryArg) => ({
+          url: `/mates`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ["Mates"],
+      }),
+      listSharedShows: build.query<
+        ListSharedShowsApiResponse,
+        ListSharedShowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mates/${encodeURIComponent(String(queryArg.userId))}/shows`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Mates"],
+      }),
+      listShowMates: build.query<ListShowMatesApiResponse, ListShowMatesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shows/${encodeURIComponent(String(queryArg.id))}/mates`,
+          }),
+          providesTags: ["Mates"],
+        },
+      ),
+      removeShowMate: build.mutation<
+        RemoveShowMateApiResponse,
+        RemoveShowMateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/mates/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Mates", "Notifications"],
+      }),
+      listSuggestions: build.query<
+        ListSuggestionsApiResponse,
+        ListSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suggestions`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Mates"],
+      }),
+      dismissSuggestion: build.mutation<
+        DismissSuggestionApiResponse,
+        DismissSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suggestions/${encodeURIComponent(String(queryArg.showId))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Mates", "Notifications"],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites`,
+            method: "POST",
+            body: queryArg.newInvite,
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
+      getInvite: build.query<GetInviteApiResponse, GetInviteApiArg>({
+        query: (queryArg) => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ["Invites"],
+      }),
+      claimInvite: build.mutation<ClaimInviteApiResponse, ClaimInviteApiArg>({
+        query: (queryArg) => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.token))}/claim`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Mates"],
+      }),
+      getInvitePage: build.query<GetInvitePageApiResponse, GetInvitePageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invite/${encodeURIComponent(String(queryArg.token))}`,
+          }),
+          providesTags: ["Pages"],
+        },
+      ),
+      getAppleAppSiteAssociation: build.query<
+        GetAppleAppSiteAssociationApiResponse,
+        GetAppleAppSiteAssociationApiArg
+      >({
+        query: () => ({ url: `/.well-known/apple-app-site-association` }),
+        providesTags: ["Pages"],
+      }),
+      getAndroidAssetLinks: build.query<
+        GetAndroidAssetLinksApiResponse,
+        GetAndroidAssetLinksApiArg
+      >({
+        query: () => ({ url: `/.well-known/assetlinks.json` }),
+        providesTags: ["Pages"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["Notifications", "UnreadCount"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.readRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["UnreadCount"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-tokens/${encodeURIComponent(String(queryArg.token))}`,
+          method: "PUT",
+          body: queryArg.pushRegistration,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Push"],
+      }),
+      deletePushToken: build.mutation<
+        DeletePushTokenApiResponse,
+        DeletePushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-tokens/${encodeURIComponent(String(queryArg.token))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Push"],
+      }),
+      listUndeliveredNotifications: build.query<
+        ListUndeliveredNotificationsApiResponse,
+        ListUndeliveredNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-tokens/${encodeURIComponent(String(queryArg.token))}/notifications`,
+        }),
+        providesTags: ["Push"],
+      }),
+      acknowledgeNotifications: build.mutation<
+        AcknowledgeNotificationsApiResponse,
+        AcknowledgeNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-tokens/${encodeURIComponent(String(queryArg.token))}/deliveries`,
+          method: "POST",
+          body: queryArg.deliveryReceipt,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Push"],
+      }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Friends"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "PUT",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Friends", "Feed", "Mates", "Notifications"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Friends"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
       searchSetlists: build.mutation<
         SearchSetlistsApiResponse,
         SearchSetlistsApiArg
@@ -522,6 +894,177 @@ export type GetPhotoApiArg = {
   key: string;
   size?: "full" | "thumbnail";
 };
+export type SearchUsersApiResponse = /** status 200 Success */ UserList;
+export type SearchUsersApiArg = {
+  /** The start of a handle, with or without "@". */
+  handle: string;
+};
+export type GetProfileApiResponse = /** status 200 Success */ Profile;
+export type GetProfileApiArg = {
+  userId: string;
+};
+export type ListUserShowsApiResponse = /** status 200 Success */ ShowPage;
+export type ListUserShowsApiArg = {
+  userId: string;
+  /** nextCursor of the previous page. */
+  cursor?: string;
+  festivalEditionId?: string;
+};
+export type ListFollowingApiResponse = /** status 200 Success */ UserPage;
+export type ListFollowingApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type ListFollowersApiResponse = /** status 200 Success */ UserPage;
+export type ListFollowersApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type ListFollowRequestsApiResponse = /** status 200 Success */ UserPage;
+export type ListFollowRequestsApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type ListFriendsApiResponse = /** status 200 Success */ UserList;
+export type ListFriendsApiArg = void;
+export type FollowUserApiResponse = /** status 200 Success */ UserSummary;
+export type FollowUserApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type UnfollowUserApiResponse = unknown;
+export type UnfollowUserApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type ApproveFollowerApiResponse = /** status 200 Success */ UserSummary;
+export type ApproveFollowerApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type RemoveFollowerApiResponse = unknown;
+export type RemoveFollowerApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type ListFeedApiResponse = /** status 200 Success */ FeedPage;
+export type ListFeedApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type ListTopMatesApiResponse = /** status 200 Success */ TopMateList;
+export type ListTopMatesApiArg = {
+  /** Counts only the shows of this year. */
+  year?: number;
+};
+export type ListSharedShowsApiResponse =
+  /** status 200 Success */ SharedShowPage;
+export type ListSharedShowsApiArg = {
+  userId: string;
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type ListShowMatesApiResponse = /** status 200 Success */ ShowMateList;
+export type ListShowMatesApiArg = {
+  id: string;
+};
+export type RemoveShowMateApiResponse = unknown;
+export type RemoveShowMateApiArg = {
+  id: string;
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type ListSuggestionsApiResponse =
+  /** status 200 Success */ SuggestionPage;
+export type ListSuggestionsApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type DismissSuggestionApiResponse = unknown;
+export type DismissSuggestionApiArg = {
+  showId: string;
+  "Idempotency-Key"?: string;
+};
+export type CreateInviteApiResponse = /** status 201 Success */ Invite;
+export type CreateInviteApiArg = {
+  newInvite: NewInvite;
+};
+export type GetInviteApiResponse = /** status 200 Success */ InvitePreview;
+export type GetInviteApiArg = {
+  token: string;
+};
+export type ClaimInviteApiResponse = /** status 200 Success */ ClaimedInvite;
+export type ClaimInviteApiArg = {
+  token: string;
+  "Idempotency-Key"?: string;
+};
+export type GetInvitePageApiResponse = /** status 200 Success */ string;
+export type GetInvitePageApiArg = {
+  token: string;
+};
+export type GetAppleAppSiteAssociationApiResponse = /** status 200 Success */ {
+  [key: string]: any;
+};
+export type GetAppleAppSiteAssociationApiArg = void;
+export type GetAndroidAssetLinksApiResponse = /** status 200 Success */ {
+  [key: string]: any;
+}[];
+export type GetAndroidAssetLinksApiArg = void;
+export type ListNotificationsApiResponse =
+  /** status 200 Success */ NotificationPage;
+export type ListNotificationsApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type GetUnreadCountApiResponse = /** status 200 Success */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  "Idempotency-Key"?: string;
+  readRequest: ReadRequest;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  token: string;
+  "Idempotency-Key"?: string;
+  pushRegistration: PushRegistration;
+};
+export type DeletePushTokenApiResponse = unknown;
+export type DeletePushTokenApiArg = {
+  token: string;
+  "Idempotency-Key"?: string;
+};
+export type ListUndeliveredNotificationsApiResponse =
+  /** status 200 Success */ UndeliveredNotifications;
+export type ListUndeliveredNotificationsApiArg = {
+  token: string;
+};
+export type AcknowledgeNotificationsApiResponse = unknown;
+export type AcknowledgeNotificationsApiArg = {
+  token: string;
+  "Idempotency-Key"?: string;
+  deliveryReceipt: DeliveryReceipt;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Success */ UserPage;
+export type ListBlockedUsersApiArg = {
+  /** nextCursor of the previous page. */
+  cursor?: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  "Idempotency-Key"?: string;
+  newReport: NewReport;
+};
 export type SearchSetlistsApiResponse =
   /** status 200 Success */ SetlistSearchResult;
 export type SearchSetlistsApiArg = {
@@ -740,11 +1283,11 @@ export type CodeRequest = {
 export type Account = {
   id: string;
   handle: string;
+  avatarKey: string | null;
   /** A path on this server; it needs the bearer token. */
   avatarUrl: string | null;
   email: string;
   status: "active";
-  avatarKey: string | null;
   hasChosenHandle: boolean;
   requiresFollowApproval: boolean;
   createdAt: string;
@@ -882,6 +1425,179 @@ export type FavoritesChange = {
 };
 export type UploadedPhoto = {
   photoKey: string;
+};
+export type FollowState = "none" | "requested" | "accepted";
+export type UserSummary = {
+  id: string;
+  handle: string;
+  avatarKey: string | null;
+  /** A path on this server; it needs the bearer token. */
+  avatarUrl: string | null;
+  /** The caller's follow of this user. */
+  outgoingFollow: FollowState;
+  /** This user's follow of the caller. */
+  incomingFollow: FollowState;
+};
+export type UserList = {
+  items: UserSummary[];
+};
+export type Profile = {
+  user: UserSummary;
+  /** When false, showCount is 0 and the favorites are empty. */
+  canViewShows: boolean;
+  showCount: number;
+  sharedShowCount: number;
+  followerCount: number;
+  followingCount: number;
+  /** In slot order, without empty slots. */
+  favorites: Show[];
+};
+export type ShowPage = {
+  items: Show[];
+  nextCursor: string | null;
+};
+export type UserPage = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type FeedItem = {
+  user: UserSummary;
+  /** For a festival, its most recently published set. */
+  show: Show;
+  /** The caller's ticket to the same event. */
+  ownShowId: string | null;
+  /** Set when the item is a festival; listUserShows reads the sets. */
+  festivalSets: {
+    count: number;
+    /** Up to five, best rated first. */
+    artistNames: string[];
+  } | null;
+};
+export type FeedPage = {
+  items: FeedItem[];
+  nextCursor: string | null;
+};
+export type TopMate = {
+  user: UserSummary;
+  showCount: number;
+  latestDate: string;
+};
+export type TopMateList = {
+  items: TopMate[];
+};
+export type ShowPreview = {
+  artistName: string;
+  artistMbid: string | null;
+  venueName: string;
+  city: string;
+  date: string;
+  datePrecision: DatePrecision;
+  setlistId: string | null;
+  setlistUrl: string | null;
+  festivalEditionId: string | null;
+  festivalSetId: string | null;
+  designSeed: number;
+  festival: ShowFestival | null;
+};
+export type SharedShow = {
+  showId: string;
+  /** False for the mate's show, when the caller has claimed its invite and not logged it. */
+  isOwn: boolean;
+  show: ShowPreview;
+};
+export type SharedShowPage = {
+  items: SharedShow[];
+  nextCursor: string | null;
+};
+export type ShowMate = {
+  user: UserSummary;
+  /** "shared": both have the show, without a tag. A dismissed tag reads "suggested". */
+  state: "suggested" | "accepted" | "shared";
+};
+export type ShowMateList = {
+  items: ShowMate[];
+};
+export type Suggestion = {
+  /** The sender's show; pass it as suggestedShowId when saving. */
+  showId: string;
+  sender: UserSummary;
+  /** "accepted" comes from a claimed invite. */
+  state: "suggested" | "accepted";
+  show: ShowPreview;
+  createdAt: string;
+};
+export type SuggestionPage = {
+  items: Suggestion[];
+  nextCursor: string | null;
+};
+export type Invite = {
+  token: string;
+  url: string;
+  expiresAt: string;
+};
+export type NewInvite = {
+  showId: string;
+};
+export type InvitePreview = {
+  inviterHandle: string;
+  show: ShowPreview;
+};
+export type ClaimedInvite = {
+  inviter: UserSummary;
+  /** The inviter's show; pass it as suggestedShowId when saving. */
+  showId: string;
+  show: ShowPreview;
+  /** Set when the caller has already logged the show. */
+  ownShowId: string | null;
+};
+export type NotificationType =
+  "shared_show" | "suggestion" | "invite_claimed" | "new_follower";
+export type Notification = {
+  id: string;
+  type: NotificationType;
+  /** shared_show and invite_claimed: the caller's show. suggestion: the sender's show. new_follower: the follower. */
+  refId: string;
+  read: boolean;
+  createdAt: string;
+  /** A new_follower whose incomingFollow is "requested" waits for approval. */
+  actor: UserSummary;
+  show: ShowPreview | null;
+  /** Set when this one stands for all of its type from one festival or import. */
+  group: {
+    id: string;
+    showCount: number;
+    actorCount: number;
+  } | null;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type ReadRequest = {
+  /** Omit to mark all. */
+  ids?: string[];
+};
+export type PushRegistration = {
+  platform: string;
+};
+export type UndeliveredNotifications = {
+  unreadCount: number;
+  items: Notification[];
+};
+export type DeliveryReceipt = {
+  ids: string[];
+};
+export type ReportReason =
+  "spam" | "harassment" | "inappropriate" | "impersonation" | "other";
+export type NewReport = {
+  userId: string;
+  /** One of that user's shows. */
+  showId?: string | null;
+  reason: ReportReason;
+  comment?: string | null;
 };
 export type SetlistCandidate = {
   setlistId: string;
@@ -1182,6 +1898,61 @@ export const {
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
+  useSearchUsersQuery,
+  useLazySearchUsersQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useListUserShowsQuery,
+  useLazyListUserShowsQuery,
+  useListFollowingQuery,
+  useLazyListFollowingQuery,
+  useListFollowersQuery,
+  useLazyListFollowersQuery,
+  useListFollowRequestsQuery,
+  useLazyListFollowRequestsQuery,
+  useListFriendsQuery,
+  useLazyListFriendsQuery,
+  useFollowUserMutation,
+  useUnfollowUserMutation,
+  useApproveFollowerMutation,
+  useRemoveFollowerMutation,
+  useListFeedQuery,
+  useLazyListFeedQuery,
+  useListTopMatesQuery,
+  useLazyListTopMatesQuery,
+  useListSharedShowsQuery,
+  useLazyListSharedShowsQuery,
+  useListShowMatesQuery,
+  useLazyListShowMatesQuery,
+  useRemoveShowMateMutation,
+  useListSuggestionsQuery,
+  useLazyListSuggestionsQuery,
+  useDismissSuggestionMutation,
+  useCreateInviteMutation,
+  useGetInviteQuery,
+  useLazyGetInviteQuery,
+  useClaimInviteMutation,
+  useGetInvitePageQuery,
+  useLazyGetInvitePageQuery,
+  useGetAppleAppSiteAssociationQuery,
+  useLazyGetAppleAppSiteAssociationQuery,
+  useGetAndroidAssetLinksQuery,
+  useLazyGetAndroidAssetLinksQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useMarkNotificationsReadMutation,
+  useRegisterPushTokenMutation,
+  useDeletePushTokenMutation,
+  useListUndeliveredNotificationsQuery,
+  useLazyListUndeliveredNotificationsQuery,
+  useAcknowledgeNotificationsMutation,
+  useListBlockedUsersQuery,
+  useLazyListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useCreateReportMutation,
   useSearchSetlistsMutation,
   useGetLineupQuery,
   useLazyGetLineupQuery,

@@ -24,7 +24,7 @@ const configSchema = databaseConfigSchema.extend({
   MAIL_FROM: z.string(),
   MEDIA_DIRECTORY: z.string().transform(directory => path.resolve(directory)),
   SETLISTFM_API_KEY: z.string().optional(),
-  SETLISTFM_BASE_URL: baseUrlSchema.default('https://api.setlist.fm'),
+  SETLISTFM_BASE_URL: baseUrlSchema.default('https://api.setlist.fm/rest/1.0'),
   SETLISTFM_REQUESTS_PER_SECOND: z.coerce.number().positive().default(2),
   SETLISTFM_REQUESTS_PER_DAY: z.coerce.number().int().positive().default(1440),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),

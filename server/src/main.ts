@@ -9,6 +9,8 @@ import { startWorkers } from './jobs/job.ts';
 import { createLogger } from './logger.ts';
 import { jobs, routes } from './registry.ts';
 
+/** Long enough to upload an export with its photos. */
+const REQUEST_TIMEOUT_MS = 3_600_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 await runCommand(async () => {
@@ -18,7 +20,10 @@ await runCommand(async () => {
   const context = await openContext(config, logger);
   await startWorkers(context, jobs);
 
-  const server = createServer(createApp(context, routes));
+  const server = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(context, routes),
+  );
   await once(server.listen(config.PORT, config.HOST), 'listening');
   logger.info({ address: server.address() }, 'listening');
 

@@ -2,8 +2,8 @@
  * Who may see what, as SQL conditions that every query composes. A parameter
  * named `…Alias` is a table alias in the caller's query, never user input.
  *
- * Blocking deletes the follows and tags between two users, so the rules that
- * rest on a follow or a tag need no block check of their own.
+ * Blocking ends the follows, tags and notifications between two users, so the
+ * rules that rest on one of those need no block check of their own.
  */
 import { type SQL, sql } from 'drizzle-orm';
 
@@ -44,6 +44,15 @@ export function isConnected(
 ): SQL {
   return sql`((${isFollowing(userId, otherUserId)} or ${isFollowing(otherUserId, userId)})
     and ${isNotSuspended(otherUserId)})`;
+}
+
+/** A subquery of the ids of all users for whom `isConnected` holds. */
+export function selectFriendIds(userId: UserReference): SQL {
+  return sql`(
+    select followee_id as id from follows where follower_id = ${userId} and ${grantsAccess('follows')}
+    union
+    select follower_id from follows
+    where followee_id = ${userId} and ${grantsAccess('follows')} and ${isNotSuspended(sql`follower_id`)})`;
 }
 
 export function isBlocked(
@@ -87,4 +96,20 @@ export function canViewEdition(
           select from show_mates access_tag
           where access_tag.show_id = access_ticket.id and access_tag.mate_user_id = ${viewerId}
             and ${isTagInEffect('access_tag', 'access_ticket')}))))`;
+}
+
+/** A notification is suspended while either of its shows is unpublished, and ends with its tag. */
+export function canViewNotification(
+  viewerId: UserReference,
+  notificationAlias: string,
+): SQL {
+  const notification = sql.raw(notificationAlias);
+  const isShowPublished = (showId: SQL): SQL =>
+    sql`(${showId} is null or (select ${isPublished('access_show')} from shows access_show where access_show.id = ${showId}))`;
+  return sql`(${notification}.user_id = ${viewerId} and ${isNotSuspended(sql`${notification}.actor_id`)}
+    and ${isShowPublished(sql`${notification}.show_id`)} and ${isShowPublished(sql`${notification}.actor_show_id`)}
+    and (${notification}.type <> 'suggestion' or (
+      select ${isTagInEffect('access_tag', 'access_show')}
+      from show_mates access_tag join shows access_show on access_show.id = access_tag.show_id
+      where access_tag.show_id = ${notification}.show_id and access_tag.mate_user_id = ${notification}.user_id)))`;
 }

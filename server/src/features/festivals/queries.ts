@@ -3,7 +3,7 @@ import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
-import { selectAvatarUrl } from '../users/account.ts';
+import { selectAvatarUrl } from '../users/summary.ts';
 import { addDays, getDayEnd } from './festivalDay.ts';
 import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
 import { formatClockTimes } from './setDrafts.ts';

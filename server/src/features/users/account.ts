@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   type Database,
   isUniqueViolation,
@@ -9,10 +9,7 @@ import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertOwnsPhoto } from '../media/queries.ts';
 import type { Account, AccountChanges } from './schemas.ts';
-
-export function selectAvatarUrl(userAlias: string): SQL {
-  return sql.raw(`'/media/' || ${userAlias}.avatar_key || '?size=thumbnail'`);
-}
+import { selectAvatarUrl } from './summary.ts';
 
 export function getAccount(db: Database, userId: string): Promise<Account> {
   return queryRow<Account>(

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/paging.ts';
+import {
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/schemas.ts';
+import { showSchema } from '../shows/schemas.ts';
 
 export const handleSchema = z
   .string()
@@ -10,6 +16,7 @@ export const handleSchema = z
 const identityShape = {
   id: idSchema,
   handle: z.string(),
+  avatarKey: idSchema.nullable(),
   avatarUrl: z
     .string()
     .nullable()
@@ -21,7 +28,6 @@ export const accountSchema = z
     ...identityShape,
     email: z.string(),
     status: z.literal('active'),
-    avatarKey: idSchema.nullable(),
     hasChosenHandle: z.boolean(),
     requiresFollowApproval: z.boolean(),
     createdAt: instantSchema,
@@ -40,3 +46,57 @@ export const accountChangesSchema = z
   .partial()
   .meta({ id: 'AccountChanges' });
 export type AccountChanges = z.output<typeof accountChangesSchema>;
+
+const followStateSchema = z
+  .enum(['none', 'requested', 'accepted'])
+  .meta({ id: 'FollowState' });
+
+export const userSummarySchema = z
+  .object({
+    ...identityShape,
+    outgoingFollow: followStateSchema.describe(
+      "The caller's follow of this user.",
+    ),
+    incomingFollow: followStateSchema.describe(
+      "This user's follow of the caller.",
+    ),
+  })
+  .meta({ id: 'UserSummary' });
+export type UserSummary = z.output<typeof userSummarySchema>;
+
+export const userIdParamsSchema = z.object({ userId: idSchema });
+
+export const userListSchema = z
+  .object({ items: z.array(userSummarySchema) })
+  .meta({ id: 'UserList' });
+
+export const userPageSchema = createPageSchema('UserPage', userSummarySchema);
+
+export const userSearchQuerySchema = z.object({
+  handle: createTextSchema(100).describe(
+    'The start of a handle, with or without "@".',
+  ),
+});
+
+export const profileSchema = z
+  .object({
+    user: userSummarySchema,
+    canViewShows: z
+      .boolean()
+      .describe('When false, showCount is 0 and the favorites are empty.'),
+    showCount: z.int(),
+    sharedShowCount: z.int(),
+    followerCount: z.int(),
+    followingCount: z.int(),
+    favorites: z
+      .array(showSchema)
+      .describe('In slot order, without empty slots.'),
+  })
+  .meta({ id: 'Profile' });
+export type Profile = z.output<typeof profileSchema>;
+
+export const archiveQuerySchema = pageQuerySchema.extend({
+  festivalEditionId: idSchema.optional(),
+});
+
+export const showPageSchema = createPageSchema('ShowPage', showSchema);
