@@ -1,16 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startMailSink, type Mail } from '../mail/startMailSink';
 import { SERVER_DIRECTORY } from '../paths';
 import { startSetlistFm } from '../setlistfm/startSetlistFm';
 import { SetupError } from '../SetupError';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   getConfiguredDatabaseUrl,
+  getDatabaseName,
   replaceDatabaseName,
 } from './database';
 import { findFreePort, LOOPBACK_HOST } from './ports';
@@ -73,13 +73,6 @@ async function createTemporaryDatabase(
   return resources.adopt(databaseUrl, dropDatabase);
 }
 
-async function createTemporaryDirectory(
-  resources: AsyncDisposableStack,
-): Promise<string> {
-  const prefix = path.join(tmpdir(), 'houselights-media-');
-  return resources.use(await mkdtempDisposable(prefix)).path;
-}
-
 async function startServices(
   options: StackOptions,
   resources: AsyncDisposableStack,
@@ -119,7 +112,13 @@ async function startServices(
     ...RAISED_LIMITS,
     ...options.serverEnvironment,
   };
-  await runServerScript(serverEnvironment, ['src/cli/migrate.ts']);
+  await runServerScript(serverEnvironment, ['src/cli/migrate.ts']).catch(
+    (error: Error) => {
+      throw new SetupError(
+        `Cannot migrate the database "${getDatabaseName(databaseUrl)}": drop it, or set DATABASE_URL to a new name.\n${error.message}`,
+      );
+    },
+  );
   const server = await startProcess({
     name: 'The server',
     nodeArguments: ['src/main.ts'],

@@ -1,15 +1,10 @@
-import { mkdir, mkdtempDisposable } from 'node:fs/promises';
-import path from 'node:path';
-import { CACHE_DIRECTORY } from '../../dev/paths';
 import { buildPreview, startPreview } from '../../dev/preview/startPreview';
+import { createTemporaryDirectory } from '../../dev/stack/createTemporaryDirectory';
 import { findFreePort } from '../../dev/stack/ports';
 import { startStack } from '../../dev/stack/startStack';
 
 async function startServices(resources: AsyncDisposableStack) {
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const { path: buildDirectory } = resources.use(
-    await mkdtempDisposable(path.join(CACHE_DIRECTORY, 'preview-')),
-  );
+  const buildDirectory = await createTemporaryDirectory(resources);
   await buildPreview(buildDirectory);
 
   const stack = await startStack();
