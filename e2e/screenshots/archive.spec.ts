@@ -49,7 +49,7 @@ test('show detail and editor', async ({ openPhone, sampleAccount }) => {
   await captureScreen(page, 'editor-openers');
   await pressButton(page, 'Done');
   await pressButton(page, 'Edit details');
-  await page.getByLabel('Artist', { exact: true }).fill('');
+  await page.getByRole('textbox', { name: 'Artist' }).fill('');
   await page.getByRole('radio', { name: 'Month' }).click();
   await pressButton(page, 'Save ticket');
   await captureScreen(page, 'editor-details');
