@@ -20,3 +20,8 @@ export function formatOrdinal(value: number): string {
   const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th');
   return `${formatNumber(value)}${suffix}`;
 }
+
+/** Formats how often: "once", "twice", "3 times". */
+export function formatTimes(count: number): string {
+  return ['once', 'twice'][count - 1] ?? formatCount(count, 'time');
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../formatters/counts';
+import { formatTimes } from '../../formatters/counts';
 import { formatShowDate } from '../../formatters/dates';
 import type { IndexedName } from '../../model/archive/searchIndex';
 import { isUpcoming, type DiaryShow } from '../../model/show';
@@ -29,7 +29,7 @@ export function SeenArtistPanel({
       {lastShow && firstShow ? (
         <>
           <Text variant="title">
-            You’ve seen {artist.name} {formatCount(shows.length, 'time')}
+            You’ve seen {artist.name} {formatTimes(shows.length)}
           </Text>
           <Text variant="detail" color="textSecondary">
             {firstShow === lastShow
