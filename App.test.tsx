@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
 import { App } from './App';
 import { getTicketContent } from './model/ticket/ticketFacts';
 import { buildShow } from './test/support/buildShow';
@@ -13,19 +14,26 @@ jest.mock('./model/ticket/ticketFacts', () => {
   return { ...original, getTicketContent: jest.fn(original.getTicketContent) };
 });
 
+// The app's client inherits this adapter, so no test opens a socket.
+axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error'));
+
 const shows = ['Wilco', 'Mitski', 'Pulp'].map((artistName, index) =>
   buildShow({ artistName, date: `2022-09-1${index}` }),
 );
 
 async function createOfflinePlatform() {
   const platform = await createSignedInPlatform(shows);
-  platform.setIsOnline(false);
+  platform.networkStatus.setOnline(false);
   return platform;
 }
 
 async function openEditor(artistName: RegExp) {
-  await render(<App platform={await createOfflinePlatform()} config={TEST_CONFIG} />);
-  await userEvent.press(await screen.findByRole('button', { name: artistName }));
+  await render(
+    <App platform={await createOfflinePlatform()} config={TEST_CONFIG} />,
+  );
+  await userEvent.press(
+    await screen.findByRole('button', { name: artistName }),
+  );
   await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
   jest.mocked(getTicketContent).mockClear();
 }
@@ -67,9 +75,13 @@ describe('after an error', () => {
       .mockRejectedValueOnce(new Error('disk I/O error'));
     await render(<App platform={platform} config={TEST_CONFIG} />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Try again' }),
+    );
 
-    expect(await screen.findByRole('button', { name: /Wilco/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Wilco/ }),
+    ).toBeOnTheScreen();
   });
 
   it('shows the recovery screen when a component throws while rendering', async () => {
@@ -78,7 +90,9 @@ describe('after an error', () => {
       throw new Error('render failed');
     });
 
-    await render(<App platform={await createOfflinePlatform()} config={TEST_CONFIG} />);
+    await render(
+      <App platform={await createOfflinePlatform()} config={TEST_CONFIG} />,
+    );
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
     jest.mocked(getTicketContent).mockImplementation(getContent);

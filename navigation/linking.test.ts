@@ -17,5 +17,7 @@ it('ignores a confirmation link while signed in', () => {
 });
 
 it('ignores a link to a show until the account is confirmed', () => {
-  expect(getLinkAction('houselights://shows/1', 'awaitingCode')).toBeUndefined();
+  expect(
+    getLinkAction('houselights://shows/1', 'awaitingCode'),
+  ).toBeUndefined();
 });

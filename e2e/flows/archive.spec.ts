@@ -42,7 +42,11 @@ test('opens an anniversary and says which time it was', async ({
   // A multiple of four years, so that 29 February has an anniversary too.
   const date = dayjs().subtract(4, 'year').format('YYYY-MM-DD');
   await createShow(account, { artistName: 'Wilco', date });
-  await createShow(account, { artistName: 'Wilco', date: '2010-01-01', datePrecision: 'year' });
+  await createShow(account, {
+    artistName: 'Wilco',
+    date: '2010-01-01',
+    datePrecision: 'year',
+  });
   const { page } = await openPhone(account);
 
   await page.getByRole('button', { name: 'On this day: Wilco' }).click();
@@ -56,7 +60,9 @@ test('keeps the mounted ticket count bounded while scrolling', async ({
 }) => {
   const account = await createAccount();
   for (let index = 0; index < 120; index += 1) {
-    const date = dayjs('2024-12-31').subtract(index, 'week').format('YYYY-MM-DD');
+    const date = dayjs('2024-12-31')
+      .subtract(index, 'week')
+      .format('YYYY-MM-DD');
     await createShow(account, { artistName: `Band ${index}`, date });
   }
   const { page } = await openPhone(account);

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { createShow, listShows } from '../../dev/client/shows';
-import { getButton, getTicket, openTab, pressButton } from '../support/controls';
+import {
+  getButton,
+  getTicket,
+  openTab,
+  pressButton,
+} from '../support/controls';
 import { expect, test } from '../support/test';
 
 async function openEditor(page: Page, artistName: string) {
@@ -11,7 +16,9 @@ async function openEditor(page: Page, artistName: string) {
 async function startManualEntry(page: Page, artistName: string) {
   await openTab(page, 'Log');
   await pressButton(page, 'Enter manually');
-  await page.getByRole('textbox', { name: 'Artist', exact: true }).fill(artistName);
+  await page
+    .getByRole('textbox', { name: 'Artist', exact: true })
+    .fill(artistName);
 }
 
 /** Resolves the ticket's colors, typefaces, outline and motif, which is all of it but the stars. */
@@ -184,7 +191,9 @@ test('asks before closing the editor with unsaved changes', async ({
   await pressButton(page, 'Keep editing');
 
   await expect(getButton(page, 'Save ticket')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Artist', exact: true })).toHaveValue('Wilco');
+  await expect(
+    page.getByRole('textbox', { name: 'Artist', exact: true }),
+  ).toHaveValue('Wilco');
 });
 
 test('deletes a show after confirmation', async ({

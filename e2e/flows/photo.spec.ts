@@ -58,7 +58,10 @@ test('resizes a photo to a long edge of 2048 pixels', async ({
   await getButton(phone.page, 'View photo').press('Enter');
 
   const image = phone.page.getByRole('img', { name: 'Photo from the night' });
-  await expect(image.locator('img').or(image).last()).toHaveJSProperty('naturalHeight', 2048);
+  await expect(image.locator('img').or(image).last()).toHaveJSProperty(
+    'naturalHeight',
+    2048,
+  );
 });
 
 test('removes a photo', async ({ createAccount, openPhone }) => {
@@ -73,5 +76,7 @@ test('removes a photo', async ({ createAccount, openPhone }) => {
   await pressButton(page, 'Remove photo');
   await pressButton(page, 'Save ticket');
 
-  await expect.poll(() => listShows(account)).toMatchObject([{ photoKey: null }]);
+  await expect
+    .poll(() => listShows(account))
+    .toMatchObject([{ photoKey: null }]);
 });

@@ -1,17 +1,24 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildShow } from '../../test/support/buildShow';
 import { searchArchive } from './searchArchive';
 import { buildSearchIndex } from './searchIndex';
 
 const index = buildSearchIndex([
-  buildShow({ artistName: 'Phoebe Bridgers', supportingArtists: ['Sloppy Jane'] }),
+  buildShow({
+    artistName: 'Phoebe Bridgers',
+    supportingArtists: ['Sloppy Jane'],
+  }),
   buildShow({
     artistName: 'Sigur Rós',
     venueName: 'Harpa',
     city: 'Reykjavík',
     review: 'The bowed guitar made the floor hum.',
   }),
-  buildShow({ artistName: 'IDLES', venueName: 'Barrowland Ballroom', city: 'Glasgow' }),
+  buildShow({
+    artistName: 'IDLES',
+    venueName: 'Barrowland Ballroom',
+    city: 'Glasgow',
+  }),
   buildShow({
     artistName: 'Mitski',
     venueName: 'Pier Stage',
