@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { Account } from '../../api/generated';
+import { HandleSheet } from '../../components/users/HandleSheet';
+import { Fill, Row } from '../../primitives/layout';
+import { Text } from '../../primitives/Text';
+import { Touchable } from '../../primitives/Touchable';
+import { useDisclosure } from '../../primitives/useDisclosure';
+import { MIN_TARGET_SIZE } from '../../theme/tokens';
+import { AvatarButton } from './AvatarButton';
+
+interface ProfileIdentityProps {
+  user: Account;
+  /** The year of the earliest show, if there is one. */
+  firstYear: number | undefined;
+}
+
+export function ProfileIdentity({
+  user,
+  firstYear,
+}: ProfileIdentityProps): ReactElement {
+  const handleSheet = useDisclosure();
+  return (
+    <Row $gap="lg">
+      <AvatarButton user={user} />
+      <Fill>
+        <HandleButton
+          accessibilityHint="Changes your handle"
+          onPress={handleSheet.onOpen}
+        >
+          <Text variant="title">@{user.handle}</Text>
+          <Text variant="caption">
+            {firstYear === undefined
+              ? 'Your first ticket is one show away'
+              : `Going to shows since ${firstYear}`}
+          </Text>
+        </HandleButton>
+      </Fill>
+      <HandleSheet {...handleSheet} />
+    </Row>
+  );
+}
+
+const HandleButton = styled(Touchable)`
+  min-height: ${MIN_TARGET_SIZE}px;
+`;

@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
+import type { NotificationPermission } from '../../platform/localNotifications';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Banner } from '../../primitives/Banner';
+import { Column } from '../../primitives/layout';
+import { SwitchRow } from '../../primitives/SwitchRow';
+import { useToast } from '../../primitives/Toast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings, updateSettings } from '../../store/settings';
+
+export function NotificationSwitch(): ReactElement {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { localNotifications, permissions } = usePlatform();
+  const { areNotificationsEnabled } = useAppSelector(selectSettings);
+  const [permission, setPermission] = useState<NotificationPermission | null>(
+    null,
+  );
+
+  // The user may come back from the system's settings with another answer.
+  useEffect(() => {
+    const readPermission = (): void => {
+      localNotifications.getPermission().then(setPermission);
+    };
+    readPermission();
+    const subscription = AppState.addEventListener('change', readPermission);
+    return () => subscription.remove();
+  }, [localNotifications]);
+
+  async function changeSetting(isOn: boolean): Promise<void> {
+    dispatch(updateSettings({ areNotificationsEnabled: isOn })).catch(() =>
+      showToast(STORAGE_ERROR_MESSAGE),
+    );
+    if (isOn) {
+      setPermission(await localNotifications.requestPermission());
+    }
+  }
+
+  return (
+    <Column $gap="sm">
+      <SwitchRow
+        icon="bell-outline"
+        title="Notifications"
+        subtitle="Shared shows, suggestions and new followers"
+        isOn={areNotificationsEnabled && permission !== 'undetermined'}
+        onChange={changeSetting}
+      />
+      {areNotificationsEnabled && permission === 'denied' && (
+        <Banner
+          icon="bell-off-outline"
+          message="Your phone blocks them. You’ll still see them in the app."
+          action={{
+            label: 'Open Settings',
+            onPress: () => permissions.openSettings(),
+          }}
+        />
+      )}
+    </Column>
+  );
+}
