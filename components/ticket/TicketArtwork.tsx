@@ -1,5 +1,6 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { MAX_STARS } from '../../model/show';
 import {
   getTicketHeight,
   MOTIF_HEIGHT,
@@ -11,7 +12,6 @@ import {
   createBarcodePath,
   createEmptyStarsPath,
   createFilledStarsPath,
-  MAX_STARS,
 } from '../../model/ticket/stubMarks';
 import { getTicketDesign } from '../../model/ticketDesign';
 import { MotifLayers } from './MotifLayers';

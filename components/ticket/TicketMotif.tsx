@@ -10,15 +10,20 @@ import { MotifLayers } from './MotifLayers';
 
 interface TicketMotifProps extends Size {
   designSeed: number;
+  /** Replaces the palette's background. */
+  paperColor?: string;
 }
 
 /** A ticket's motif on its paper color, extended to any aspect ratio. */
 export const TicketMotif = memo(function TicketMotifView({
   designSeed,
+  paperColor,
   width,
   height,
 }: TicketMotifProps): ReactElement | null {
-  const design = getTicketDesign(designSeed);
+  const { palette, ...selections } = getTicketDesign(designSeed);
+  const background = paperColor ?? palette.background;
+  const design = { ...selections, palette: { ...palette, background } };
   const scale = Math.min(width / TICKET_WIDTH, height / MOTIF_HEIGHT);
   // A parent that measures itself passes 0 until its first layout.
   if (scale <= 0) {
@@ -32,7 +37,7 @@ export const TicketMotif = memo(function TicketMotifView({
       viewBox={`0 0 ${size.width} ${size.height}`}
       aria-hidden
     >
-      <Rect {...size} fill={design.palette.background} />
+      <Rect {...size} fill={background} />
       <MotifLayers design={design} {...size} />
     </Svg>
   );

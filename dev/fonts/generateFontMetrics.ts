@@ -1,6 +1,7 @@
 // Writes model/ticket/fontMetrics.json from assets/fonts. Run it after a ticket font changes:
 // npx tsx dev/fonts/generateFontMetrics.ts
 import { readFile, writeFile } from 'node:fs/promises';
+import type { Glyph } from 'fontkit';
 
 const FONT_FAMILIES = [
   'AlfaSlabOne-Regular',
@@ -39,6 +40,11 @@ function groupCharacters(
 async function measureFont(fontFamily: string): Promise<object> {
   const { create } = await import('fontkit');
   const font = create(await readFile(`assets/fonts/${fontFamily}.ttf`));
+  if (!('unitsPerEm' in font)) {
+    throw new Error(
+      `${fontFamily}.ttf must be one font, received a collection`,
+    );
+  }
   const { unitsPerEm } = font;
   const characters = Array.from(
     { length: LAST_MEASURED_CODE_POINT + 1 },
@@ -48,12 +54,8 @@ async function measureFont(fontFamily: string): Promise<object> {
       MEASURED_CHARACTER.test(character) &&
       font.hasGlyphForCodePoint(character.charCodeAt(0)),
   );
-  const glyphs = new Map(
-    characters.map(character => [
-      character,
-      font.glyphForCodePoint(character.charCodeAt(0)),
-    ]),
-  );
+  const getGlyph = (character: string): Glyph =>
+    font.glyphForCodePoint(character.charCodeAt(0));
 
   return {
     // The baseline's distance below the middle of a line box, in em.
@@ -63,17 +65,17 @@ async function measureFont(fontFamily: string): Promise<object> {
     advances: groupCharacters(
       characters,
       ADVANCE_STEP,
-      character => glyphs.get(character).advanceWidth / unitsPerEm,
+      character => getGlyph(character).advanceWidth / unitsPerEm,
     ),
     ascents: groupCharacters(
       characters,
       EXTENT_STEP,
-      character => glyphs.get(character).bbox.maxY / unitsPerEm,
+      character => getGlyph(character).bbox.maxY / unitsPerEm,
     ),
     descents: groupCharacters(
       characters,
       EXTENT_STEP,
-      character => -glyphs.get(character).bbox.minY / unitsPerEm,
+      character => -getGlyph(character).bbox.minY / unitsPerEm,
     ),
   };
 }

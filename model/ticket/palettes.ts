@@ -107,3 +107,14 @@ export const PALETTES: readonly [Palette, ...Palette[]] = [
     secondary: '#F7EBD3',
   },
 ];
+
+function sumChannels(color: string): number {
+  return (color.match(/\w\w/g) ?? []).reduce(
+    (sum, hex) => sum + parseInt(hex, 16),
+    0,
+  );
+}
+
+export function hasLightPaper(palette: Palette): boolean {
+  return sumChannels(palette.background) > sumChannels(palette.foreground);
+}

@@ -1,3 +1,4 @@
+import { MAX_STARS } from '../show';
 import { MARGIN, TICKET_WIDTH } from './dimensions';
 import {
   createPolygonPath,
@@ -7,7 +8,6 @@ import {
 } from './paths';
 import { createRandom, pickItem } from './random';
 
-export const MAX_STARS = 4;
 export const BARCODE_WIDTH = 48;
 
 const BARCODE_TOP = 224;

@@ -5,8 +5,8 @@ import {
   formatShowDate,
 } from '../../formatters/dates';
 import { joinParts } from '../../formatters/names';
+import { MAX_STARS, type DatePrecision, type ShowKind } from '../show';
 import type { TicketContent } from './lettering';
-import { MAX_STARS } from './stubMarks';
 
 export interface TicketFacts {
   designSeed: number;
@@ -14,10 +14,10 @@ export interface TicketFacts {
   venueName: string;
   city: string;
   date: string;
-  datePrecision: 'day' | 'month' | 'year';
+  datePrecision: DatePrecision;
   /** Null is an unrated show. A preview of a friend's show has no such field. */
   stars?: number | null;
-  kind?: 'first' | 'repeat' | 'surprise';
+  kind?: ShowKind;
   supportingArtists?: readonly string[];
 }
 
