@@ -7,7 +7,7 @@ import { findTicketDates } from './scan/findTicketDates';
 import { findTicketNames } from './scan/findTicketNames';
 import { orderLines } from './scan/orderLines';
 import { cleanLineText } from './scan/repairText';
-import type { ShowQuery } from './showQuery';
+import { MAX_LINE_LENGTH, type ShowQuery } from './showQuery';
 
 /** Holds only the extracted names and dates, because it is sent to the server. */
 export interface TicketSearch {
@@ -50,5 +50,5 @@ export function parseTicketText(
       })),
     ),
   );
-  return { text: formatQuery(queries[0] ?? {}), queries };
+  return { text: formatQuery(queries[0] ?? {}).slice(0, MAX_LINE_LENGTH), queries };
 }

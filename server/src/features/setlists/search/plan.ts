@@ -106,22 +106,21 @@ function planDatedSearch(best: ShowQuery, queries: ShowQuery[]): Attempt[] {
   if (hasPlace && dates.size > MAX_SEPARATE_DATE_COUNT) {
     return [withoutDate, ...attempts, ...withoutArtist];
   }
-  const isOtherReading = ({ filters }: Attempt): boolean =>
-    filters.artistName !== artistName && filters.date === date && hasPlace;
   // The place and the day find every other reading of the artist at once.
-  const leading = attempts
-    .filter((attempt, index) => index === 0 || !isOtherReading(attempt))
-    .slice(
-      0,
-      dates.size + Number(!hasPlace || attempts[1]?.filters.date === undefined),
-    );
   return [
-    ...leading,
+    ...attempts.slice(0, dates.size),
     ...withoutArtist,
+    ...attempts.slice(0, hasPlace ? dates.size + 1 : 3),
     withoutDate,
     ...listMisspelledAttempts(best),
     ...attempts,
   ];
+}
+
+/** False for a line without a separator, where the artist's name can end at any word. */
+function isArtistCertain(best: ShowQuery, queries: ShowQuery[]): boolean {
+  const [firstWord] = getWords(best.artistName);
+  return queries.every(({ artistName, venueName }) => !venueName || artistName === best.artistName || getWords(artistName)[0] !== firstWord);
 }
 
 function planUndatedSearch(best: ShowQuery, queries: ShowQuery[]): Attempt[] {
