@@ -20,7 +20,8 @@ function cleanLine(text: string): string {
     .slice(0, MAX_LINE_LENGTH)
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
-    .replace(TIME_OF_DAY, '');
+    .replace(TIME_OF_DAY, '')
+    .replace(/ \(([^()]+)\)$/, ', $1');
 }
 
 function removeDate(line: string, { start, end }: DateMatch): string {

@@ -50,5 +50,8 @@ export function parseTicketText(
       })),
     ),
   );
-  return { text: formatQuery(queries[0] ?? {}).slice(0, MAX_LINE_LENGTH), queries };
+  return {
+    text: formatQuery(queries[0] ?? {}).slice(0, MAX_LINE_LENGTH),
+    queries,
+  };
 }

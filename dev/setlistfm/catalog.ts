@@ -153,7 +153,9 @@ function createTour(artistName: string, artistIndex: number): Performance[] {
   );
   return Array.from({ length: TOUR_DATE_COUNT }, (_, dateIndex) => ({
     artistName,
-    venue: venues[(artistIndex * 7 + dateIndex * 3) % venues.length],
+    venue:
+      venues[(artistIndex * 7 + dateIndex * 3) % venues.length] ??
+      VENUES.paradiso,
     date: dayjs('2025-12-12')
       .subtract(artistIndex * 3 + dateIndex * DAYS_BETWEEN_TOUR_DATES, 'day')
       .format('YYYY-MM-DD'),

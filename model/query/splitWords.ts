@@ -85,7 +85,7 @@ export function splitWords(text: string): NameFilter[] {
     ];
   }
   const withCity = listSplits(text)
-    .filter(({ place }) => !hasVenueWord(place))
+    .filter(({ place }) => !isVenueSuffix(place.split(' ').pop() ?? ''))
     .map(({ artistName, place }) => ({ artistName, cityName: place }));
   return [...splitArtistAndVenue(text), ...withCity];
 }

@@ -28,7 +28,11 @@ export interface TicketLine {
 }
 
 const MAX_NAME_WORD_COUNT = 12;
-const MONTH_ALONE = new RegExp(`^(?:${MONTH_PATTERN})\\.?$`, 'i');
+/** A month in its own box, or before an unreadable day. */
+const DATE_FRAGMENT = new RegExp(
+  `^(?:${MONTH_PATTERN})\\.?(?: .{1,4} \\d{4})?$`,
+  'i',
+);
 
 /** The role that each label gives to the line below it. */
 const LABELS: [RegExp, LineRole][] = [
@@ -54,7 +58,7 @@ export function isLabel(text: string): boolean {
 function isDateLine(text: string, today: string): boolean {
   const repaired = repairDateText(text);
   return (
-    MONTH_ALONE.test(repaired) ||
+    DATE_FRAGMENT.test(repaired) ||
     findDates(repaired, today).some(
       ({ kind }) => kind === 'full' || kind === 'yearless' || kind === 'month',
     )

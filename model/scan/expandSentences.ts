@@ -1,8 +1,9 @@
 import { findDates } from '../query/findDates';
 import type { RecognizedLine } from '../recognizedLine';
+import { repairDateText, repairWords } from './repairText';
 
 const EVENT_INTRODUCTION =
-  /(?:order details for|order confirmation for|booking confirmation for|tickets? for(?! sale)|your tickets?:|you['’]?re (?:seeing|going to see|going to)|\spresents?:?(?= \S)|präsentiert:?(?= \S)|an? (?:\w+ )?evening with)\s(?=\S)/i;
+  /^.*(?:order details for|order confirmation for|booking confirmation for|tickets? for(?! sale)|your tickets?:|you['’]?re (?:seeing|going to see|going to)|\spresents?:?(?= \S)|präsentiert:?(?= \S)|an? (?:\w+ )?evening with)\s(?=\S)/i;
 const CONFIRMATION_SUFFIX = /\s[-–]\sticket order confirmation.*/i;
 const TICKET_TYPE_SUFFIX =
   /\s[-–]\s(?:[\w&' ]{0,30}(?:presale|package|admissions?|vip)|(?:mon|tues|wednes|thurs|fri|satur|sun)day)(?=$|\sat\s|\sscheduled)|\s\((?:official )?(?:after ?party|sold out|\d\d\+|all ages|rescheduled)\)/gi;
@@ -13,7 +14,7 @@ const TOUR_SUFFIX =
 const MAX_SENTENCE_LINE_COUNT = 4;
 
 function findDateStart(text: string, today: string): number | undefined {
-  return findDates(text, today).find(
+  return findDates(repairDateText(text), today).find(
     ({ kind }) => kind === 'full' || kind === 'yearless',
   )?.start;
 }
@@ -49,7 +50,7 @@ function countSentenceLines(lines: RecognizedLine[], today: string): number {
   const texts = lines.map(({ text }) => text);
   const lastIndex = texts.findIndex((_, index) => {
     const sentence = texts.slice(0, index + 1).join(' ');
-    const dateStart = findDates(sentence, today).find(
+    const dateStart = findDates(repairDateText(sentence), today).find(
       ({ kind }) => kind === 'full',
     )?.start;
     return (
@@ -60,12 +61,9 @@ function countSentenceLines(lines: RecognizedLine[], today: string): number {
 }
 
 function expandLine(text: string, today: string): string[] {
-  const introduction = EVENT_INTRODUCTION.exec(text);
+  const introduction = EVENT_INTRODUCTION.exec(repairWords(text));
   if (introduction) {
-    return splitEvent(
-      text.slice(introduction.index + introduction[0].length),
-      today,
-    );
+    return splitEvent(text.slice(introduction[0].length), today);
   }
   if (CONFIRMATION_SUFFIX.test(text)) {
     return splitEvent(text.replace(CONFIRMATION_SUFFIX, ''), today);
@@ -82,7 +80,7 @@ export function expandSentences(
   for (let index = 0; index < lines.length;) {
     const following = lines.slice(index, index + MAX_SENTENCE_LINE_COUNT);
     const startsSentence = /order details for|you['’]?re seeing/i.test(
-      following[0]?.text ?? '',
+      repairWords(following[0]?.text ?? ''),
     );
     const sentence = following.slice(
       0,

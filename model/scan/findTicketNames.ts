@@ -21,6 +21,11 @@ interface Phrase {
   next?: TicketLine;
 }
 
+interface RankedPhrase {
+  phrase: Phrase;
+  score: number;
+}
+
 export interface TicketNames {
   artistNames: string[];
   place: NameFilter;
@@ -31,6 +36,7 @@ const MAX_ARTIST_COUNT = 3;
 /** An alternative that scores lower is more likely a person or a sponsor, and must not leave the device. */
 const MAX_ALTERNATIVE_SCORE_GAP = 3;
 const MIN_ALTERNATIVE_SIZE = 0.6;
+const MIN_HEADLINE_SIZE = 0.7;
 const MIN_VENUE_SCORE = 1.5;
 const PLACE_SEPARATOR = /, | [-–—|·] /;
 
@@ -129,11 +135,15 @@ function getPlaceEvidence({ text, role, next }: Phrase): number {
 function scoreArtist(phrase: Phrase, phrases: Phrase[]): number {
   const key = normalizeName(phrase.text);
   return (
-    3 * phrase.size -
+    4 * phrase.size -
     getPlaceEvidence(phrase) +
     sumWeights(
       [phrase.role === 'artist', 8],
-      [phrase.previousRole === 'presenter', 3],
+      // Small type below the promoter is the tour's name.
+      [
+        phrase.previousRole === 'presenter',
+        phrase.size >= MIN_HEADLINE_SIZE ? 3 : 0.5,
+      ],
       [phrase === phrases.find(other => getPlaceEvidence(other) < 4), 1],
       [phrase.next?.role === 'tour' || phrase.next?.role === 'support', 1.5],
       [phrase.next?.role === 'date' || phrase.next?.role === 'venue', 0.5],
@@ -185,10 +195,24 @@ function listSpellings({ text, lines }: Phrase): string[] {
   ];
 }
 
+function isAlternative(
+  { phrase, score }: RankedPhrase,
+  best: RankedPhrase,
+): boolean {
+  // A tour's name can stand between the promoter and the artist.
+  const followsTitle =
+    best.phrase.previousRole === 'presenter' &&
+    best.phrase.next === phrase.lines[0] &&
+    getPlaceEvidence(phrase) === 0;
+  const isClose =
+    followsTitle || score >= best.score - MAX_ALTERNATIVE_SCORE_GAP;
+  return isClose && phrase.size >= best.phrase.size * MIN_ALTERNATIVE_SIZE;
+}
+
 function rankPhrases(
   phrases: Phrase[],
   getScore: (phrase: Phrase) => number,
-): { phrase: Phrase; score: number }[] {
+): RankedPhrase[] {
   return phrases
     .map(phrase => ({ phrase, score: getScore(phrase) }))
     .sort((first, second) => second.score - first.score);
@@ -210,10 +234,7 @@ export function findTicketNames(lines: TicketLine[]): TicketNames {
     scoreVenue,
   ).filter(({ score }) => score >= MIN_VENUE_SCORE);
   const alternatives = artists.filter(
-    ({ phrase, score }) =>
-      phrase === best?.phrase ||
-      (phrase.size >= MIN_ALTERNATIVE_SIZE &&
-        score >= (best?.score ?? 0) - MAX_ALTERNATIVE_SCORE_GAP),
+    candidate => best && isAlternative(candidate, best),
   );
   return {
     artistNames: [

@@ -82,7 +82,10 @@ export function repairWords(text: string): string {
       convertToLetters,
     );
     return isUpperCase
-      ? repaired.replace(/[l|]/g, 'I').toUpperCase()
+      ? repaired
+          .replace(/[l|]/g, 'I')
+          .replace(/(?<=\p{L}{4})5$/u, 'S')
+          .toUpperCase()
       : repaired;
   });
 }

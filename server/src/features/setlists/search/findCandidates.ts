@@ -133,10 +133,11 @@ async function lookUpVenue(
   search: Search,
   { artistName, venueName = '', year }: SetlistFilters,
 ): Promise<Attempt[]> {
-  if (
-    search.remainingRequestCount < 2 ||
-    (isAnswered(search, { artistName, year }) && search.results.at(-1)?.isEmpty)
-  ) {
+  const isArtistUnknown = search.results.some(
+    ({ attempt, isEmpty }) =>
+      isEmpty && isWithin({ artistName, year }, attempt.filters),
+  );
+  if (search.remainingRequestCount < 2 || isArtistUnknown) {
     return [];
   }
   search.remainingRequestCount -= 1;

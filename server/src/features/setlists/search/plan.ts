@@ -120,7 +120,12 @@ function planDatedSearch(best: ShowQuery, queries: ShowQuery[]): Attempt[] {
 /** False for a line without a separator, where the artist's name can end at any word. */
 function isArtistCertain(best: ShowQuery, queries: ShowQuery[]): boolean {
   const [firstWord] = getWords(best.artistName);
-  return queries.every(({ artistName, venueName }) => !venueName || artistName === best.artistName || getWords(artistName)[0] !== firstWord);
+  return queries.every(
+    ({ artistName, venueName }) =>
+      !venueName ||
+      artistName === best.artistName ||
+      getWords(artistName)[0] !== firstWord,
+  );
 }
 
 function planUndatedSearch(best: ShowQuery, queries: ShowQuery[]): Attempt[] {
@@ -138,11 +143,10 @@ function planUndatedSearch(best: ShowQuery, queries: ShowQuery[]): Attempt[] {
     kind: 'relaxed',
   };
   const venueLookup: Attempt = { ...venueAttempt, kind: 'venueLookup' };
-  const isArtistCertain =
+  if (
     venueIndex === 0 &&
-    venueAttempt.kind === 'query' &&
-    queries.filter(query => query.venueName).length === 1;
-  if (isArtistCertain || (venueIndex === 0 && (cityName ?? year))) {
+    (cityName || year || isArtistCertain(best, queries))
+  ) {
     return [
       venueAttempt,
       withoutVenue,

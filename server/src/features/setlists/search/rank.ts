@@ -91,6 +91,29 @@ function matchQuery(
   };
 }
 
+/** A date without a year arrives as the same day in several recent years, and the show can be older. */
+function fitsYearlessDate(date: string, queries: ShowQuery[]): boolean {
+  const sameDays = queries.flatMap(query =>
+    query.date?.endsWith(date.slice(4)) ? [query.date] : [],
+  );
+  return new Set(sameDays).size > 1;
+}
+
+/** Separates names that differ only in an article or in punctuation: "Midnight" and "The Midnight". */
+function getSpellingScore(
+  { artistName, venueName }: Setlist,
+  query: ShowQuery,
+  text: string,
+): number {
+  const agreements = [
+    normalizeName(artistName) === normalizeName(query.artistName ?? ''),
+    normalizeName(text).includes(normalizeName(artistName)),
+    venueName !== '' &&
+      normalizeName(venueName) === normalizeName(query.venueName ?? ''),
+  ];
+  return agreements.filter(Boolean).length / 4;
+}
+
 function getPrimaryScore({ artistFit, score }: Match): number {
   return 3 * artistFit + score;
 }
@@ -105,12 +128,12 @@ function matchSetlist(
     .reduce((first, second) =>
       getPrimaryScore(second) > getPrimaryScore(first) ? second : first,
     );
-  // Separates names that differ only in an article or in punctuation: "Midnight" and "The Midnight".
-  const typedName = normalizeName(queries[best.queryIndex]?.artistName ?? '');
-  const name = normalizeName(setlist.artistName);
-  const spellingScore =
-    Number(name === typedName) + Number(normalizeName(text).includes(name));
-  return { ...best, score: best.score + spellingScore / 4 };
+  const query = queries[best.queryIndex] ?? {};
+  return {
+    ...best,
+    fitsDate: best.fitsDate || fitsYearlessDate(setlist.date, queries),
+    score: best.score + getSpellingScore(setlist, query, text),
+  };
 }
 
 /** A different artist never ranks above an exact one. Equal matches are newest first. */
