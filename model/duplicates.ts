@@ -11,37 +11,26 @@ function isManual(show: DuplicateCandidate): boolean {
   return !show.setlistId && !show.festivalSetId;
 }
 
-function hasSameSource(show: DiaryShow, event: DuplicateCandidate): boolean {
-  return (
-    (show.setlistId !== null && show.setlistId === event.setlistId) ||
-    (show.festivalSetId !== null && show.festivalSetId === event.festivalSetId)
-  );
-}
-
-function hasSameNamesAndDay(
-  show: DiaryShow,
-  event: DuplicateCandidate,
-): boolean {
-  return (
-    show.date === event.date &&
-    show.datePrecision === 'day' &&
-    (event.datePrecision ?? 'day') === 'day' &&
-    (isManual(show) || isManual(event)) &&
-    show.artistKey === normalizeName(event.artistName) &&
-    show.venueKey === normalizeName(event.venueName)
-  );
-}
-
 /** Returns the show that event would duplicate. The server applies the same rule. */
 export function findDuplicate(
   shows: readonly DiaryShow[],
   event: DuplicateCandidate,
   excludedId?: string,
 ): DiaryShow | undefined {
+  const { date, datePrecision = 'day', setlistId, festivalSetId } = event;
+  const hasSameNames = (show: DiaryShow): boolean =>
+    datePrecision === 'day' &&
+    show.datePrecision === 'day' &&
+    (isManual(show) || isManual(event)) &&
+    show.artistKey === normalizeName(event.artistName) &&
+    show.venueKey === normalizeName(event.venueName);
+
   return shows.find(
     show =>
-      show.id !== excludedId &&
-      (hasSameSource(show, event) || hasSameNamesAndDay(show, event)),
+      ((setlistId && show.setlistId === setlistId) ||
+        (festivalSetId && show.festivalSetId === festivalSetId) ||
+        (show.date === date && hasSameNames(show))) &&
+      show.id !== excludedId,
   );
 }
 

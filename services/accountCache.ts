@@ -3,8 +3,8 @@ import { getAccountPrefix } from './accountStorage';
 import { parseStoredJson } from './storedJson';
 
 // Android cannot read back a value above 1 MB, so a long one is split. The u
-// flag keeps a surrogate pair in one chunk; 200,000 code points are at most 800 kB.
-const CHUNK_PATTERN = /[^]{1,200000}/gu;
+// flag keeps a surrogate pair in one chunk; 120,000 code points are at most 480 kB.
+const CHUNK_PATTERN = /[^]{1,120000}/gu;
 
 function getCountKey(userId: string, cacheKey: string): string {
   return `${getAccountPrefix(userId)}cache/${cacheKey}`;

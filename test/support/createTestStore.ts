@@ -77,7 +77,7 @@ function createAdapter(handleRequest: RequestHandler): AxiosAdapter {
     if (result === null) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const { status = 200, body: data } = result;
+    const { status = 200, body: data = '' } = result;
     const response = { status, statusText: '', data, headers: {}, config };
     if (status >= 400) {
       throw new AxiosError(
