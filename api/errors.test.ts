@@ -17,11 +17,21 @@ it.each([
   [429, 'unavailable'],
   [502, 'unavailable'],
 ])('maps status %d with an HTML body to %s', (status, kind) => {
-  expect(toApiError(createResponseError(status, '<html>'))).toEqual({ kind, status });
+  expect(toApiError(createResponseError(status, '<html>'))).toEqual({
+    kind,
+    status,
+  });
 });
 
 it("keeps the server's code and details", () => {
-  const error = { code: 'invalid_code', message: 'wrong', details: { attemptsLeft: 4 } };
+  const error = {
+    code: 'invalid_code',
+    message: 'wrong',
+    details: { attemptsLeft: 4 },
+  };
 
-  expect(toApiError(createResponseError(400, { error }))).toMatchObject({ code: 'invalid_code', details: { attemptsLeft: 4 } });
+  expect(toApiError(createResponseError(400, { error }))).toMatchObject({
+    code: 'invalid_code',
+    details: { attemptsLeft: 4 },
+  });
 });

@@ -5,7 +5,13 @@ import { createTestStore, TEST_CONFIG } from '../test/support/createTestStore';
 import { createAppStore } from './createAppStore';
 import { selectSession, selectUser } from './session';
 import { selectThemePreference, setThemePreference } from './settings';
-import { selectFavoriteIds, selectInitialSyncStatus, selectShows, selectShowSyncStatus, selectUnsyncedCount } from './shows/selectors';
+import {
+  selectFavoriteIds,
+  selectInitialSyncStatus,
+  selectShows,
+  selectShowSyncStatus,
+  selectUnsyncedCount,
+} from './shows/selectors';
 import { loadOfflineCopy } from './useOfflineCopy';
 
 it('starts signed out after a reinstall, although the keychain has a token', async () => {
@@ -14,14 +20,22 @@ it('starts signed out after a reinstall, although the keychain has a token', asy
 
   const store = await createAppStore({ platform, config: TEST_CONFIG });
 
-  expect(selectSession(store.getState())).toEqual({ status: 'signedOut', hasExpired: false });
+  expect(selectSession(store.getState())).toEqual({
+    status: 'signedOut',
+    hasExpired: false,
+  });
 });
 
 it('asks for a new sign-in when the keychain cannot be read', async () => {
   const { platform, restart } = await createTestStore();
-  jest.spyOn(platform.keychain, 'readToken').mockRejectedValue(new Error('key invalidated'));
+  jest
+    .spyOn(platform.keychain, 'readToken')
+    .mockRejectedValue(new Error('key invalidated'));
 
-  expect(selectSession((await restart()).getState())).toEqual({ status: 'signedOut', hasExpired: true });
+  expect(selectSession((await restart()).getState())).toEqual({
+    status: 'signedOut',
+    hasExpired: true,
+  });
 });
 
 it('preloads the theme', async () => {
@@ -32,50 +46,68 @@ it('preloads the theme', async () => {
   expect(selectThemePreference((await restart()).getState())).toBe('light');
 });
 
-it.each(['getMany', 'getAllKeys'])('rejects and writes nothing when %s fails', async methodName => {
-  const { platform, restart } = await createTestStore({ shows: [buildShow()] });
-  const storedValues = new Map(platform.storage.values);
-  jest.spyOn(platform.storage, methodName).mockRejectedValue(new Error('I/O error'));
+it.each(['getMany', 'getAllKeys'])(
+  'rejects and writes nothing when %s fails',
+  async methodName => {
+    const { platform, restart } = await createTestStore({
+      shows: [buildShow()],
+    });
+    const storedValues = new Map(platform.storage.values);
+    jest
+      .spyOn(platform.storage, methodName)
+      .mockRejectedValue(new Error('I/O error'));
 
-  await expect(restart()).rejects.toThrow('I/O error');
+    await expect(restart()).rejects.toThrow('I/O error');
 
-  expect(platform.storage.values).toEqual(storedValues);
-});
+    expect(platform.storage.values).toEqual(storedValues);
+  },
+);
 
 it('rejects a newer storage format', async () => {
   const { platform, restart } = await createTestStore();
   platform.storage.values.set('device/formatVersion', '2');
 
-  await expect(restart()).rejects.toThrow('storage format version must be 1, received 2');
+  await expect(restart()).rejects.toThrow(
+    'storage format version must be 1, received 2',
+  );
 });
 
-describe.each(['{"base":{"review":"Lou', '{"base":7}', '[]'])('with the corrupt record %s', corruptText => {
-  async function launchWithCorruptRecord() {
-    const shows = [buildShow(), buildShow()];
-    const { platform, restart } = await createTestStore({ shows });
-    const key = [...platform.storage.values.keys()].find(name => name.endsWith(shows[0].id));
-    platform.storage.values.set(key, corruptText);
-    return { platform, intactShow: shows[1], state: (await restart()).getState() };
-  }
+describe.each(['{"base":{"review":"Lou', '{"base":7}', '[]'])(
+  'with the corrupt record %s',
+  corruptText => {
+    async function launchWithCorruptRecord() {
+      const shows = [buildShow(), buildShow()];
+      const { platform, restart } = await createTestStore({ shows });
+      const key = [...platform.storage.values.keys()].find(name =>
+        name.endsWith(shows[0].id),
+      );
+      platform.storage.values.set(key, corruptText);
+      return {
+        platform,
+        intactShow: shows[1],
+        state: (await restart()).getState(),
+      };
+    }
 
-  it('loads the other shows', async () => {
-    const { state, intactShow } = await launchWithCorruptRecord();
+    it('loads the other shows', async () => {
+      const { state, intactShow } = await launchWithCorruptRecord();
 
-    expect(selectShows(state)).toEqual([intactShow]);
-  });
+      expect(selectShows(state)).toEqual([intactShow]);
+    });
 
-  it('keeps the corrupt text', async () => {
-    const { platform } = await launchWithCorruptRecord();
+    it('keeps the corrupt text', async () => {
+      const { platform } = await launchWithCorruptRecord();
 
-    expect([...platform.storage.values.values()]).toContain(corruptText);
-  });
+      expect([...platform.storage.values.values()]).toContain(corruptText);
+    });
 
-  it('pulls everything again', async () => {
-    const { state } = await launchWithCorruptRecord();
+    it('pulls everything again', async () => {
+      const { state } = await launchWithCorruptRecord();
 
-    expect(selectInitialSyncStatus(state)).toBe('loading');
-  });
-});
+      expect(selectInitialSyncStatus(state)).toBe('loading');
+    });
+  },
+);
 
 it('opens version 1 of the storage', async () => {
   const { platform, restart } = await createTestStore({ user: null });
@@ -86,7 +118,13 @@ it('opens version 1 of the storage', async () => {
 
   const state = store.getState();
   const shows = selectShows(state);
-  expect(shows.map(show => [show.artistName, show.stars, selectShowSyncStatus(state, show.id)])).toEqual([
+  expect(
+    shows.map(show => [
+      show.artistName,
+      show.stars,
+      selectShowSyncStatus(state, show.id),
+    ]),
+  ).toEqual([
     ['Sigur Rós', null, 'uploading'],
     ['Big Thief', null, 'attention'],
     ['Wilco', 4, 'pending'],

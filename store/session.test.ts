@@ -1,7 +1,20 @@
 import { generatedApi } from '../api/generated';
 import { buildNewShow, buildServerShow } from '../test/support/buildShow';
-import { createErrorResponse, createTestStore, TEST_TOKEN, TEST_USER } from '../test/support/createTestStore';
-import { addSignOutTask, confirmCode, requestCode, selectSession, selectUser, setUser, signOut } from './session';
+import {
+  createErrorResponse,
+  createTestStore,
+  TEST_TOKEN,
+  TEST_USER,
+} from '../test/support/createTestStore';
+import {
+  addSignOutTask,
+  confirmCode,
+  requestCode,
+  selectSession,
+  selectUser,
+  setUser,
+  signOut,
+} from './session';
 import { selectShows, selectUnsyncedCount } from './shows/selectors';
 import { createShow } from './shows/thunks';
 import { syncNow } from './sync/syncNow';
@@ -20,7 +33,8 @@ function acceptCodes(handleRequest) {
     if (request.url !== '/auth/confirm') {
       return handleRequest(request);
     }
-    const user = request.body.email === OTHER_USER.email ? OTHER_USER : TEST_USER;
+    const user =
+      request.body.email === OTHER_USER.email ? OTHER_USER : TEST_USER;
     return { body: { token: `token-of-${user.id}`, user } };
   };
 }
@@ -28,7 +42,10 @@ function acceptCodes(handleRequest) {
 /** The first request stays in flight until respond is called. */
 async function createStoreWithPendingResponse() {
   const { promise, resolve: respond } = Promise.withResolvers();
-  return { ...(await createTestStore({ handleRequest: acceptCodes(() => promise) })), respond };
+  return {
+    ...(await createTestStore({ handleRequest: acceptCodes(() => promise) })),
+    respond,
+  };
 }
 
 const refuseToken = acceptCodes(() => createErrorResponse(401, 'unauthorized'));
@@ -38,26 +55,43 @@ beforeEach(() => {
 });
 
 it('still awaits the code after a restart', async () => {
-  const { store, restart } = await createTestStore({ user: null, handleRequest: () => ({ status: 202 }) });
+  const { store, restart } = await createTestStore({
+    user: null,
+    handleRequest: () => ({ status: 202 }),
+  });
 
   await store.dispatch(requestCode(' test@example.com '));
 
-  expect(selectSession((await restart()).getState())).toMatchObject({ status: 'awaitingCode', email: 'test@example.com' });
+  expect(selectSession((await restart()).getState())).toMatchObject({
+    status: 'awaitingCode',
+    email: 'test@example.com',
+  });
 });
 
 it("throws the server's refusal of a code", async () => {
-  const { store } = await createTestStore({ user: null, handleRequest: () => createErrorResponse(400, 'invalid_code') });
+  const { store } = await createTestStore({
+    user: null,
+    handleRequest: () => createErrorResponse(400, 'invalid_code'),
+  });
 
-  await expect(signInAs(store, TEST_USER)).rejects.toMatchObject({ kind: 'refused', code: 'invalid_code' });
+  await expect(signInAs(store, TEST_USER)).rejects.toMatchObject({
+    kind: 'refused',
+    code: 'invalid_code',
+  });
 });
 
 it('keeps the token out of key-value storage', async () => {
-  const { store, platform } = await createTestStore({ user: null, handleRequest: refuseToken });
+  const { store, platform } = await createTestStore({
+    user: null,
+    handleRequest: refuseToken,
+  });
 
   await signInAs(store, OTHER_USER);
 
   expect(platform.keychain.token).toBe('token-of-other-id');
-  expect([...platform.storage.values.values()].join()).not.toContain('token-of');
+  expect([...platform.storage.values.values()].join()).not.toContain(
+    'token-of',
+  );
 });
 
 it('keeps a changed profile across a restart', async () => {
@@ -73,7 +107,10 @@ it('keeps unsynced work after a 401, for that account only', async () => {
   await store.dispatch(createShow(buildNewShow()));
 
   await store.dispatch(syncNow());
-  expect(selectSession(store.getState())).toEqual({ status: 'signedOut', hasExpired: true });
+  expect(selectSession(store.getState())).toEqual({
+    status: 'signedOut',
+    hasExpired: true,
+  });
 
   await signInAs(store, OTHER_USER);
   expect(selectShows(store.getState())).toEqual([]);
@@ -82,16 +119,26 @@ it('keeps unsynced work after a 401, for that account only', async () => {
   expect(selectUnsyncedCount(store.getState())).toBe(1);
 });
 
-it("gives a pull in flight to no other account", async () => {
+it('gives a pull in flight to no other account', async () => {
   const { store, platform, respond } = await createStoreWithPendingResponse();
   const sync = store.dispatch(syncNow());
   await signInAs(store, OTHER_USER);
 
-  respond({ body: { shows: [buildServerShow()], deletedIds: [], cursor: '9', hasMore: false, favorites: null } });
+  respond({
+    body: {
+      shows: [buildServerShow()],
+      deletedIds: [],
+      cursor: '9',
+      hasMore: false,
+      favorites: null,
+    },
+  });
   await sync;
 
   expect(selectShows(store.getState())).toEqual([]);
-  expect([...platform.storage.values.keys()].join()).not.toContain(OTHER_USER.id);
+  expect([...platform.storage.values.keys()].join()).not.toContain(
+    OTHER_USER.id,
+  );
 });
 
 it('gives a query in flight to no other account', async () => {
@@ -102,7 +149,9 @@ it('gives a query in flight to no other account', async () => {
   respond({ body: TEST_USER });
   await query;
 
-  expect(generatedApi.endpoints.getAccount.select()(store.getState()).data).toBeUndefined();
+  expect(
+    generatedApi.endpoints.getAccount.select()(store.getState()).data,
+  ).toBeUndefined();
 });
 
 it('ignores a 401 for the previous token', async () => {
@@ -129,20 +178,31 @@ it("removes the account's local data at an offline sign-out", async () => {
 });
 
 it('runs sign-out tasks with the token before revoking it', async () => {
-  const { store, requests } = await createTestStore({ handleRequest: () => ({}) });
+  const { store, requests } = await createTestStore({
+    handleRequest: () => ({}),
+  });
   store.dispatch(addSignOutTask(() => store.dispatch(fetchAccount())));
 
   await store.dispatch(signOut());
 
   const headers = { Authorization: `Bearer ${TEST_TOKEN}` };
-  expect(requests).toMatchObject([{ url: '/account', headers }, { url: '/auth/logout', headers }]);
+  expect(requests).toMatchObject([
+    { url: '/account', headers },
+    { url: '/auth/logout', headers },
+  ]);
 });
 
 it('signs out although a sign-out task never ends', async () => {
   const { store } = await createTestStore();
   store.dispatch(addSignOutTask(() => new Promise(() => {})));
 
-  await Promise.all([store.dispatch(signOut()), jest.advanceTimersByTimeAsync(3_000)]);
+  await Promise.all([
+    store.dispatch(signOut()),
+    jest.advanceTimersByTimeAsync(3_000),
+  ]);
 
-  expect(selectSession(store.getState())).toEqual({ status: 'signedOut', hasExpired: false });
+  expect(selectSession(store.getState())).toEqual({
+    status: 'signedOut',
+    hasExpired: false,
+  });
 });

@@ -9,6 +9,12 @@ interface SavedCopy<Value> {
   value: Value | undefined;
 }
 
+export interface OfflineCopyState<Value> {
+  value: Value | undefined;
+  /** True while the saved copy is being read. */
+  isLoading: boolean;
+}
+
 /** Reads in the write queue, so that it never sees half of a write. */
 export function loadOfflineCopy<Value>(
   cacheKey: string,
@@ -40,10 +46,10 @@ export function saveOfflineCopy(cacheKey: string, value: unknown): AppThunk {
  * undefined. freshData must keep its identity between renders and belong to
  * cacheKey: pass a query's currentData, not its data.
  */
-export function useOfflineCopy<Value>(
+export function useOfflineCopyState<Value>(
   cacheKey: string,
   freshData: Value | undefined,
-): Value | undefined {
+): OfflineCopyState<Value> {
   const dispatch = useAppDispatch();
   const [saved, setSaved] = useState<SavedCopy<Value> | null>(null);
 
@@ -52,8 +58,8 @@ export function useOfflineCopy<Value>(
     let isCurrent = true;
     if (freshData === undefined) {
       dispatch(loadOfflineCopy<Value>(cacheKey))
-        .then(value => isCurrent && setSaved({ cacheKey, value }))
-        .catch(() => undefined);
+        .catch(() => undefined)
+        .then(value => isCurrent && setSaved({ cacheKey, value }));
     } else {
       dispatch(saveOfflineCopy(cacheKey, freshData)).catch(() => undefined);
     }
@@ -63,7 +69,16 @@ export function useOfflineCopy<Value>(
   }, [dispatch, cacheKey, freshData]);
 
   if (freshData !== undefined) {
-    return freshData;
+    return { value: freshData, isLoading: false };
   }
-  return saved?.cacheKey === cacheKey ? saved.value : undefined;
+  return saved?.cacheKey === cacheKey
+    ? { value: saved.value, isLoading: false }
+    : { value: undefined, isLoading: true };
+}
+
+export function useOfflineCopy<Value>(
+  cacheKey: string,
+  freshData: Value | undefined,
+): Value | undefined {
+  return useOfflineCopyState(cacheKey, freshData).value;
 }

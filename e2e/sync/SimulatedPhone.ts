@@ -1,4 +1,8 @@
-import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { ApiClient } from '../../dev/client/ApiClient';
 import { getMailCode, listMails, waitForMail } from '../../dev/mail/inbox';
 import type { StackAddresses } from '../../dev/stack/startStack';
@@ -22,12 +26,14 @@ export class SimulatedPhone {
   store!: AppStore;
   clockOffsetMs = 0;
   /** Decides what happens to each request of a signed-in user. */
-  chooseFault: (request: InternalAxiosRequestConfig) => NetworkFault | null = () => null;
+  chooseFault: (request: InternalAxiosRequestConfig) => NetworkFault | null =
+    () => null;
   /** Sees each request that the server accepted, also when its response is then lost. */
   onAccepted: (response: AxiosResponse, durationMs: number) => void = () => {};
 
   private process = { isKilled: false };
-  private plannedKill: { writeCount: number; isWriteKept: boolean } | null = null;
+  private plannedKill: { writeCount: number; isWriteKept: boolean } | null =
+    null;
 
   constructor(
     private readonly addresses: Addresses,
@@ -38,7 +44,12 @@ export class SimulatedPhone {
     // The file's name carries the URI that the user picked, so that a test can tell photos apart.
     files.createUploadBody = async ({ name }) => {
       const body = new FormData();
-      body.append('file', new File([new Uint8Array(jpeg)], files.storedFiles.get(name) ?? name, { type: 'image/jpeg' }));
+      body.append(
+        'file',
+        new File([new Uint8Array(jpeg)], files.storedFiles.get(name) ?? name, {
+          type: 'image/jpeg',
+        }),
+      );
       return body;
     };
   }
@@ -67,7 +78,8 @@ export class SimulatedPhone {
       getCurrentTime: () => Date.now() + this.clockOffsetMs,
     });
     this.store.dispatch((_dispatch, _getState, { httpClient }) => {
-      httpClient.defaults.adapter = request => this.sendRequest(request, process);
+      httpClient.defaults.adapter = request =>
+        this.sendRequest(request, process);
     });
   }
 
@@ -75,7 +87,9 @@ export class SimulatedPhone {
     const { email, addresses } = this;
     const mails = await listMails(addresses.inboxUrl, email);
     await this.store.dispatch(requestCode(email));
-    const code = getMailCode(await waitForMail(addresses.inboxUrl, email, mails.length));
+    const code = getMailCode(
+      await waitForMail(addresses.inboxUrl, email, mails.length),
+    );
     await this.store.dispatch(confirmCode({ email, code }));
   }
 
@@ -86,7 +100,10 @@ export class SimulatedPhone {
   /** Ends the session on the server, so that the phone's next request gets a 401. */
   async revokeToken() {
     const token = this.platform.keychain.token ?? undefined;
-    await new ApiClient(this.addresses.apiUrl, token).send('POST', '/auth/logout');
+    await new ApiClient(this.addresses.apiUrl, token).send(
+      'POST',
+      '/auth/logout',
+    );
   }
 
   /** Kills the app in its writeCount-th write from now, just after or before the write lands. */
@@ -100,11 +117,17 @@ export class SimulatedPhone {
 
   /** Returns adapters whose writes stop having an effect once process is killed. */
   private bindPlatform(process: { isKilled: boolean }): PlatformAdapters {
-    const guardWrites = <Adapter extends object>(adapter: Adapter, methodNames: (keyof Adapter)[]): Adapter => {
+    const guardWrites = <Adapter extends object>(
+      adapter: Adapter,
+      methodNames: (keyof Adapter)[],
+    ): Adapter => {
       const guardedAdapter = Object.create(adapter);
       for (const methodName of methodNames) {
-        const method = adapter[methodName] as (...values: unknown[]) => Promise<void>;
-        guardedAdapter[methodName] = (...values: unknown[]) => this.runWrite(process, () => method.apply(adapter, values));
+        const method = adapter[methodName] as (
+          ...values: unknown[]
+        ) => Promise<void>;
+        guardedAdapter[methodName] = (...values: unknown[]) =>
+          this.runWrite(process, () => method.apply(adapter, values));
       }
       return guardedAdapter;
     };
@@ -117,7 +140,10 @@ export class SimulatedPhone {
     };
   }
 
-  private async runWrite(process: { isKilled: boolean }, write: () => Promise<void>) {
+  private async runWrite(
+    process: { isKilled: boolean },
+    write: () => Promise<void>,
+  ) {
     if (process.isKilled) {
       throw new AppKilledError();
     }
@@ -132,14 +158,29 @@ export class SimulatedPhone {
     throw new AppKilledError();
   }
 
-  private async sendRequest(request: InternalAxiosRequestConfig, process: { isKilled: boolean }) {
-    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-    const fault = request.headers.has('Authorization') ? this.chooseFault(request) : null;
+  private async sendRequest(
+    request: InternalAxiosRequestConfig,
+    process: { isKilled: boolean },
+  ) {
+    const networkError = new AxiosError(
+      'Network Error',
+      AxiosError.ERR_NETWORK,
+      request,
+    );
+    const fault = request.headers.has('Authorization')
+      ? this.chooseFault(request)
+      : null;
     if (process.isKilled || fault === 'dropRequest') {
       throw networkError;
     }
     if (fault === 'serverError') {
-      const response = { status: 500, statusText: '', data: '', headers: {}, config: request };
+      const response = {
+        status: 500,
+        statusText: '',
+        data: '',
+        headers: {},
+        config: request,
+      };
       throw new AxiosError('status 500', undefined, request, null, response);
     }
     const startTime = Date.now();

@@ -4,32 +4,59 @@ import type { Account } from '../../dev/client/accounts';
 import { listShows } from '../../dev/client/shows';
 import { compareNewestFirst, toDiaryShow, type Show } from '../../model/show';
 import { discardUnsyncedChanges } from '../../store/shows/resolutions';
-import { selectFavoriteIds, selectSyncProblem, selectUnsyncedCount } from '../../store/shows/selectors';
+import {
+  selectFavoriteIds,
+  selectSyncProblem,
+  selectUnsyncedCount,
+} from '../../store/shows/selectors';
 import { createRandom } from '../../test/support/createRandom';
 import { createPhones } from './createPhones';
 import { EditLog } from './EditLog';
 import type { Addresses, NetworkFault, SimulatedPhone } from './SimulatedPhone';
-import { editShow, logShow, pinFavorites, removeShow, type OperationContext } from './userOperations';
+import {
+  editShow,
+  logShow,
+  pinFavorites,
+  removeShow,
+  type OperationContext,
+} from './userOperations';
 
 const HOUR_MS = 3_600_000;
 const CLOCK_OFFSETS_MS = [0, -3 * HOUR_MS, 48 * HOUR_MS];
-const NETWORK_FAULTS: NetworkFault[] = ['dropRequest', 'loseResponse', 'serverError'];
+const NETWORK_FAULTS: NetworkFault[] = [
+  'dropRequest',
+  'loseResponse',
+  'serverError',
+];
 const NETWORK_FAULT_PROBABILITY = 0.15;
 
-const OPERATIONS: Record<string, [weight: number, run: (context: OperationContext) => unknown]> = {
+const OPERATIONS: Record<
+  string,
+  [weight: number, run: (context: OperationContext) => unknown]
+> = {
   create: [10, logShow],
   edit: [48, editShow],
   delete: [4, removeShow],
   pin: [4, pinFavorites],
   sync: [18, ({ phone }) => phone.sync()],
   // Not awaited, so that later operations meet requests in flight.
-  backgroundSync: [10, ({ phone }) => { phone.sync(); }],
+  backgroundSync: [
+    10,
+    ({ phone }) => {
+      phone.sync();
+    },
+  ],
   restart: [2, ({ phone }) => phone.launch()],
-  killInWrite: [3, ({ phone, random }) => phone.planKill(1 + random.getInteger(4), random.isChosen(0.5))],
+  killInWrite: [
+    3,
+    ({ phone, random }) =>
+      phone.planKill(1 + random.getInteger(4), random.isChosen(0.5)),
+  ],
   revokeToken: [1, ({ phone }) => phone.revokeToken()],
 };
-const WEIGHTED_OPERATIONS = Object.entries(OPERATIONS).flatMap(([name, [weight, run]]) =>
-  Array.from({ length: weight }, () => ({ name, run })),
+const WEIGHTED_OPERATIONS = Object.entries(OPERATIONS).flatMap(
+  ([name, [weight, run]]) =>
+    Array.from({ length: weight }, () => ({ name, run })),
 );
 
 /** Does what a user would: opens the app again, and signs in again. */
@@ -55,7 +82,11 @@ async function settlePhones(phones: SimulatedPhone[]) {
   for (const phone of phones) {
     await phone.sync();
     // The delete supersedes these edits; the app would offer to keep them as a new show.
-    const deletedShows = phone.shows.filter(({ id }) => selectSyncProblem(phone.store.getState(), id)?.type === 'deletedElsewhere');
+    const deletedShows = phone.shows.filter(
+      ({ id }) =>
+        selectSyncProblem(phone.store.getState(), id)?.type ===
+        'deletedElsewhere',
+    );
     for (const { id } of deletedShows) {
       await phone.store.dispatch(discardUnsyncedChanges(id));
     }
@@ -67,15 +98,27 @@ async function settlePhones(phones: SimulatedPhone[]) {
   }
 }
 
-async function findDivergence(phones: SimulatedPhone[], account: Account, serverShows: Show[]) {
-  const expectedShows = serverShows.map(show => toDiaryShow(show)).sort(compareNewestFirst);
+async function findDivergence(
+  phones: SimulatedPhone[],
+  account: Account,
+  serverShows: Show[],
+) {
+  const expectedShows = serverShows
+    .map(show => toDiaryShow(show))
+    .sort(compareNewestFirst);
   const { favorites } = await account.api.request<ShowPull>('GET', '/shows');
   return phones.flatMap((phone, phoneIndex) => {
     const state = phone.store.getState();
     const checks = {
       'has unsynced work': selectUnsyncedCount(state) === 0,
-      "has shows that differ from the server's": isDeepStrictEqual(phone.shows, expectedShows),
-      "has favorites that differ from the server's": isDeepStrictEqual(selectFavoriteIds(state), favorites?.showIds ?? [null, null, null, null]),
+      "has shows that differ from the server's": isDeepStrictEqual(
+        phone.shows,
+        expectedShows,
+      ),
+      "has favorites that differ from the server's": isDeepStrictEqual(
+        selectFavoriteIds(state),
+        favorites?.showIds ?? [null, null, null, null],
+      ),
     };
     return Object.entries(checks)
       .filter(([, isPassed]) => !isPassed)
@@ -87,8 +130,15 @@ async function findDivergence(phones: SimulatedPhone[], account: Account, server
  * Drives three phones of one account through random operations and faults. The
  * seed fixes the choices; the server's timing still varies from run to run.
  */
-export async function runSimulation(addresses: Addresses, seed: number, operationCount: number) {
-  const { account, phones } = await createPhones(addresses, CLOCK_OFFSETS_MS.length);
+export async function runSimulation(
+  addresses: Addresses,
+  seed: number,
+  operationCount: number,
+) {
+  const { account, phones } = await createPhones(
+    addresses,
+    CLOCK_OFFSETS_MS.length,
+  );
   const random = createRandom(seed);
   const log = new EditLog();
   const counts: Record<string, number> = {};
@@ -97,9 +147,12 @@ export async function runSimulation(addresses: Addresses, seed: number, operatio
   phones.forEach((phone, phoneIndex) => {
     const networkRandom = createRandom(`${seed}/${phoneIndex}`);
     phone.clockOffsetMs = CLOCK_OFFSETS_MS[phoneIndex] ?? 0;
-    phone.onAccepted = (response, durationMs) => log.recordResponse(response, durationMs);
+    phone.onAccepted = (response, durationMs) =>
+      log.recordResponse(response, durationMs);
     phone.chooseFault = () => {
-      const fault = networkRandom.isChosen(NETWORK_FAULT_PROBABILITY) ? networkRandom.pickItem(NETWORK_FAULTS) : null;
+      const fault = networkRandom.isChosen(NETWORK_FAULT_PROBABILITY)
+        ? networkRandom.pickItem(NETWORK_FAULTS)
+        : null;
       countEvent(fault ?? 'cleanRequest');
       return fault;
     };
@@ -115,6 +168,9 @@ export async function runSimulation(addresses: Addresses, seed: number, operatio
 
   await settlePhones(phones);
   const serverShows = await listShows(account);
-  const violations = [...log.findViolations(serverShows), ...(await findDivergence(phones, account, serverShows))];
+  const violations = [
+    ...log.findViolations(serverShows),
+    ...(await findDivergence(phones, account, serverShows)),
+  ];
   return { counts, showCount: serverShows.length, violations };
 }

@@ -1,7 +1,9 @@
 import { expect, test } from '../support/test';
 import { runSimulation } from './runSimulation';
 
-test('three phones converge under faults and lose no saved change', async ({ stack }) => {
+test('three phones converge under faults and lose no saved change', async ({
+  stack,
+}) => {
   const { violations, showCount } = await runSimulation(stack, 1, 400);
 
   expect(violations).toEqual([]);

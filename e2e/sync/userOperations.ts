@@ -1,7 +1,13 @@
 import type { DiaryShow } from '../../model/show';
 import { SessionEndedError } from '../../store/account';
 import { ShowNotFoundError } from '../../store/shows/errors';
-import { createShow, deleteShow, setFavorites, updateShow, type UpdateShowInput } from '../../store/shows/thunks';
+import {
+  createShow,
+  deleteShow,
+  setFavorites,
+  updateShow,
+  type UpdateShowInput,
+} from '../../store/shows/thunks';
 import { buildNewShow } from '../../test/support/buildShow';
 import type { Random } from '../../test/support/createRandom';
 import { TRACKED_FIELDS, type EditLog, type TrackedField } from './EditLog';
@@ -28,7 +34,11 @@ async function trySave(save: Promise<unknown>) {
     await save;
     return true;
   } catch (error) {
-    if (error instanceof AppKilledError || error instanceof ShowNotFoundError || error instanceof SessionEndedError) {
+    if (
+      error instanceof AppKilledError ||
+      error instanceof ShowNotFoundError ||
+      error instanceof SessionEndedError
+    ) {
       return false;
     }
     throw error;
@@ -37,29 +47,47 @@ async function trySave(save: Promise<unknown>) {
 
 export async function logShow({ phone, log, uniqueText }: OperationContext) {
   const startTime = Date.now();
-  const isConfirmed = await trySave(phone.store.dispatch(createShow(buildNewShow({ venueName: uniqueText }))));
+  const isConfirmed = await trySave(
+    phone.store.dispatch(createShow(buildNewShow({ venueName: uniqueText }))),
+  );
   if (phone.isKilled) {
     await phone.launch();
   }
   // A killed app reports no id, but may have stored the show.
-  const storedText = [...phone.platform.storage.values.values()].find(text => text.includes(`"venueName":"${uniqueText}"`));
+  const storedText = [...phone.platform.storage.values.values()].find(text =>
+    text.includes(`"venueName":"${uniqueText}"`),
+  );
   if (storedText === undefined) {
     if (isConfirmed) {
-      throw new Error(`show "${uniqueText}" was reported as saved but is not in storage`);
+      throw new Error(
+        `show "${uniqueText}" was reported as saved but is not in storage`,
+      );
     }
     return;
   }
   const show = JSON.parse(storedText).base;
   for (const field of TRACKED_FIELDS) {
-    log.edits.push({ showId: show.id, field, value: log.getValue(show, field), startTime, endTime: Date.now(), isConfirmed });
+    log.edits.push({
+      showId: show.id,
+      field,
+      value: log.getValue(show, field),
+      startTime,
+      endTime: Date.now(),
+      isConfirmed,
+    });
   }
 }
 
-function getUpdate(field: TrackedField, text: string): Omit<UpdateShowInput, 'id'> {
+function getUpdate(
+  field: TrackedField,
+  text: string,
+): Omit<UpdateShowInput, 'id'> {
   if (field === 'photo') {
     return { changes: {}, photoUri: text };
   }
-  return { changes: { [field]: field === 'supportingArtists' ? [text] : text } };
+  return {
+    changes: { [field]: field === 'supportingArtists' ? [text] : text },
+  };
 }
 
 export async function editShow(context: OperationContext) {
@@ -68,14 +96,21 @@ export async function editShow(context: OperationContext) {
   if (show === undefined) {
     return;
   }
-  const field = random.isChosen(0.05) ? 'photo' : random.pickItem(['venueName', 'review', 'supportingArtists'] as const);
+  const field = random.isChosen(0.05)
+    ? 'photo'
+    : random.pickItem(['venueName', 'review', 'supportingArtists'] as const);
   const update = getUpdate(field, uniqueText);
   if (random.isChosen(0.3)) {
     update.changes.stars = random.pickItem([null, 1, 2, 3, 4]);
-    update.changes.visibility = random.pickItem(['followers', 'private'] as const);
+    update.changes.visibility = random.pickItem([
+      'followers',
+      'private',
+    ] as const);
   }
   const startTime = Date.now();
-  const isConfirmed = await trySave(phone.store.dispatch(updateShow({ id: show.id, ...update })));
+  const isConfirmed = await trySave(
+    phone.store.dispatch(updateShow({ id: show.id, ...update })),
+  );
   log.edits.push({
     showId: show.id,
     field,
@@ -98,6 +133,9 @@ export async function removeShow(context: OperationContext) {
 }
 
 export async function pinFavorites(context: OperationContext) {
-  const showIds = Array.from({ length: 4 }, () => pickShow(context)?.id ?? null);
+  const showIds = Array.from(
+    { length: 4 },
+    () => pickShow(context)?.id ?? null,
+  );
   await trySave(context.phone.store.dispatch(setFavorites(showIds)));
 }

@@ -1,6 +1,10 @@
 import { buildServerShow } from '../../test/support/buildShow';
 import { createSyncFixture } from '../../test/support/createSyncFixture';
-import { selectShowById, selectShowSyncStatus, selectSyncProblem } from '../shows/selectors';
+import {
+  selectShowById,
+  selectShowSyncStatus,
+  selectSyncProblem,
+} from '../shows/selectors';
 import { deleteShow, updateShow } from '../shows/thunks';
 import { loadPhotoUri } from '../usePhotoUri';
 import { syncNow } from './syncNow';
@@ -10,12 +14,15 @@ const { id } = show;
 
 async function createFixtureWithPhoto() {
   const fixture = await createSyncFixture([show]);
-  await fixture.store.dispatch(updateShow({ id, changes: {}, photoUri: 'first.jpg' }));
+  await fixture.store.dispatch(
+    updateShow({ id, changes: {}, photoUri: 'first.jpg' }),
+  );
   return fixture;
 }
 
 function failRequests({ network, server }, method) {
-  network.handleRequest = request => (request.method === method ? null : server.handleRequest(request));
+  network.handleRequest = request =>
+    request.method === method ? null : server.handleRequest(request);
 }
 
 it('uploads after a failure and a restart', async () => {
@@ -61,25 +68,38 @@ it('reports a missing file instead of retrying', async () => {
 
   await store.dispatch(syncNow());
 
-  expect(selectSyncProblem(store.getState(), id)).toEqual({ type: 'photoMissing' });
+  expect(selectSyncProblem(store.getState(), id)).toEqual({
+    type: 'photoMissing',
+  });
   expect(getWrites()).toEqual([]);
 });
 
-it.each([true, false])('stays visible offline after the upload (download succeeds: %s)', async canDownload => {
-  const { store, platform } = await createFixtureWithPhoto();
-  platform.files.canDownload = canDownload;
-  await store.dispatch(syncNow());
+it.each([true, false])(
+  'stays visible offline after the upload (download succeeds: %s)',
+  async canDownload => {
+    const { store, platform } = await createFixtureWithPhoto();
+    platform.files.canDownload = canDownload;
+    await store.dispatch(syncNow());
 
-  platform.files.canDownload = false;
-  const syncedShow = selectShowById(store.getState(), id);
+    platform.files.canDownload = false;
+    const syncedShow = selectShowById(store.getState(), id);
 
-  expect(await store.dispatch(loadPhotoUri(syncedShow, 'thumbnail'))).not.toBeNull();
-  expect(await store.dispatch(loadPhotoUri(syncedShow, 'full'))).not.toBeNull();
-});
+    expect(
+      await store.dispatch(loadPhotoUri(syncedShow, 'thumbnail')),
+    ).not.toBeNull();
+    expect(
+      await store.dispatch(loadPhotoUri(syncedShow, 'full')),
+    ).not.toBeNull();
+  },
+);
 
 it.each([
   ['a sync', syncNow(), []],
-  ['a replacement', updateShow({ id, changes: {}, photoUri: 'second.jpg' }), ['second.jpg']],
+  [
+    'a replacement',
+    updateShow({ id, changes: {}, photoUri: 'second.jpg' }),
+    ['second.jpg'],
+  ],
   ['a removal', updateShow({ id, changes: {}, photoUri: null }), []],
   ["the show's deletion", deleteShow(id), []],
 ])('deletes the stored file after %s', async (_, action, expectedFiles) => {

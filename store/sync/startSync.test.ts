@@ -59,7 +59,9 @@ it('doubles the delay between retries up to 5 minutes', async () => {
   await jest.advanceTimersByTimeAsync(1_200_000);
   jest.mocked(Math.random).mockRestore();
 
-  const delays = attemptTimes.slice(1).map((time, index) => (time - attemptTimes[index]) / 1000);
+  const delays = attemptTimes
+    .slice(1)
+    .map((time, index) => (time - attemptTimes[index]) / 1000);
   expect(delays).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
 });
 

@@ -2,7 +2,11 @@ import type { Favorites, Show } from '../../api/generated';
 import { findDuplicate } from '../../model/duplicates';
 import { toDiaryShow } from '../../model/show';
 import { buildServerShow } from './buildShow';
-import { createErrorResponse, type TestRequest, type TestResponse } from './createTestStore';
+import {
+  createErrorResponse,
+  type TestRequest,
+  type TestResponse,
+} from './createTestStore';
 
 /**
  * The sync routes for one account, in memory. Writes apply in order of arrival;
@@ -83,7 +87,9 @@ export class FakeShowsServer {
       id,
     );
     if (duplicate) {
-      return createErrorResponse(409, 'duplicate_show', { existingShowId: duplicate.id });
+      return createErrorResponse(409, 'duplicate_show', {
+        existingShowId: duplicate.id,
+      });
     }
     this.saveShow(show);
     return { body: show };

@@ -1,6 +1,10 @@
 import type { Show } from '../../api/generated';
 import { toDiaryShow } from '../../model/show';
-import { createTestStore, type RequestHandler, type TestStore } from './createTestStore';
+import {
+  createTestStore,
+  type RequestHandler,
+  type TestStore,
+} from './createTestStore';
 import { FakeShowsServer } from './FakeShowsServer';
 
 export interface SyncFixture extends TestStore {
@@ -12,14 +16,19 @@ export interface SyncFixture extends TestStore {
 }
 
 /** Creates a store and a fake server that both hold shows. */
-export async function createSyncFixture(shows: Show[] = []): Promise<SyncFixture> {
+export async function createSyncFixture(
+  shows: Show[] = [],
+): Promise<SyncFixture> {
   const server = new FakeShowsServer();
   shows.forEach(show => server.saveShow(show));
-  const network: SyncFixture['network'] = { handleRequest: server.handleRequest };
+  const network: SyncFixture['network'] = {
+    handleRequest: server.handleRequest,
+  };
   const testStore = await createTestStore({
     shows: shows.map(show => toDiaryShow(show)),
     handleRequest: request => network.handleRequest(request),
   });
-  const getWrites = (): TestStore['requests'] => testStore.requests.filter(request => request.method !== 'GET');
+  const getWrites = (): TestStore['requests'] =>
+    testStore.requests.filter(request => request.method !== 'GET');
   return { ...testStore, server, network, getWrites };
 }
