@@ -1,4 +1,6 @@
 export type ImportRouteParams = {
   Import: undefined;
+  SetlistFmImport: { userName: string } | undefined;
+  ImportDetail: { importId: string };
   Export: undefined;
 };

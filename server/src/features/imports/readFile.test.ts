@@ -165,3 +165,10 @@ test('imports a file of exactly 20,000 rows', async () => {
     await importFile(await server.createUser(), createCsv(20_000)),
   ).toMatchObject({ importedCount: 20_000 });
 });
+
+test('drops a stray NUL from a text file', async () => {
+  const { body } = await uploadFile(user, 'Artist,Date\nL\0ow,2019').expect(
+    200,
+  );
+  expect(body.shows).toMatchObject([{ artistName: 'Low' }]);
+});

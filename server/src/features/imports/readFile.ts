@@ -115,9 +115,11 @@ async function readContent(path: string): Promise<Sheet[] | ParsedRows> {
   return [{ name: null, rows: parseDelimitedText(text, MAX_TABLE_ROW_COUNT) }];
 }
 
-/** Binary files such as .xls and images, PDF, HTML, RTF and JSON. */
+/** PDF, HTML, RTF, JSON, and binary files such as .xls, which have more than a stray NUL. */
 function isOtherFormat(text: string): boolean {
-  return /^\s*(?:%PDF|<[!?a-z]|\{|\[\s*\{)|\0/i.test(text.slice(0, 1024));
+  return /^\s*(?:%PDF|<[!?a-z]|\{|\[\s*\{)|(?:\0[^\0]*){3}/i.test(
+    text.slice(0, 1024),
+  );
 }
 
 function parseSheets(
