@@ -14,3 +14,7 @@ export function formatShortFestivalDay(date: string): string {
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ');
 }
+
+export function formatTimeZoneNote(timeZone: string): string {
+  return `Times are in ${formatTimeZone(timeZone).split(',')[0]} time.`;
+}

@@ -17,12 +17,13 @@ import { TicketMotif } from '../ticket/TicketMotif';
 export const FESTIVAL_CARD_HEIGHT = 112;
 
 interface FestivalCardProps {
-  edition: FestivalEdition;
+  edition: Pick<FestivalEdition, 'id' | 'name' | 'year' | 'city' | 'startDate' | 'endDate' | 'setCount'>;
   phase: EditionPhase;
   circledCount: number;
   /** The artists by which a search found the festival. */
   matchedArtists?: string[];
-  onPress: () => void;
+  /** Absent in a preview. */
+  onPress?: () => void;
 }
 
 export function FestivalCard({

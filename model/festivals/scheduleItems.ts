@@ -1,6 +1,6 @@
 import type { FestivalSet } from '../../api/generated';
 import { formatFestivalDay } from '../../formatters/festivals';
-import { getMinutesIntoDay } from './festivalClock';
+import { getMinutesIntoDay, isPlaying } from './festivalClock';
 
 export type ScheduleGrouping = 'stage' | 'hour' | 'day';
 
@@ -67,4 +67,18 @@ function sortByTime<Entry extends ListedSet>(sets: Entry[]): Entry[] {
     }))
     .sort((left, right) => left.key - right.key || left.index - right.index)
     .map(({ set }) => set);
+}
+
+/** The heading above the latest set that is playing, or undefined when none is. */
+export function findCurrentHeadingIndex(items: ScheduleItem[], nowMs: number): number | undefined {
+  let headingIndex: number | undefined;
+  let currentIndex: number | undefined;
+  items.forEach((item, index) => {
+    if (item.type === 'heading') {
+      headingIndex = index;
+    } else if (isPlaying(item.set, nowMs)) {
+      currentIndex = headingIndex;
+    }
+  });
+  return currentIndex;
 }

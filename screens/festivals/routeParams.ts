@@ -1,4 +1,11 @@
+import type { FestivalEdition } from '../../api/generated';
+import type { EditionCalendar } from '../../model/festivals/circledSets';
+import type { LineUpSource } from '../../model/festivals/festivalDraft';
+
 export type FestivalRouteParams = {
   FestivalSchedule: { editionId: string };
   FestivalTickets: { editionId: string };
+  /** With edition, adds a line-up to it. */
+  AddFestival: { name?: string; edition?: FestivalEdition; source?: LineUpSource } | undefined;
+  AddSet: { calendar: EditionCalendar; stages: string[]; date: string; artistName: string };
 };

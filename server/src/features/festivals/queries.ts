@@ -3,7 +3,6 @@ import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
-import { selectAvatarUrl } from '../users/summary.ts';
 import { addDays, getDayEnd } from './festivalDay.ts';
 import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
 import { formatClockTimes } from './setDrafts.ts';
@@ -126,7 +125,7 @@ export async function listFriends(
 ): Promise<FestivalFriend[]> {
   return queryRows<FestivalFriend>(
     db,
-    sql`select u.id, u.handle, ${selectAvatarUrl('u')} as "avatarUrl", array_agg(ticket.festival_set_id) as "setIds"
+    sql`select u.id, u.handle, u.avatar_key as "avatarKey", array_agg(ticket.festival_set_id) as "setIds"
       from shows ticket join users u on u.id = ticket.user_id
       where ticket.festival_edition_id = ${editionId} and ticket.festival_set_id is not null
         and ${isFollowing(viewerId, sql`ticket.user_id`)} and ${canViewShow(viewerId, 'ticket')}

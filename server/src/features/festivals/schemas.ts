@@ -92,7 +92,7 @@ const friendSchema = z
   .object({
     id: idSchema,
     handle: z.string(),
-    avatarUrl: z.string().nullable(),
+    avatarKey: idSchema.nullable(),
     setIds: z.array(idSchema),
   })
   .meta({ id: 'FestivalFriend' });

@@ -1,0 +1,120 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { FestivalPreview, FestivalSetDraft } from '../../../api/generated';
+import { FestivalCard } from '../../../components/festivals/FestivalCard';
+import { ListHeading } from '../../../components/festivals/ListHeading';
+import { SetTime } from '../../../components/festivals/SetTime';
+import { formatCount } from '../../../formatters/counts';
+import { formatFestivalDay, formatTimeZoneNote } from '../../../formatters/festivals';
+import { joinParts } from '../../../formatters/names';
+import type { FestivalDraft } from '../../../model/festivals/festivalDraft';
+import { buildScheduleItems } from '../../../model/festivals/scheduleItems';
+import { Banner } from '../../../primitives/Banner';
+import { Column, Fill, Inset, Row } from '../../../primitives/layout';
+import { Sheet } from '../../../primitives/Sheet';
+import { Text } from '../../../primitives/Text';
+import { useDisclosure } from '../../../primitives/useDisclosure';
+import { spacing } from '../../../theme/tokens';
+import { SKIP_REASON_TEXTS } from './previewMessages';
+
+const MAX_LISTED_SKIPPED_ROW_COUNT = 100;
+
+interface LineUpPreviewProps {
+  editionId: string;
+  draft: FestivalDraft;
+  preview: FestivalPreview;
+  isNewEdition: boolean;
+}
+
+export function LineUpPreview(props: LineUpPreviewProps): ReactElement {
+  const { sets } = props.preview;
+  const items = useMemo(() => buildScheduleItems(sets, 'day'), [sets]);
+  return (
+    <FlashList
+      data={items}
+      getItemType={item => item.type}
+      ListHeaderComponent={<PreviewSummary {...props} />}
+      renderItem={({ item }) => (item.type === 'heading' ? <ListHeading title={item.title} /> : <DraftRow set={item.set} />)}
+    />
+  );
+}
+
+function PreviewSummary({ editionId, draft, preview, isNewEdition }: LineUpPreviewProps): ReactElement {
+  const { startDate, endDate, sets, undatedSetCount, skippedRows } = preview;
+  const skippedSheet = useDisclosure();
+  const { name, city } = draft;
+  const year = Number(startDate.slice(0, 4));
+  const isFromSetlists = draft.source === 'setlists';
+  const notes = [
+    isFromSetlists ? 'Line-up from setlist.fm.' : formatTimeZoneNote(preview.timeZone),
+    isNewEdition ? 'Your followers see it once it’s over, or when you share it.' : 'Sets already on the schedule aren’t added again.',
+  ];
+  return (
+    <Inset $gap="md">
+      <FestivalCard
+        edition={{ id: editionId, name, year, city, startDate, endDate, setCount: sets.length }}
+        phase="upcoming"
+        circledCount={0}
+      />
+      <Text variant="caption">{joinParts(notes, ' ')}</Text>
+      {sets.length === 0 && (
+        <Banner
+          icon="information-outline"
+          message={
+            isFromSetlists
+              ? 'setlist.fm has no sets at that venue on those days. Check the venue’s name and the dates.'
+              : 'There’s no line-up yet. You can add sets later.'
+          }
+        />
+      )}
+      {undatedSetCount > 0 && startDate !== endDate && (
+        <Banner
+          icon="calendar-question"
+          message={`${formatCount(undatedSetCount, 'act')} without a day will be listed on ${formatFestivalDay(startDate)}.`}
+        />
+      )}
+      {skippedRows.length > 0 && (
+        <Banner
+          icon="alert-outline"
+          message={`${formatCount(skippedRows.length, 'line')} left out.`}
+          action={{ label: 'See why', onPress: skippedSheet.onOpen }}
+        />
+      )}
+      <Sheet
+        {...skippedSheet}
+        title="Lines left out"
+        message={skippedRows.length > MAX_LISTED_SKIPPED_ROW_COUNT ? `The first ${MAX_LISTED_SKIPPED_ROW_COUNT}:` : undefined}
+      >
+        {skippedRows.slice(0, MAX_LISTED_SKIPPED_ROW_COUNT).map((row, index) => (
+          <Column key={index}>
+            <Text variant="detailMedium">{`Line ${row.line}: ${SKIP_REASON_TEXTS[row.reason]}`}</Text>
+            <Text variant="caption">{row.text}</Text>
+          </Column>
+        ))}
+      </Sheet>
+    </Inset>
+  );
+}
+
+function DraftRow({ set }: { set: FestivalSetDraft }): ReactElement {
+  return (
+    <RowContainer $gap="md">
+      <SetTime startTime={set.startTime} />
+      <Fill>
+        <Text variant="bodyMedium" numberOfLines={3}>
+          {set.artistName}
+        </Text>
+        {set.stage !== null && <Text variant="caption">{set.stage}</Text>}
+      </Fill>
+    </RowContainer>
+  );
+}
+
+const RowContainer = styled(Row)`
+  min-height: 48px;
+  margin: 0px ${spacing.lg}px;
+  padding: ${spacing.sm}px 0px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.border};
+`;
