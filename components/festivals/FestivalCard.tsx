@@ -56,6 +56,8 @@ export function FestivalCard({
     <Card
       $color={palette.background}
       aria-label={`${title}, ${dates}, ${summary}`}
+      role={onPress ? 'button' : 'img'}
+      disabled={!onPress}
       onPress={onPress}
     >
       <Lettering>
