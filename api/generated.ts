@@ -1686,7 +1686,7 @@ export type FestivalSchedule = {
 export type FestivalFriend = {
   id: string;
   handle: string;
-  avatarUrl: string | null;
+  avatarKey: string | null;
   setIds: string[];
 };
 export type FestivalSetDraft = {

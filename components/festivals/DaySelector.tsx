@@ -15,12 +15,19 @@ interface DaySelectorProps {
   onChange: (date: string) => void;
 }
 
-export function DaySelector({ dates, date, onChange }: DaySelectorProps): ReactElement {
+export function DaySelector({
+  dates,
+  date,
+  onChange,
+}: DaySelectorProps): ReactElement {
   const scrollView = useRef<ScrollViewInstance>(null);
   const control = (
     <SegmentedControl
       label="Day"
-      options={dates.map(value => ({ value, label: formatShortFestivalDay(value) }))}
+      options={dates.map(value => ({
+        value,
+        label: formatShortFestivalDay(value),
+      }))}
       value={date}
       onChange={onChange}
     />
@@ -29,7 +36,10 @@ export function DaySelector({ dates, date, onChange }: DaySelectorProps): ReactE
     return control;
   }
   const revealSelectedDay = (): void =>
-    scrollView.current?.scrollTo({ x: Math.max(0, dates.indexOf(date) - 1) * SCROLLING_DAY_WIDTH, animated: false });
+    scrollView.current?.scrollTo({
+      x: Math.max(0, dates.indexOf(date) - 1) * SCROLLING_DAY_WIDTH,
+      animated: false,
+    });
   return (
     <ScrollView
       ref={scrollView}

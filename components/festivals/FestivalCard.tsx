@@ -17,7 +17,10 @@ import { TicketMotif } from '../ticket/TicketMotif';
 export const FESTIVAL_CARD_HEIGHT = 112;
 
 interface FestivalCardProps {
-  edition: Pick<FestivalEdition, 'id' | 'name' | 'year' | 'city' | 'startDate' | 'endDate' | 'setCount'>;
+  edition: Pick<
+    FestivalEdition,
+    'id' | 'name' | 'year' | 'city' | 'startDate' | 'endDate' | 'setCount'
+  >;
   phase: EditionPhase;
   circledCount: number;
   /** The artists by which a search found the festival. */

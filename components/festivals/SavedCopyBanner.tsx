@@ -13,7 +13,10 @@ interface SavedCopyBannerProps {
 }
 
 /** In a crowd a phone often reports a connection over which nothing arrives, so a failed request counts too. */
-export function SavedCopyBanner({ query, message }: SavedCopyBannerProps): ReactElement | null {
+export function SavedCopyBanner({
+  query,
+  message,
+}: SavedCopyBannerProps): ReactElement | null {
   const isOnline = useAppSelector(selectIsOnline);
   if (isOnline && !query.error) {
     return null;

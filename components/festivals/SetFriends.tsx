@@ -14,10 +14,16 @@ interface SetFriendsProps {
   onPress: () => void;
 }
 
-export function SetFriends({ friends, onPress }: SetFriendsProps): ReactElement {
+export function SetFriends({
+  friends,
+  onPress,
+}: SetFriendsProps): ReactElement {
   const hiddenCount = friends.length - MAX_AVATAR_COUNT;
   return (
-    <Container aria-label={`Seen by ${formatNameList(friends.map(friend => `@${friend.handle}`))}`} onPress={onPress}>
+    <Container
+      aria-label={`Seen by ${formatNameList(friends.map(friend => `@${friend.handle}`))}`}
+      onPress={onPress}
+    >
       {hiddenCount > 0 && (
         <Text variant="badge" color="textSecondary">
           +{hiddenCount}

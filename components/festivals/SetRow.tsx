@@ -81,7 +81,9 @@ export const SetRow = memo(function SetRowView({
             >
               {artistName}
             </ArtistName>
-            {ticket && <SetRing key={set.id} isAnimated={pressedSetId === set.id} />}
+            {ticket && (
+              <SetRing key={set.id} isAnimated={pressedSetId === set.id} />
+            )}
           </Name>
           {(status !== null || hasStage) && (
             <SetCaption set={set} status={status} hasStage={hasStage} />
@@ -96,11 +98,19 @@ export const SetRow = memo(function SetRowView({
           )}
         </Details>
       </NameTarget>
-      {friends && <SetFriends friends={friends} onPress={() => actions.onOpenFriends(set)} />}
+      {friends && (
+        <SetFriends
+          friends={friends}
+          onPress={() => actions.onOpenFriends(set)}
+        />
+      )}
       <Toggle
         role="checkbox"
         aria-checked={Boolean(ticket)}
-        aria-label={joinParts([artistName, set.startTime, set.stage, status, clashText], ', ')}
+        aria-label={joinParts(
+          [artistName, set.startTime, set.stage, status, clashText],
+          ', ',
+        )}
         disabled={isDisabled}
         onPress={toggleSet}
       >
@@ -120,7 +130,11 @@ interface SetCaptionProps {
   hasStage: boolean;
 }
 
-function SetCaption({ set, status, hasStage }: SetCaptionProps): ReactElement | null {
+function SetCaption({
+  set,
+  status,
+  hasStage,
+}: SetCaptionProps): ReactElement | null {
   const until = set.endTime && !set.isCancelled ? `until ${set.endTime}` : null;
   const text = joinParts([status, hasStage ? set.stage : null, until]);
   return text ? (

@@ -7,9 +7,16 @@ interface SetTimeProps {
 }
 
 /** Five monospaced characters, with or without a time, so that names line up at any text size. */
-export function SetTime({ startTime, isPlaying = false }: SetTimeProps): ReactElement {
+export function SetTime({
+  startTime,
+  isPlaying = false,
+}: SetTimeProps): ReactElement {
   return (
-    <Text variant="mono" color={isPlaying ? 'accent' : 'textSecondary'} maxFontSizeMultiplier={1.5}>
+    <Text
+      variant="mono"
+      color={isPlaying ? 'accent' : 'textSecondary'}
+      maxFontSizeMultiplier={1.5}
+    >
       {startTime ?? '··:··'}
       {'\u00a0'}
     </Text>

@@ -17,7 +17,10 @@ export interface FestivalImport {
 }
 
 /** Imports a schedule with the operator's command, and resolves the edition's id. */
-export async function importFestival(stack: StackAddresses, festival: FestivalImport): Promise<string> {
+export async function importFestival(
+  stack: StackAddresses,
+  festival: FestivalImport,
+): Promise<string> {
   const directory = await mkdtemp(path.join(tmpdir(), 'houselights-schedule-'));
   const filePath = path.join(directory, 'schedule.tsv');
   const rows = [['Artist', 'Stage', 'Date', 'Time'], ...festival.rows];
@@ -33,12 +36,17 @@ export async function importFestival(stack: StackAddresses, festival: FestivalIm
   ]).finally(() => rm(directory, { recursive: true }));
   const editionId = /edition ([\da-f-]{36})/.exec(output)?.[1];
   if (!editionId) {
-    throw new Error(`Expected an edition id in the importer's output, received: ${output}`);
+    throw new Error(
+      `Expected an edition id in the importer's output, received: ${output}`,
+    );
   }
   return editionId;
 }
 
-export function getSchedule({ api }: Account, editionId: string): Promise<FestivalSchedule> {
+export function getSchedule(
+  { api }: Account,
+  editionId: string,
+): Promise<FestivalSchedule> {
   return api.request<FestivalSchedule>('GET', `/festivals/${editionId}/sets`);
 }
 

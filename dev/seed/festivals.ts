@@ -42,7 +42,10 @@ const FESTIVALS: SampleFestival[] = [
     dayOffset: -177,
     stages: ['Pier Stage', 'The Boathouse', 'Lighthouse Lawn'],
     tickets: {
-      1: { stars: 4, review: 'The sun went down behind the stage during the last song.' },
+      1: {
+        stars: 4,
+        review: 'The sun went down behind the stage during the last song.',
+      },
       3: { stars: 3 },
       7: { stars: 4, kind: 'surprise' },
       13: { stars: 3 },
@@ -72,9 +75,15 @@ const FESTIVALS: SampleFestival[] = [
 ];
 
 /** Imports a past, a current and an upcoming festival, and circles some sets of each. */
-export async function seedFestivals({ stack, account }: SeedContext): Promise<void> {
+export async function seedFestivals({
+  stack,
+  account,
+}: SeedContext): Promise<void> {
   for (const [festivalIndex, festival] of FESTIVALS.entries()) {
-    const editionId = await importFestival(stack, { ...festival, rows: buildRows(festival, festivalIndex) });
+    const editionId = await importFestival(stack, {
+      ...festival,
+      rows: buildRows(festival, festivalIndex),
+    });
     const schedule = await getSchedule(account, editionId);
     for (const [setIndex, set] of schedule.sets.entries()) {
       if (festival.tickets[setIndex]) {
@@ -84,12 +93,20 @@ export async function seedFestivals({ stack, account }: SeedContext): Promise<vo
   }
 }
 
-function buildRows({ dayOffset, stages }: SampleFestival, festivalIndex: number): string[][] {
+function buildRows(
+  { dayOffset, stages }: SampleFestival,
+  festivalIndex: number,
+): string[][] {
   const slots = [0, 1, 2].flatMap(dayIndex => {
-    const date = dayjs().add(dayOffset + dayIndex, 'day').format('YYYY-MM-DD');
+    const date = dayjs()
+      .add(dayOffset + dayIndex, 'day')
+      .format('YYYY-MM-DD');
     return stages.flatMap((stage, stageIndex) =>
       (TIMES_BY_STAGE_INDEX[stageIndex] ?? []).map(time => [stage, date, time]),
     );
   });
-  return slots.map((slot, index) => [ARTISTS[(index + festivalIndex * 17) % ARTISTS.length] ?? 'TBA', ...slot]);
+  return slots.map((slot, index) => [
+    ARTISTS[(index + festivalIndex * 17) % ARTISTS.length] ?? 'TBA',
+    ...slot,
+  ]);
 }

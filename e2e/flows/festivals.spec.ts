@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { circleSet, getSchedule, importFestival } from '../../dev/client/festivals';
+import {
+  circleSet,
+  getSchedule,
+  importFestival,
+} from '../../dev/client/festivals';
 import { listShows } from '../../dev/client/shows';
 import { openFestival, openNewFestivalForm } from '../support/festivals';
 import { expect, test } from '../support/test';
@@ -17,7 +21,13 @@ function buildRows(year) {
 /** The run shares one database, so each festival has its own name. */
 async function createFestival(stack, year = 2020) {
   const name = `Fest ${randomBytes(3).toString('hex')}`;
-  const festival = { name, city: 'Portland', venueName: 'Harbor Point Park', timeZone: 'Asia/Tokyo', rows: buildRows(year) };
+  const festival = {
+    name,
+    city: 'Portland',
+    venueName: 'Harbor Point Park',
+    timeZone: 'Asia/Tokyo',
+    rows: buildRows(year),
+  };
   return { name, editionId: await importFestival(stack, festival) };
 }
 
@@ -30,24 +40,45 @@ async function circleSets(page, ...names) {
   }
 }
 
-test('three circled sets become one festival card, and Stats counts them', async ({ stack, createAccount, openPhone }) => {
+test('three circled sets become one festival card, and Stats counts them', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
   const { name } = await createFestival(stack);
   const { page } = await openPhone(await createAccount());
   await openFestival(page, name);
-  await circleSets(page, 'Glass Orchard, 18:00', 'Low Tide', 'Glass Orchard, 01:00');
+  await circleSets(
+    page,
+    'Glass Orchard, 18:00',
+    'Low Tide',
+    'Glass Orchard, 01:00',
+  );
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Archive' }).click();
-  await page.getByRole('button', { name: `${name} 2020, festival, 3 sets` }).click();
-  await expect(page.getByRole('button', { name: /at Harbor Point Park, Portland, 17 July 2020/ })).toHaveCount(3);
+  await page
+    .getByRole('button', { name: `${name} 2020, festival, 3 sets` })
+    .click();
+  await expect(
+    page.getByRole('button', {
+      name: /at Harbor Point Park, Portland, 17 July 2020/,
+    }),
+  ).toHaveCount(3);
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Stats' }).click();
-  await expect(page.getByRole('button', { name: new RegExp(`${name}.*3 sets`) })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: new RegExp(`${name}.*3 sets`) }),
+  ).toBeVisible();
 });
 
-test('sets that are circled or added offline reach the server', async ({ stack, createAccount, openPhone }) => {
+test('sets that are circled or added offline reach the server', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
   const { name, editionId } = await createFestival(stack);
   const account = await createAccount();
   const phone = await openPhone(account);
@@ -57,10 +88,16 @@ test('sets that are circled or added offline reach the server', async ({ stack, 
   await phone.restartApp();
 
   await openFestival(page, name, 'moth club');
-  await expect(page.getByText('Offline. Showing the saved schedule.')).toBeVisible();
+  await expect(
+    page.getByText('Offline. Showing the saved schedule.'),
+  ).toBeVisible();
   await circleSets(page, 'Low Tide');
-  await page.getByRole('button', { name: 'Add a set that isn’t listed' }).click();
-  await page.getByRole('textbox', { name: 'Artist', exact: true }).fill('Secret Guest');
+  await page
+    .getByRole('button', { name: 'Add a set that isn’t listed' })
+    .click();
+  await page
+    .getByRole('textbox', { name: 'Artist', exact: true })
+    .fill('Secret Guest');
   await page.getByRole('textbox', { name: 'Start time' }).fill('2:30 am');
   await page.getByRole('button', { name: 'Add and circle' }).click();
   await expect(getSet(page, 'Secret Guest, 02:30')).toBeChecked();
@@ -75,7 +112,11 @@ test('sets that are circled or added offline reach the server', async ({ stack, 
   });
 });
 
-test('uncircling deletes the ticket only after confirmation', async ({ stack, createAccount, openPhone }) => {
+test('uncircling deletes the ticket only after confirmation', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
   const { name, editionId } = await createFestival(stack);
   const account = await createAccount();
   const schedule = await getSchedule(account, editionId);
@@ -94,7 +135,11 @@ test('uncircling deletes the ticket only after confirmation', async ({ stack, cr
   await expect.poll(() => listShows(account)).toEqual([]);
 });
 
-test('future sets flag their clash and read upcoming', async ({ stack, createAccount, openPhone }) => {
+test('future sets flag their clash and read upcoming', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
   const { name } = await createFestival(stack, 2099);
   const { page } = await openPhone(await createAccount());
   await openFestival(page, name);
@@ -103,14 +148,25 @@ test('future sets flag their clash and read upcoming', async ({ stack, createAcc
   await page.getByRole('button', { name: 'My sets' }).click();
   await expect(page.getByText('Clashes with Moth Club')).toBeVisible();
   await page.getByRole('button', { name: 'See tickets' }).click();
-  await expect(page.getByRole('button', { name: /17 July 2099, upcoming/ })).toHaveCount(2);
+  await expect(
+    page.getByRole('button', { name: /17 July 2099, upcoming/ }),
+  ).toHaveCount(2);
 });
 
-test('a pasted line-up becomes a festival after its preview', async ({ createAccount, openPhone }) => {
+test('a pasted line-up becomes a festival after its preview', async ({
+  createAccount,
+  openPhone,
+}) => {
   const phone = await openPhone(await createAccount());
   const { page } = phone;
-  await openNewFestivalForm(phone, { name: 'Back Garden', startDate: '2025-07-18', endDate: '2025-07-19' });
-  await page.getByRole('textbox', { name: 'Line-up text' }).fill('Saturday\nThe Shed:\n9pm Low Tide\nMonday\nMoth Club');
+  await openNewFestivalForm(phone, {
+    name: 'Back Garden',
+    startDate: '2025-07-18',
+    endDate: '2025-07-19',
+  });
+  await page
+    .getByRole('textbox', { name: 'Line-up text' })
+    .fill('Saturday\nThe Shed:\n9pm Low Tide\nMonday\nMoth Club');
   await page.getByRole('button', { name: 'Preview' }).click();
   await expect(page.getByText('1 line left out.')).toBeVisible();
 
@@ -118,7 +174,10 @@ test('a pasted line-up becomes a festival after its preview', async ({ createAcc
   await circleSets(page, 'Low Tide, 21:00, The Shed');
 });
 
-test('a file with an ambiguous date asks how to read it', async ({ createAccount, openPhone }) => {
+test('a file with an ambiguous date asks how to read it', async ({
+  createAccount,
+  openPhone,
+}) => {
   const phone = await openPhone(await createAccount());
   const { page } = phone;
   await openNewFestivalForm(phone, { name: 'One Day' });
@@ -133,10 +192,17 @@ test('a file with an ambiguous date asks how to read it', async ({ createAccount
   await expect(page.getByText('Thursday 3 July')).toBeVisible();
 });
 
-test("setlist.fm supplies a past festival's line-up", async ({ createAccount, openPhone }) => {
+test("setlist.fm supplies a past festival's line-up", async ({
+  createAccount,
+  openPhone,
+}) => {
   const phone = await openPhone(await createAccount());
   const { page } = phone;
-  await openNewFestivalForm(phone, { name: 'Harbor Weekend', startDate: '2025-07-18', endDate: '2025-07-20' });
+  await openNewFestivalForm(phone, {
+    name: 'Harbor Weekend',
+    startDate: '2025-07-18',
+    endDate: '2025-07-20',
+  });
   await page.getByRole('textbox', { name: 'Venue' }).fill('Harbor Point Park');
   await page.getByRole('radio', { name: 'setlist.fm' }).click();
   await page.getByRole('button', { name: 'Find sets on setlist.fm' }).click();

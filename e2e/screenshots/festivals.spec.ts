@@ -1,4 +1,8 @@
-import { circleSet, getSchedule, importFestival } from '../../dev/client/festivals';
+import {
+  circleSet,
+  getSchedule,
+  importFestival,
+} from '../../dev/client/festivals';
 import { captureScreen } from '../support/captureScreen';
 import { openFestival, openNewFestivalForm } from '../support/festivals';
 import { test } from '../support/test';
@@ -8,7 +12,8 @@ const SCHEDULE_URL = /\/festivals\/.+\/sets$/;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 const press = (page, name) => page.getByRole('button', { name }).click();
-const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+const fill = (page, name, text) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('festivals and a past schedule', async ({ sampleAccount, openPhone }) => {
   const phone = await openPhone(sampleAccount);
@@ -60,16 +65,36 @@ test('a festival that is on now', async ({ sampleAccount, openPhone }) => {
   await captureScreen(page, 'festival-my-sets');
 });
 
-test('long names, a cancelled set and friends', async ({ stack, createAccount, openPhone }) => {
-  const name = 'The International Festival of Very Long Names and Extended Encores';
+test('long names, a cancelled set and friends', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
+  const name =
+    'The International Festival of Very Long Names and Extended Encores';
   const rows = [
-    ['The Orchestra That Takes Its Name from an Entire Paragraph of a Novel', 'The Stage Behind the Old Lighthouse Keeper’s Cottage', '2024-06-01', '18:00'],
+    [
+      'The Orchestra That Takes Its Name from an Entire Paragraph of a Novel',
+      'The Stage Behind the Old Lighthouse Keeper’s Cottage',
+      '2024-06-01',
+      '18:00',
+    ],
     ['Low Tide', 'Pier', '2024-06-01', '19:00'],
     ['宇多田バンド', 'Pier', '2024-06-01', '20:00'],
     ['TBA', '', '2024-06-01', ''],
-    ...[2, 3, 4, 5, 6, 7, 8].map(day => ['Moth Club', 'Pier', `2024-06-0${day}`, '20:00']),
+    ...[2, 3, 4, 5, 6, 7, 8].map(day => [
+      'Moth Club',
+      'Pier',
+      `2024-06-0${day}`,
+      '20:00',
+    ]),
   ];
-  const festival = { name, city: 'Llanfairpwllgwyngyll', venueName: 'The Green', timeZone: 'Europe/London' };
+  const festival = {
+    name,
+    city: 'Llanfairpwllgwyngyll',
+    venueName: 'The Green',
+    timeZone: 'Europe/London',
+  };
   const editionId = await importFestival(stack, { ...festival, rows });
   const account = await createAccount();
   const schedule = await getSchedule(account, editionId);
@@ -79,7 +104,10 @@ test('long names, a cancelled set and friends', async ({ stack, createAccount, o
     await account.api.request('PUT', `/follows/${friend.user.id}`);
     await circleSet(friend, schedule, schedule.sets[2]);
   }
-  await importFestival(stack, { ...festival, rows: rows.filter(([artistName]) => artistName !== 'Low Tide') });
+  await importFestival(stack, {
+    ...festival,
+    rows: rows.filter(([artistName]) => artistName !== 'Low Tide'),
+  });
 
   const { page } = await openPhone(account);
   await openFestival(page, name);
@@ -94,18 +122,30 @@ test('long names, a cancelled set and friends', async ({ stack, createAccount, o
 test('adding a festival', async ({ createAccount, openPhone }) => {
   const phone = await openPhone(await createAccount());
   const { page } = phone;
-  await openNewFestivalForm(phone, { name: 'Back Garden', startDate: '2030-07-19', endDate: '2030-07-20' });
+  await openNewFestivalForm(phone, {
+    name: 'Back Garden',
+    startDate: '2030-07-19',
+    endDate: '2030-07-20',
+  });
   await captureScreen(page, 'festival-add');
   await fill(page, 'Line-up text', '4:30 Low Tide\n9:00 Moth Club');
   await press(page, 'Preview');
   await page.getByText('Add am or pm').waitFor();
   await captureScreen(page, 'festival-add-error');
-  await fill(page, 'Line-up text', 'Artist,Date,Time\nLow Tide,2030-07-20,01:00');
+  await fill(
+    page,
+    'Line-up text',
+    'Artist,Date,Time\nLow Tide,2030-07-20,01:00',
+  );
   await press(page, 'Preview');
   await page.getByText('Late on Saturday night').waitFor();
   await captureScreen(page, 'festival-add-question');
   await press(page, 'Dismiss');
-  await fill(page, 'Line-up text', 'Fern Radio\nSaturday\nThe Shed:\n4:30pm Low Tide\n9pm Moth Club\n1am DJ Night Bus\nMonday\nTall Grass');
+  await fill(
+    page,
+    'Line-up text',
+    'Fern Radio\nSaturday\nThe Shed:\n4:30pm Low Tide\n9pm Moth Club\n1am DJ Night Bus\nMonday\nTall Grass',
+  );
   await press(page, 'Preview');
   await page.getByText('1 line left out.').waitFor();
   await captureScreen(page, 'festival-preview');
@@ -119,7 +159,11 @@ test('adding a festival', async ({ createAccount, openPhone }) => {
 test('a festival without sets', async ({ createAccount, openPhone }) => {
   const phone = await openPhone(await createAccount());
   const { page } = phone;
-  await openNewFestivalForm(phone, { name: 'Harbor Weekend', startDate: '2025-07-18', endDate: '2025-07-20' });
+  await openNewFestivalForm(phone, {
+    name: 'Harbor Weekend',
+    startDate: '2025-07-18',
+    endDate: '2025-07-20',
+  });
   await press(page, 'Preview');
   await press(page, 'Add festival');
   await page.getByText('No sets yet').waitFor();
@@ -128,14 +172,23 @@ test('a festival without sets', async ({ createAccount, openPhone }) => {
   await captureScreen(page, 'festival-find-sets');
 });
 
-test('loading, failed and empty states', async ({ sampleAccount, openPhone }) => {
+test('loading, failed and empty states', async ({
+  sampleAccount,
+  openPhone,
+}) => {
   const { page } = await openPhone(sampleAccount);
-  await captureRequestStates(page, LIST_URL, 'festivals', () => page.getByRole('tab', { name: 'Festivals' }).click());
+  await captureRequestStates(page, LIST_URL, 'festivals', () =>
+    page.getByRole('tab', { name: 'Festivals' }).click(),
+  );
   await press(page, 'Retry');
-  await captureRequestStates(page, SCHEDULE_URL, 'festival-schedule', () => press(page, /^Fieldwork \d{4}, \d/));
+  await captureRequestStates(page, SCHEDULE_URL, 'festival-schedule', () =>
+    press(page, /^Fieldwork \d{4}, \d/),
+  );
 
   const newPhone = await openPhone(sampleAccount);
-  await newPhone.page.route(LIST_URL, route => route.fulfill({ json: { editions: [] }, headers: CORS_HEADERS }));
+  await newPhone.page.route(LIST_URL, route =>
+    route.fulfill({ json: { editions: [] }, headers: CORS_HEADERS }),
+  );
   await newPhone.page.getByRole('tab', { name: 'Festivals' }).click();
   await captureScreen(newPhone.page, 'festivals-empty');
 });

@@ -4,14 +4,22 @@ import type { Phone } from './Phone';
 /** Opens a schedule from the Festivals tab, by searching for query. */
 export async function openFestival(page: Page, name: string, query = name) {
   await page.getByRole('tab', { name: 'Festivals' }).click();
-  await page.getByRole('textbox', { name: 'Search festivals or artists' }).fill(query);
-  await page.getByRole('button', { name: new RegExp(`^${name} \\d{4}, \\d`) }).click();
+  await page
+    .getByRole('textbox', { name: 'Search festivals or artists' })
+    .fill(query);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name} \\d{4}, \\d`) })
+    .click();
   await page.getByRole('button', { name: 'Festival options' }).waitFor();
 }
 
 export async function openNewFestivalForm(
   phone: Phone,
-  { name, startDate, endDate }: { name: string; startDate?: string; endDate?: string },
+  {
+    name,
+    startDate,
+    endDate,
+  }: { name: string; startDate?: string; endDate?: string },
 ) {
   const { page } = phone;
   await page.getByRole('tab', { name: 'Festivals' }).click();

@@ -37,15 +37,22 @@ export const EMPTY_FESTIVAL_DRAFT: FestivalDraft = {
 };
 
 export function getNameError(name: string): string | undefined {
-  return countCodePoints(name.trim()) > MAX_NAME_LENGTH ? `Keep this to ${MAX_NAME_LENGTH} characters.` : undefined;
+  return countCodePoints(name.trim()) > MAX_NAME_LENGTH
+    ? `Keep this to ${MAX_NAME_LENGTH} characters.`
+    : undefined;
 }
 
 /** A file usually carries its own dates, so only the other sources require them. */
-export function validateFestivalDraft(draft: FestivalDraft): FestivalDraftErrors {
+export function validateFestivalDraft(
+  draft: FestivalDraft,
+): FestivalDraftErrors {
   const { source, startDate, endDate } = draft;
-  const dayCount = startDate && endDate ? dayjs(endDate).diff(startDate, 'day') + 1 : 1;
+  const dayCount =
+    startDate && endDate ? dayjs(endDate).diff(startDate, 'day') + 1 : 1;
   const errors: FestivalDraftErrors = {
-    name: draft.name.trim() ? getNameError(draft.name) : 'Enter the festival’s name.',
+    name: draft.name.trim()
+      ? getNameError(draft.name)
+      : 'Enter the festival’s name.',
     city: getNameError(draft.city),
     venueName: getNameError(draft.venueName),
   };

@@ -70,7 +70,10 @@ function sortByTime<Entry extends ListedSet>(sets: Entry[]): Entry[] {
 }
 
 /** The heading above the latest set that is playing, or undefined when none is. */
-export function findCurrentHeadingIndex(items: ScheduleItem[], nowMs: number): number | undefined {
+export function findCurrentHeadingIndex(
+  items: ScheduleItem[],
+  nowMs: number,
+): number | undefined {
   let headingIndex: number | undefined;
   let currentIndex: number | undefined;
   items.forEach((item, index) => {

@@ -3,7 +3,10 @@ import type { UnlistedSet } from './circledSets';
 import { parseClockTime } from './festivalClock';
 import { getNameError } from './festivalDraft';
 
-export type SetDraft = Record<'artistName' | 'date' | 'stage' | 'startTime', string>;
+export type SetDraft = Record<
+  'artistName' | 'date' | 'stage' | 'startTime',
+  string
+>;
 export type SetDraftErrors = Partial<SetDraft>;
 
 /** Returns the set, with a known stage in the schedule's spelling, or null and the reasons. */
@@ -16,9 +19,19 @@ export function readSetDraft(
   const errors = {
     artistName: artistName ? getNameError(artistName) : 'Enter the artist.',
     stage: getNameError(draft.stage),
-    startTime: draft.startTime.trim() && !startTime ? 'Enter a time such as 21:30 or 9:30 pm.' : undefined,
+    startTime:
+      draft.startTime.trim() && !startTime
+        ? 'Enter a time such as 21:30 or 9:30 pm.'
+        : undefined,
   };
-  const knownStage = stages.find(stage => normalizeName(stage) === normalizeName(draft.stage));
-  const set = { artistName, date: draft.date, stage: knownStage ?? (draft.stage.trim() || null), startTime };
+  const knownStage = stages.find(
+    stage => normalizeName(stage) === normalizeName(draft.stage),
+  );
+  const set = {
+    artistName,
+    date: draft.date,
+    stage: knownStage ?? (draft.stage.trim() || null),
+    startTime,
+  };
   return { set: Object.values(errors).some(Boolean) ? null : set, errors };
 }

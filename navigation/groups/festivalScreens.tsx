@@ -8,8 +8,16 @@ import { MODAL_OPTIONS, Stack } from '../stack';
 export function renderFestivalScreens(): ReactElement {
   return (
     <>
-      <Stack.Screen name="FestivalSchedule" component={FestivalScheduleScreen} getId={({ params }) => params.editionId} />
-      <Stack.Screen name="FestivalTickets" component={FestivalTicketsScreen} getId={({ params }) => params.editionId} />
+      <Stack.Screen
+        name="FestivalSchedule"
+        component={FestivalScheduleScreen}
+        getId={({ params }) => params.editionId}
+      />
+      <Stack.Screen
+        name="FestivalTickets"
+        component={FestivalTicketsScreen}
+        getId={({ params }) => params.editionId}
+      />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="AddFestival" component={AddFestivalScreen} />
         <Stack.Screen name="AddSet" component={AddSetScreen} />

@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { DaySelector } from '../../components/festivals/DaySelector';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
-import { readSetDraft, type SetDraft, type SetDraftErrors } from '../../model/festivals/setDraft';
+import {
+  readSetDraft,
+  type SetDraft,
+  type SetDraftErrors,
+} from '../../model/festivals/setDraft';
 import { normalizeName } from '../../model/names';
 import { Button } from '../../primitives/Button';
 import { Chip } from '../../primitives/Chip';
@@ -21,16 +25,30 @@ import type { StackScreenProps } from '../routeParams';
 
 const MAX_STAGE_SUGGESTION_COUNT = 4;
 
-export function AddSetScreen({ route, navigation }: StackScreenProps<'AddSet'>): ReactElement {
+export function AddSetScreen({
+  route,
+  navigation,
+}: StackScreenProps<'AddSet'>): ReactElement {
   const { calendar, stages, date, artistName } = route.params;
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [draft, setDraft] = useState<SetDraft>({ artistName, date, stage: '', startTime: '' });
+  const [draft, setDraft] = useState<SetDraft>({
+    artistName,
+    date,
+    stage: '',
+    startTime: '',
+  });
   const [isSurprise, setIsSurprise] = useState(false);
   const [errors, setErrors] = useState<SetDraftErrors>({});
-  const guard = useDiscardGuard(draft.artistName !== artistName || draft.stage + draft.startTime !== '');
+  const guard = useDiscardGuard(
+    draft.artistName !== artistName || draft.stage + draft.startTime !== '',
+  );
   const stageSuggestions = stages
-    .filter(stage => stage !== draft.stage && normalizeName(stage).includes(normalizeName(draft.stage)))
+    .filter(
+      stage =>
+        stage !== draft.stage &&
+        normalizeName(stage).includes(normalizeName(draft.stage)),
+    )
     .slice(0, MAX_STAGE_SUGGESTION_COUNT);
 
   const changeField = (field: keyof SetDraft) => (value: string) => {
@@ -65,7 +83,11 @@ export function AddSetScreen({ route, navigation }: StackScreenProps<'AddSet'>):
         {calendar.days.length > 1 && (
           <Column $gap="sm">
             <SectionHeader title="Day" />
-            <DaySelector dates={calendar.days.map(day => day.date)} date={draft.date} onChange={changeField('date')} />
+            <DaySelector
+              dates={calendar.days.map(day => day.date)}
+              date={draft.date}
+              onChange={changeField('date')}
+            />
           </Column>
         )}
         <TextField
@@ -88,17 +110,38 @@ export function AddSetScreen({ route, navigation }: StackScreenProps<'AddSet'>):
           />
           <WrappingRow $gap="sm">
             {stageSuggestions.map(stage => (
-              <Chip key={stage} label={stage} onPress={() => changeField('stage')(stage)} />
+              <Chip
+                key={stage}
+                label={stage}
+                onPress={() => changeField('stage')(stage)}
+              />
             ))}
           </WrappingRow>
         </Column>
-        <SwitchRow title="It was a surprise set" icon="party-popper" hasDivider={false} isOn={isSurprise} onChange={setIsSurprise} />
+        <SwitchRow
+          title="It was a surprise set"
+          icon="party-popper"
+          hasDivider={false}
+          isOn={isSurprise}
+          onChange={setIsSurprise}
+        />
       </ScrollContent>
       <Footer>
         {saving.error ? (
-          <ErrorMessage message={saving.error instanceof DuplicateShowError ? 'Already in your archive.' : STORAGE_ERROR_MESSAGE} />
+          <ErrorMessage
+            message={
+              saving.error instanceof DuplicateShowError
+                ? 'Already in your archive.'
+                : STORAGE_ERROR_MESSAGE
+            }
+          />
         ) : null}
-        <Button variant="filled" label="Add and circle" isLoading={saving.isRunning} onPress={saving.run} />
+        <Button
+          variant="filled"
+          label="Add and circle"
+          isLoading={saving.isRunning}
+          onPress={saving.run}
+        />
       </Footer>
       {guard.discardSheet}
     </Screen>

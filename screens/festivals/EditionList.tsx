@@ -6,14 +6,21 @@ import styled from 'styled-components/native';
 import { FestivalCard } from '../../components/festivals/FestivalCard';
 import { ListHeading } from '../../components/festivals/ListHeading';
 import { useCurrentTime } from '../../components/festivals/useCurrentTime';
-import { groupEditions, type EditionPhase } from '../../model/festivals/editions';
+import {
+  groupEditions,
+  type EditionPhase,
+} from '../../model/festivals/editions';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { selectEditionTickets } from '../../store/festivals/selectors';
 import type { ListedEdition } from '../../store/festivals/useEditionSearch';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 
-const PHASE_TITLES: Record<EditionPhase, string> = { current: 'On now', upcoming: 'Upcoming', past: 'Past' };
+const PHASE_TITLES: Record<EditionPhase, string> = {
+  current: 'On now',
+  upcoming: 'Upcoming',
+  past: 'Past',
+};
 const SCROLL_ANCHORING = { disabled: true };
 
 interface Item {
@@ -27,10 +34,16 @@ interface EditionListProps {
   onRefresh: () => unknown;
 }
 
-export function EditionList({ editions, onRefresh }: EditionListProps): ReactElement {
+export function EditionList({
+  editions,
+  onRefresh,
+}: EditionListProps): ReactElement {
   const refresh = useAsyncAction(async () => onRefresh());
   const items = groupEditions(editions, useCurrentTime()).flatMap(group =>
-    [null, ...group.editions].map((edition): Item => ({ phase: group.phase, edition })),
+    [null, ...group.editions].map((edition): Item => ({
+      phase: group.phase,
+      edition,
+    })),
   );
   return (
     <FlashList
@@ -44,15 +57,27 @@ export function EditionList({ editions, onRefresh }: EditionListProps): ReactEle
       refreshing={refresh.isRunning}
       onRefresh={refresh.run}
       renderItem={({ item: { phase, edition } }) =>
-        edition ? <EditionCell edition={edition} phase={phase} /> : <ListHeading title={PHASE_TITLES[phase]} />
+        edition ? (
+          <EditionCell edition={edition} phase={phase} />
+        ) : (
+          <ListHeading title={PHASE_TITLES[phase]} />
+        )
       }
     />
   );
 }
 
-function EditionCell({ edition, phase }: { edition: ListedEdition; phase: EditionPhase }): ReactElement {
+function EditionCell({
+  edition,
+  phase,
+}: {
+  edition: ListedEdition;
+  phase: EditionPhase;
+}): ReactElement {
   const navigation = useNavigation();
-  const circledCount = useAppSelector(state => selectEditionTickets(state, edition.id).length);
+  const circledCount = useAppSelector(
+    state => selectEditionTickets(state, edition.id).length,
+  );
   return (
     <Cell>
       <FestivalCard
@@ -60,7 +85,9 @@ function EditionCell({ edition, phase }: { edition: ListedEdition; phase: Editio
         phase={phase}
         circledCount={circledCount}
         matchedArtists={edition.matchedArtists}
-        onPress={() => navigation.navigate('FestivalSchedule', { editionId: edition.id })}
+        onPress={() =>
+          navigation.navigate('FestivalSchedule', { editionId: edition.id })
+        }
       />
     </Cell>
   );

@@ -19,19 +19,33 @@ import { useAppSelector } from '../../store/hooks';
 import type { StackScreenProps } from '../routeParams';
 
 /** The sets inside a festival's stacked card. It needs no schedule, so it always works offline. */
-export function FestivalTicketsScreen({ route, navigation }: StackScreenProps<'FestivalTickets'>): ReactElement {
+export function FestivalTicketsScreen({
+  route,
+  navigation,
+}: StackScreenProps<'FestivalTickets'>): ReactElement {
   const { editionId } = route.params;
-  const tickets = useAppSelector(state => selectEditionTickets(state, editionId));
+  const tickets = useAppSelector(state =>
+    selectEditionTickets(state, editionId),
+  );
   const festival = tickets[0]?.festival;
-  const openSchedule = (): void => navigation.navigate('FestivalSchedule', { editionId }, { pop: true });
+  const openSchedule = (): void =>
+    navigation.navigate('FestivalSchedule', { editionId }, { pop: true });
 
   if (!festival) {
     return (
       <Screen>
         <StackHeader />
         <ScrollContent>
-          <EmptyState illustration={<TicketOutline />} title="No sets circled" message="Each set you circle becomes a ticket.">
-            <Button variant="filled" label="Open the schedule" onPress={openSchedule} />
+          <EmptyState
+            illustration={<TicketOutline />}
+            title="No sets circled"
+            message="Each set you circle becomes a ticket."
+          >
+            <Button
+              variant="filled"
+              label="Open the schedule"
+              onPress={openSchedule}
+            />
           </EmptyState>
         </ScrollContent>
       </Screen>
@@ -43,7 +57,9 @@ export function FestivalTicketsScreen({ route, navigation }: StackScreenProps<'F
         <IconButton
           icon="share-variant-outline"
           label="Share"
-          onPress={() => navigation.navigate('ShareImage', { kind: 'festival', editionId })}
+          onPress={() =>
+            navigation.navigate('ShareImage', { kind: 'festival', editionId })
+          }
         />
       </StackHeader>
       <TicketGrid
@@ -53,12 +69,22 @@ export function FestivalTicketsScreen({ route, navigation }: StackScreenProps<'F
           <Panel>
             <Row $gap="md">
               <Fill>
-                <Text variant="heading">{formatCount(tickets.length, 'set')}</Text>
+                <Text variant="heading">
+                  {formatCount(tickets.length, 'set')}
+                </Text>
                 <Text variant="caption">
-                  {joinParts([formatDateRange(festival.startDate, festival.endDate), festival.city])}
+                  {joinParts([
+                    formatDateRange(festival.startDate, festival.endDate),
+                    festival.city,
+                  ])}
                 </Text>
               </Fill>
-              <Button isCompact icon="calendar-clock-outline" label="Schedule" onPress={openSchedule} />
+              <Button
+                isCompact
+                icon="calendar-clock-outline"
+                label="Schedule"
+                onPress={openSchedule}
+              />
             </Row>
           </Panel>
         }

@@ -6,6 +6,13 @@ export type FestivalRouteParams = {
   FestivalSchedule: { editionId: string };
   FestivalTickets: { editionId: string };
   /** With edition, adds a line-up to it. */
-  AddFestival: { name?: string; edition?: FestivalEdition; source?: LineUpSource } | undefined;
-  AddSet: { calendar: EditionCalendar; stages: string[]; date: string; artistName: string };
+  AddFestival:
+    | { name?: string; edition?: FestivalEdition; source?: LineUpSource }
+    | undefined;
+  AddSet: {
+    calendar: EditionCalendar;
+    stages: string[];
+    date: string;
+    artistName: string;
+  };
 };

@@ -10,7 +10,10 @@ import { selectDefaultKind } from '../shows/selectors';
 import { createShow } from '../shows/thunks';
 import type { AppThunk } from '../types';
 
-export function circleSet(calendar: EditionCalendar, set: FestivalSet): AppThunk {
+export function circleSet(
+  calendar: EditionCalendar,
+  set: FestivalSet,
+): AppThunk {
   return async (dispatch, getState, { platform }) => {
     const kind = selectDefaultKind(getState(), set.artistName);
     await dispatch(createShow(buildCircledShow(calendar, set, kind)));
@@ -26,9 +29,13 @@ export function circleUnlistedSet(
 ): AppThunk {
   return async (dispatch, getState, { platform }) => {
     const set = buildUnlistedSet(calendar, { ...fields, id: uuid.v4() });
-    const kind = isSurprise ? 'surprise' : selectDefaultKind(getState(), set.artistName);
+    const kind = isSurprise
+      ? 'surprise'
+      : selectDefaultKind(getState(), set.artistName);
     const unlistedSet = { stage: set.stage, startTime: set.startTime };
-    await dispatch(createShow({ ...buildCircledShow(calendar, set, kind), unlistedSet }));
+    await dispatch(
+      createShow({ ...buildCircledShow(calendar, set, kind), unlistedSet }),
+    );
     platform.haptics.playTap();
   };
 }

@@ -14,9 +14,12 @@ export function getPhoneTimeZone(): string {
 }
 
 /** Has the server read the draft's line-up. Nothing is stored. */
-export function previewLineUp(draft: FestivalDraft): AppThunk<Promise<FestivalPreview>> {
+export function previewLineUp(
+  draft: FestivalDraft,
+): AppThunk<Promise<FestivalPreview>> {
   return async (_dispatch, _getState, { httpClient, platform }) => {
-    const { name, city, venueName, startDate, endDate, source, file, text } = draft;
+    const { name, city, venueName, startDate, endDate, source, file, text } =
+      draft;
     const timeZone = draft.timeZone ?? getPhoneTimeZone();
     const options = {
       timeZone: draft.timeZone ?? undefined,
@@ -42,31 +45,57 @@ export function previewLineUp(draft: FestivalDraft): AppThunk<Promise<FestivalPr
           body.append(field, value);
         }
       }
-      return sendRequest(httpClient, getUploadRequest('/festival-previews/file', body));
+      return sendRequest(
+        httpClient,
+        getUploadRequest('/festival-previews/file', body),
+      );
     }
     if (text.trim() === '') {
-      return { name, timeZone, startDate, endDate, sets: [], undatedSetCount: 0, skippedRows: [] };
+      return {
+        name,
+        timeZone,
+        startDate,
+        endDate,
+        sets: [],
+        undatedSetCount: 0,
+        skippedRows: [],
+      };
     }
-    return sendRequest(httpClient, { method: 'POST', url: '/festival-previews/text', body: { ...options, text } });
+    return sendRequest(httpClient, {
+      method: 'POST',
+      url: '/festival-previews/text',
+      body: { ...options, text },
+    });
   };
 }
 
-export function createEdition(id: string, draft: FestivalDraft, preview: FestivalPreview): AppThunk {
+export function createEdition(
+  id: string,
+  draft: FestivalDraft,
+  preview: FestivalPreview,
+): AppThunk {
   return async dispatch => {
     const { name, city, venueName } = draft;
     const { timeZone, startDate, endDate } = preview;
     const body = { name, city, venueName, timeZone, startDate, endDate };
-    await dispatch(generatedApi.endpoints.createFestival.initiate({ id, body })).unwrap();
+    await dispatch(
+      generatedApi.endpoints.createFestival.initiate({ id, body }),
+    ).unwrap();
   };
 }
 
 /** Resolves the number of new sets. The server skips those that it has, so a failure can be retried. */
-export function addSets(id: string, { sets }: FestivalPreview): AppThunk<Promise<number>> {
+export function addSets(
+  id: string,
+  { sets }: FestivalPreview,
+): AppThunk<Promise<number>> {
   return async dispatch => {
     let addedCount = 0;
     for (let index = 0; index < sets.length; index += SET_BATCH_SIZE) {
       const body = { sets: sets.slice(index, index + SET_BATCH_SIZE) };
-      const result = await dispatch(generatedApi.endpoints.addFestivalSets.initiate({ id, body })).unwrap();
+      const result = await dispatch(
+        generatedApi.endpoints.addFestivalSets.initiate({ id, body }),
+      ).unwrap();
       addedCount += result.addedCount;
     }
     return addedCount;

@@ -21,10 +21,18 @@ const indexTickets = lruMemoize((shows: DiaryShow[]) => {
   return { bySetId, byEditionId };
 });
 
-export function selectSetTicket(state: RootState, setId: string): DiaryShow | undefined {
+export function selectSetTicket(
+  state: RootState,
+  setId: string,
+): DiaryShow | undefined {
   return indexTickets(selectShows(state)).bySetId.get(setId);
 }
 
-export function selectEditionTickets(state: RootState, editionId: string): DiaryShow[] {
-  return indexTickets(selectShows(state)).byEditionId.get(editionId) ?? NO_TICKETS;
+export function selectEditionTickets(
+  state: RootState,
+  editionId: string,
+): DiaryShow[] {
+  return (
+    indexTickets(selectShows(state)).byEditionId.get(editionId) ?? NO_TICKETS
+  );
 }

@@ -1,6 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
-import { useListFestivalsQuery, type ListFestivalsApiResponse } from '../../api/generated';
+import {
+  useListFestivalsQuery,
+  type ListFestivalsApiResponse,
+} from '../../api/generated';
 import { searchEditions } from '../../model/festivals/editions';
 import { normalizeName } from '../../model/names';
 import { useAppDispatch, useAppSelector } from '../hooks';
@@ -24,15 +27,22 @@ export function useEditionSearch(
     return () => clearTimeout(timer);
   }, [query]);
   const isOnline = useAppSelector(selectIsOnline);
-  const search = useListFestivalsQuery(settledQuery ? { query: settledQuery } : skipToken);
-  const savedArtists = useSavedArtists(editions, query !== '' && (!isOnline || search.isError));
-  const serverMatches = query === settledQuery ? search.currentData?.editions : undefined;
+  const search = useListFestivalsQuery(
+    settledQuery ? { query: settledQuery } : skipToken,
+  );
+  const savedArtists = useSavedArtists(
+    editions,
+    query !== '' && (!isOnline || search.isError),
+  );
+  const serverMatches =
+    query === settledQuery ? search.currentData?.editions : undefined;
 
   const results = useMemo(() => {
     if (query === '') {
       return editions;
     }
-    const artistMatches = serverMatches ?? matchArtists(editions, savedArtists, query);
+    const artistMatches =
+      serverMatches ?? matchArtists(editions, savedArtists, query);
     const matches = [...artistMatches, ...searchEditions(editions, query)];
     return [...new Map(matches.map(edition => [edition.id, edition])).values()];
   }, [editions, query, savedArtists, serverMatches]);
@@ -40,17 +50,23 @@ export function useEditionSearch(
 }
 
 /** The artist names of each edition whose schedule is saved, by edition id. */
-function useSavedArtists(editions: ListedEdition[], isEnabled: boolean): Map<string, string[]> {
+function useSavedArtists(
+  editions: ListedEdition[],
+  isEnabled: boolean,
+): Map<string, string[]> {
   const dispatch = useAppDispatch();
   const [savedArtists, setSavedArtists] = useState(new Map<string, string[]>());
   useEffect(() => {
     if (!isEnabled) {
       return;
     }
-    const entries = editions.map(async ({ id }): Promise<[string, string[]]> => [
-      id,
-      (await dispatch(loadOfflineCopy<string[]>(getArtistsCacheKey(id)))) ?? [],
-    ]);
+    const entries = editions.map(
+      async ({ id }): Promise<[string, string[]]> => [
+        id,
+        (await dispatch(loadOfflineCopy<string[]>(getArtistsCacheKey(id)))) ??
+          [],
+      ],
+    );
     Promise.all(entries).then(
       loaded => setSavedArtists(new Map(loaded)),
       () => undefined,
@@ -59,7 +75,11 @@ function useSavedArtists(editions: ListedEdition[], isEnabled: boolean): Map<str
   return savedArtists;
 }
 
-function matchArtists(editions: ListedEdition[], savedArtists: Map<string, string[]>, query: string): ListedEdition[] {
+function matchArtists(
+  editions: ListedEdition[],
+  savedArtists: Map<string, string[]>,
+  query: string,
+): ListedEdition[] {
   const key = normalizeName(query);
   return editions
     .map(edition => ({

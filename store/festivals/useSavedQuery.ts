@@ -18,7 +18,10 @@ interface Query<Value> {
   refetch: () => void;
 }
 
-export function useSavedQuery<Value>(cacheKey: string, query: Query<Value>): SavedQuery<Value> {
+export function useSavedQuery<Value>(
+  cacheKey: string,
+  query: Query<Value>,
+): SavedQuery<Value> {
   const copy = useOfflineCopyState(cacheKey, query.currentData);
   return {
     data: copy.value,

@@ -11,7 +11,11 @@ import { getTicketSet } from '../../model/festivals/circledSets';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { saveOfflineCopy, useOfflineCopy } from '../useOfflineCopy';
 import { selectEditionTickets } from './selectors';
-import { REFRESH_OPTIONS, useSavedQuery, type SavedQuery } from './useSavedQuery';
+import {
+  REFRESH_OPTIONS,
+  useSavedQuery,
+  type SavedQuery,
+} from './useSavedQuery';
 
 export function getArtistsCacheKey(editionId: string): string {
   return `festivals/${editionId}/artists`;
@@ -26,7 +30,9 @@ export function useSchedule(editionId: string): SavedQuery<FestivalSchedule> {
   useEffect(() => {
     if (sets) {
       const artistNames = [...new Set(sets.map(set => set.artistName))];
-      dispatch(saveOfflineCopy(getArtistsCacheKey(editionId), artistNames)).catch(() => undefined);
+      dispatch(
+        saveOfflineCopy(getArtistsCacheKey(editionId), artistNames),
+      ).catch(() => undefined);
     }
   }, [dispatch, editionId, sets]);
   return useSavedQuery(`festivals/${editionId}/schedule`, query);
@@ -34,28 +40,43 @@ export function useSchedule(editionId: string): SavedQuery<FestivalSchedule> {
 
 /** The schedule's sets and those that only the user's tickets know. Circling a listed set keeps the array. */
 export function useScheduleSets(schedule: FestivalSchedule): FestivalSet[] {
-  const listedIds = useMemo(() => new Set(schedule.sets.map(set => set.id)), [schedule.sets]);
+  const listedIds = useMemo(
+    () => new Set(schedule.sets.map(set => set.id)),
+    [schedule.sets],
+  );
   const unlistedTickets = useAppSelector(
     state =>
       selectEditionTickets(state, schedule.edition.id).filter(
-        ({ festivalSetId }) => festivalSetId !== null && !listedIds.has(festivalSetId),
+        ({ festivalSetId }) =>
+          festivalSetId !== null && !listedIds.has(festivalSetId),
       ),
     shallowEqual,
   );
   return useMemo(
-    () => [...schedule.sets, ...unlistedTickets.map(ticket => getTicketSet(schedule, ticket))],
+    () => [
+      ...schedule.sets,
+      ...unlistedTickets.map(ticket => getTicketSet(schedule, ticket)),
+    ],
     [schedule, unlistedTickets],
   );
 }
 
-export function useFriendsBySetId(editionId: string): Map<string, FestivalFriend[]> {
+export function useFriendsBySetId(
+  editionId: string,
+): Map<string, FestivalFriend[]> {
   const query = useListFestivalFriendsQuery({ id: editionId }, REFRESH_OPTIONS);
-  const friends = useOfflineCopy(`festivals/${editionId}/friends`, query.currentData)?.friends;
+  const friends = useOfflineCopy(
+    `festivals/${editionId}/friends`,
+    query.currentData,
+  )?.friends;
   return useMemo(() => {
     const friendsBySetId = new Map<string, FestivalFriend[]>();
     for (const friend of friends ?? []) {
       for (const setId of friend.setIds) {
-        friendsBySetId.set(setId, [...(friendsBySetId.get(setId) ?? []), friend]);
+        friendsBySetId.set(setId, [
+          ...(friendsBySetId.get(setId) ?? []),
+          friend,
+        ]);
       }
     }
     return friendsBySetId;

@@ -16,7 +16,11 @@ import { Footer, Screen, ScrollContent } from '../../../primitives/Screen';
 import { useToast } from '../../../primitives/Toast';
 import { useAsyncAction } from '../../../primitives/useAsyncAction';
 import { useDiscardGuard } from '../../../primitives/useDiscardGuard';
-import { addSets, createEdition, previewLineUp } from '../../../store/festivals/lineUps';
+import {
+  addSets,
+  createEdition,
+  previewLineUp,
+} from '../../../store/festivals/lineUps';
 import { useAppDispatch } from '../../../store/hooks';
 import type { StackScreenProps } from '../../routeParams';
 import { AmbiguitySheet, findQuestion } from './AmbiguitySheet';
@@ -32,12 +36,20 @@ interface PendingLineUp {
 }
 
 /** Adds a festival, or a line-up to an existing one, in two steps: the form and the preview. */
-export function AddFestivalScreen({ route, navigation }: StackScreenProps<'AddFestival'>): ReactElement {
+export function AddFestivalScreen({
+  route,
+  navigation,
+}: StackScreenProps<'AddFestival'>): ReactElement {
   const { edition, name = '', source = 'text' } = route.params ?? {};
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const scrollView = useRef<ScrollViewInstance>(null);
-  const [initialDraft] = useState<FestivalDraft>({ ...EMPTY_FESTIVAL_DRAFT, name, ...edition, source });
+  const [initialDraft] = useState<FestivalDraft>({
+    ...EMPTY_FESTIVAL_DRAFT,
+    name,
+    ...edition,
+    source,
+  });
   const [draft, setDraft] = useState(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [pending, setPending] = useState<PendingLineUp | null>(null);
@@ -54,23 +66,33 @@ export function AddFestivalScreen({ route, navigation }: StackScreenProps<'AddFe
       scrollView.current?.scrollToEnd();
     } else {
       const preview = await dispatch(previewLineUp(submittedDraft));
-      setPending({ editionId: edition?.id ?? uuid.v4(), draft: submittedDraft, preview });
+      setPending({
+        editionId: edition?.id ?? uuid.v4(),
+        draft: submittedDraft,
+        preview,
+      });
     }
   });
 
-  const saving = useAsyncAction(async ({ editionId, preview }: PendingLineUp) => {
-    if (!edition) {
-      await dispatch(createEdition(editionId, draft, preview));
-    }
-    const addedCount = await dispatch(addSets(editionId, preview));
-    guard.allowLeaving();
-    if (edition) {
-      showToast(addedCount > 0 ? `${formatCount(addedCount, 'set')} added.` : 'The schedule already has those sets.');
-      navigation.goBack();
-    } else {
-      navigation.replace('FestivalSchedule', { editionId });
-    }
-  });
+  const saving = useAsyncAction(
+    async ({ editionId, preview }: PendingLineUp) => {
+      if (!edition) {
+        await dispatch(createEdition(editionId, draft, preview));
+      }
+      const addedCount = await dispatch(addSets(editionId, preview));
+      guard.allowLeaving();
+      if (edition) {
+        showToast(
+          addedCount > 0
+            ? `${formatCount(addedCount, 'set')} added.`
+            : 'The schedule already has those sets.',
+        );
+        navigation.goBack();
+      } else {
+        navigation.replace('FestivalSchedule', { editionId });
+      }
+    },
+  );
 
   function returnToForm(): void {
     saving.clearError();
@@ -80,7 +102,8 @@ export function AddFestivalScreen({ route, navigation }: StackScreenProps<'AddFe
   const fieldProps = {
     draft,
     errors: hasSubmitted ? validateFestivalDraft(draft) : {},
-    onChange: (changes: Partial<FestivalDraft>) => setDraft({ ...draft, ...changes }),
+    onChange: (changes: Partial<FestivalDraft>) =>
+      setDraft({ ...draft, ...changes }),
   };
   const error = pending ? saving.error : previewing.error;
 
@@ -93,29 +116,45 @@ export function AddFestivalScreen({ route, navigation }: StackScreenProps<'AddFe
         </>
       ) : (
         <>
-          <StackHeader isModal title={edition ? 'Add to the line-up' : 'Add a festival'} />
+          <StackHeader
+            isModal
+            title={edition ? 'Add to the line-up' : 'Add a festival'}
+          />
           <ScrollContent ref={scrollView}>
             <OfflineBanner message="Adding a line-up needs a connection." />
             {!edition && <FestivalFields {...fieldProps} />}
-            <LineUpFields {...fieldProps} hasSourceChoice={!edition || edition.isOwn} />
-            {edition && draft.source === 'setlists' && <VenueField {...fieldProps} />}
+            <LineUpFields
+              {...fieldProps}
+              hasSourceChoice={!edition || edition.isOwn}
+            />
+            {edition && draft.source === 'setlists' && (
+              <VenueField {...fieldProps} />
+            )}
           </ScrollContent>
         </>
       )}
       <Footer>
-        {error && !findQuestion(error) ? <ErrorMessage message={formatPreviewError(error)} /> : null}
+        {error && !findQuestion(error) ? (
+          <ErrorMessage message={formatPreviewError(error)} />
+        ) : null}
         {pending ? (
           <Button
             variant="filled"
             label={edition ? 'Add these sets' : 'Add festival'}
-            isDisabled={edition !== undefined && pending.preview.sets.length === 0}
+            isDisabled={
+              edition !== undefined && pending.preview.sets.length === 0
+            }
             isLoading={saving.isRunning}
             onPress={() => saving.run(pending)}
           />
         ) : (
           <Button
             variant="filled"
-            label={draft.source === 'setlists' ? 'Find sets on setlist.fm' : 'Preview'}
+            label={
+              draft.source === 'setlists'
+                ? 'Find sets on setlist.fm'
+                : 'Preview'
+            }
             isLoading={previewing.isRunning}
             onPress={() => previewing.run(draft)}
           />

@@ -15,15 +15,33 @@ const QUESTIONS_BY_CODE: Record<string, Question> = {
   date_kind_required: {
     title: 'When is “Saturday, 1 am” in this schedule?',
     options: [
-      { title: 'Late on Saturday night', icon: 'weather-night', answer: { dateKind: 'festival-days' } },
-      { title: 'Early on Saturday morning', icon: 'weather-sunset-up', answer: { dateKind: 'calendar' } },
+      {
+        title: 'Late on Saturday night',
+        icon: 'weather-night',
+        answer: { dateKind: 'festival-days' },
+      },
+      {
+        title: 'Early on Saturday morning',
+        icon: 'weather-sunset-up',
+        answer: { dateKind: 'calendar' },
+      },
     ],
   },
   date_order_required: {
     title: 'How does this schedule write dates?',
     options: [
-      { title: 'Day first', subtitle: '03/07 is 3 July', icon: 'calendar-today', answer: { dateOrder: 'day-first' } },
-      { title: 'Month first', subtitle: '03/07 is March 7', icon: 'calendar-month', answer: { dateOrder: 'month-first' } },
+      {
+        title: 'Day first',
+        subtitle: '03/07 is 3 July',
+        icon: 'calendar-today',
+        answer: { dateOrder: 'day-first' },
+      },
+      {
+        title: 'Month first',
+        subtitle: '03/07 is March 7',
+        icon: 'calendar-month',
+        answer: { dateOrder: 'month-first' },
+      },
     ],
   },
 };
@@ -39,14 +57,21 @@ interface AmbiguitySheetProps {
   onClose: () => void;
 }
 
-export function AmbiguitySheet({ error, onAnswer, onClose }: AmbiguitySheetProps): ReactElement {
+export function AmbiguitySheet({
+  error,
+  onAnswer,
+  onClose,
+}: AmbiguitySheetProps): ReactElement {
   const question = findQuestion(error);
   return (
     <MenuSheet
       isOpen={question !== undefined}
       title={question?.title ?? ''}
       message={formatErrorPosition(error)}
-      actions={(question?.options ?? []).map(({ answer, ...option }) => ({ ...option, onPress: () => onAnswer(answer) }))}
+      actions={(question?.options ?? []).map(({ answer, ...option }) => ({
+        ...option,
+        onPress: () => onAnswer(answer),
+      }))}
       onClose={onClose}
     />
   );

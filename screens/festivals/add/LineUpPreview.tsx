@@ -6,7 +6,10 @@ import { FestivalCard } from '../../../components/festivals/FestivalCard';
 import { ListHeading } from '../../../components/festivals/ListHeading';
 import { SetTime } from '../../../components/festivals/SetTime';
 import { formatCount } from '../../../formatters/counts';
-import { formatFestivalDay, formatTimeZoneNote } from '../../../formatters/festivals';
+import {
+  formatFestivalDay,
+  formatTimeZoneNote,
+} from '../../../formatters/festivals';
 import { joinParts } from '../../../formatters/names';
 import type { FestivalDraft } from '../../../model/festivals/festivalDraft';
 import { buildScheduleItems } from '../../../model/festivals/scheduleItems';
@@ -35,25 +38,48 @@ export function LineUpPreview(props: LineUpPreviewProps): ReactElement {
       data={items}
       getItemType={item => item.type}
       ListHeaderComponent={<PreviewSummary {...props} />}
-      renderItem={({ item }) => (item.type === 'heading' ? <ListHeading title={item.title} /> : <DraftRow set={item.set} />)}
+      renderItem={({ item }) =>
+        item.type === 'heading' ? (
+          <ListHeading title={item.title} />
+        ) : (
+          <DraftRow set={item.set} />
+        )
+      }
     />
   );
 }
 
-function PreviewSummary({ editionId, draft, preview, isNewEdition }: LineUpPreviewProps): ReactElement {
+function PreviewSummary({
+  editionId,
+  draft,
+  preview,
+  isNewEdition,
+}: LineUpPreviewProps): ReactElement {
   const { startDate, endDate, sets, undatedSetCount, skippedRows } = preview;
   const skippedSheet = useDisclosure();
   const { name, city } = draft;
   const year = Number(startDate.slice(0, 4));
   const isFromSetlists = draft.source === 'setlists';
   const notes = [
-    isFromSetlists ? 'Line-up from setlist.fm.' : formatTimeZoneNote(preview.timeZone),
-    isNewEdition ? 'Your followers see it once it’s over, or when you share it.' : 'Sets already on the schedule aren’t added again.',
+    isFromSetlists
+      ? 'Line-up from setlist.fm.'
+      : formatTimeZoneNote(preview.timeZone),
+    isNewEdition
+      ? 'Your followers see it once it’s over, or when you share it.'
+      : 'Sets already on the schedule aren’t added again.',
   ];
   return (
     <Inset $gap="md">
       <FestivalCard
-        edition={{ id: editionId, name, year, city, startDate, endDate, setCount: sets.length }}
+        edition={{
+          id: editionId,
+          name,
+          year,
+          city,
+          startDate,
+          endDate,
+          setCount: sets.length,
+        }}
         phase="upcoming"
         circledCount={0}
       />
@@ -84,14 +110,20 @@ function PreviewSummary({ editionId, draft, preview, isNewEdition }: LineUpPrevi
       <Sheet
         {...skippedSheet}
         title="Lines left out"
-        message={skippedRows.length > MAX_LISTED_SKIPPED_ROW_COUNT ? `The first ${MAX_LISTED_SKIPPED_ROW_COUNT}:` : undefined}
+        message={
+          skippedRows.length > MAX_LISTED_SKIPPED_ROW_COUNT
+            ? `The first ${MAX_LISTED_SKIPPED_ROW_COUNT}:`
+            : undefined
+        }
       >
-        {skippedRows.slice(0, MAX_LISTED_SKIPPED_ROW_COUNT).map((row, index) => (
-          <Column key={index}>
-            <Text variant="detailMedium">{`Line ${row.line}: ${SKIP_REASON_TEXTS[row.reason]}`}</Text>
-            <Text variant="caption">{row.text}</Text>
-          </Column>
-        ))}
+        {skippedRows
+          .slice(0, MAX_LISTED_SKIPPED_ROW_COUNT)
+          .map((row, index) => (
+            <Column key={index}>
+              <Text variant="detailMedium">{`Line ${row.line}: ${SKIP_REASON_TEXTS[row.reason]}`}</Text>
+              <Text variant="caption">{row.text}</Text>
+            </Column>
+          ))}
       </Sheet>
     </Inset>
   );

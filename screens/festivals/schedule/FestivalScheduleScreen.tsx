@@ -13,7 +13,10 @@ import { ScheduleView } from './ScheduleView';
 
 const SKELETON_NAME_WIDTHS = [150, 110, 180, 130, 90, 160, 120, 170];
 
-export function FestivalScheduleScreen({ route, navigation }: StackScreenProps<'FestivalSchedule'>): ReactElement {
+export function FestivalScheduleScreen({
+  route,
+  navigation,
+}: StackScreenProps<'FestivalSchedule'>): ReactElement {
   const query = useSchedule(route.params.editionId);
   const isGone = isApiError(query.error) && query.error.status === 404;
   if (query.data && !isGone) {
@@ -23,7 +26,11 @@ export function FestivalScheduleScreen({ route, navigation }: StackScreenProps<'
   function renderState(): ReactElement {
     if (isGone) {
       return (
-        <EmptyState icon="tent" title="This festival is gone" message="It was removed, or it’s no longer shared with you.">
+        <EmptyState
+          icon="tent"
+          title="This festival is gone"
+          message="It was removed, or it’s no longer shared with you."
+        >
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>
       );
@@ -31,7 +38,11 @@ export function FestivalScheduleScreen({ route, navigation }: StackScreenProps<'
     return query.isLoading ? (
       <ScheduleSkeleton />
     ) : (
-      <ErrorState title="Couldn’t load the schedule" error={query.error} onRetry={query.refetch} />
+      <ErrorState
+        title="Couldn’t load the schedule"
+        error={query.error}
+        onRetry={query.refetch}
+      />
     );
   }
 

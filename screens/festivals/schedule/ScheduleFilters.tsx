@@ -10,7 +10,12 @@ import type { FilteredSchedule } from './useScheduleFilter';
 const ALL_STAGES = { value: '', label: 'All stages' };
 const MIN_SEARCHABLE_STAGE_COUNT = 10;
 
-export function ScheduleFilters({ filter, changeFilter, dates, stages }: FilteredSchedule): ReactElement {
+export function ScheduleFilters({
+  filter,
+  changeFilter,
+  dates,
+  stages,
+}: FilteredSchedule): ReactElement {
   const stageSheet = useDisclosure();
   if (filter.searchText !== null) {
     return (
@@ -65,8 +70,15 @@ export function ScheduleFilters({ filter, changeFilter, dates, stages }: Filtere
       <OptionSheet
         {...stageSheet}
         title="Stage"
-        searchLabel={stages.length >= MIN_SEARCHABLE_STAGE_COUNT ? 'Search stages' : undefined}
-        options={[ALL_STAGES, ...stages.map(stage => ({ value: stage, label: stage }))]}
+        searchLabel={
+          stages.length >= MIN_SEARCHABLE_STAGE_COUNT
+            ? 'Search stages'
+            : undefined
+        }
+        options={[
+          ALL_STAGES,
+          ...stages.map(stage => ({ value: stage, label: stage })),
+        ]}
         value={filter.stage ?? ALL_STAGES.value}
         onSelect={stage => changeFilter({ stage: stage || null })}
       />

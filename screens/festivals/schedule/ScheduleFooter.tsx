@@ -13,13 +13,21 @@ interface ScheduleFooterProps {
   onOpenTickets: () => void;
 }
 
-export function ScheduleFooter({ circledCount, clashingCount, onOpenTickets }: ScheduleFooterProps): ReactElement {
+export function ScheduleFooter({
+  circledCount,
+  clashingCount,
+  onOpenTickets,
+}: ScheduleFooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Container $gap="md" $paddingBottom={Math.max(bottom, spacing.md)}>
       <Summary aria-live="polite">
         {circledCount === 0 ? (
-          <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
             Circle a set and it becomes a ticket.
           </Text>
         ) : (
@@ -33,13 +41,16 @@ export function ScheduleFooter({ circledCount, clashingCount, onOpenTickets }: S
           </Text>
         )}
       </Summary>
-      {circledCount > 0 && <Button isCompact label="See tickets" onPress={onOpenTickets} />}
+      {circledCount > 0 && (
+        <Button isCompact label="See tickets" onPress={onOpenTickets} />
+      )}
     </Container>
   );
 }
 
 const Container = styled(Row)<{ $paddingBottom: number }>`
-  padding: ${spacing.md}px ${spacing.lg}px ${({ $paddingBottom }) => $paddingBottom}px;
+  padding: ${spacing.md}px ${spacing.lg}px
+    ${({ $paddingBottom }) => $paddingBottom}px;
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 

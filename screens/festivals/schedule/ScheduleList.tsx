@@ -26,10 +26,23 @@ interface ScheduleListProps {
   onAddSet: () => void;
 }
 
-export function ScheduleList({ items, grouping, actions, friendsBySetId, clashes, onAddSet }: ScheduleListProps): ReactElement {
+export function ScheduleList({
+  items,
+  grouping,
+  actions,
+  friendsBySetId,
+  clashes,
+  onAddSet,
+}: ScheduleListProps): ReactElement {
   const nowMs = useCurrentTime();
-  const [initialIndex] = useState(() => (grouping === 'hour' ? findCurrentHeadingIndex(items, nowMs) : undefined));
-  const headingIndexes = useMemo(() => items.flatMap((item, index) => (item.type === 'heading' ? index : [])), [items]);
+  const [initialIndex] = useState(() =>
+    grouping === 'hour' ? findCurrentHeadingIndex(items, nowMs) : undefined,
+  );
+  const headingIndexes = useMemo(
+    () =>
+      items.flatMap((item, index) => (item.type === 'heading' ? index : [])),
+    [items],
+  );
 
   function renderItem({ item }: { item: ScheduleItem }): ReactElement {
     if (item.type === 'heading') {
@@ -42,7 +55,9 @@ export function ScheduleList({ items, grouping, actions, friendsBySetId, clashes
         actions={actions}
         hasStage={grouping !== 'stage'}
         isPlaying={isPlaying(item.set, nowMs)}
-        clashText={clashingArtists && `Clashes with ${formatNameList(clashingArtists)}`}
+        clashText={
+          clashingArtists && `Clashes with ${formatNameList(clashingArtists)}`
+        }
         friends={friendsBySetId.get(item.set.id)}
       />
     );
@@ -61,7 +76,12 @@ export function ScheduleList({ items, grouping, actions, friendsBySetId, clashes
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={
         <ListFooter>
-          <Button variant="link" icon="plus" label="Add a set that isn’t listed" onPress={onAddSet} />
+          <Button
+            variant="link"
+            icon="plus"
+            label="Add a set that isn’t listed"
+            onPress={onAddSet}
+          />
         </ListFooter>
       }
     />

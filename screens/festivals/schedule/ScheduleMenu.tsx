@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useRemoveFestivalMutation, useShareFestivalMutation, type FestivalEdition } from '../../../api/generated';
+import {
+  useRemoveFestivalMutation,
+  useShareFestivalMutation,
+  type FestivalEdition,
+} from '../../../api/generated';
 import { formatDateRange } from '../../../formatters/dates';
 import { formatError } from '../../../formatters/errors';
 import { formatTimeZoneNote } from '../../../formatters/festivals';
@@ -20,7 +24,11 @@ interface ScheduleMenuProps {
   onAddSet: () => void;
 }
 
-export function ScheduleMenu({ edition, hasTickets, onAddSet }: ScheduleMenuProps): ReactElement {
+export function ScheduleMenu({
+  edition,
+  hasTickets,
+  onAddSet,
+}: ScheduleMenuProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const menu = useDisclosure();
@@ -37,8 +45,13 @@ export function ScheduleMenu({ edition, hasTickets, onAddSet }: ScheduleMenuProp
   });
 
   async function toggleSharing(): Promise<void> {
-    const { error } = await shareFestival({ id, body: { isShared: !isShared } });
-    const confirmation = isShared ? 'No longer shared.' : 'Your followers can now see this schedule.';
+    const { error } = await shareFestival({
+      id,
+      body: { isShared: !isShared },
+    });
+    const confirmation = isShared
+      ? 'No longer shared.'
+      : 'Your followers can now see this schedule.';
     showToast(error ? formatError(error) : confirmation);
   }
 
@@ -53,21 +66,39 @@ export function ScheduleMenu({ edition, hasTickets, onAddSet }: ScheduleMenuProp
     isPast && {
       title: 'Find sets on setlist.fm',
       icon: 'magnify',
-      onPress: () => navigation.navigate('AddFestival', { edition, source: 'setlists' }),
+      onPress: () =>
+        navigation.navigate('AddFestival', { edition, source: 'setlists' }),
     },
-    isOwn && !isPast && {
-      title: isShared ? 'Stop sharing' : 'Share with followers',
-      subtitle: 'Your circles stay private until each day ends',
-      icon: isShared ? 'account-multiple-remove-outline' : 'account-multiple-outline',
-      onPress: toggleSharing,
-    },
-    isOwn && !hasTickets && { title: 'Remove festival', icon: 'delete-outline', isDestructive: true, onPress: removalSheet.onOpen },
+    isOwn &&
+      !isPast && {
+        title: isShared ? 'Stop sharing' : 'Share with followers',
+        subtitle: 'Your circles stay private until each day ends',
+        icon: isShared
+          ? 'account-multiple-remove-outline'
+          : 'account-multiple-outline',
+        onPress: toggleSharing,
+      },
+    isOwn &&
+      !hasTickets && {
+        title: 'Remove festival',
+        icon: 'delete-outline',
+        isDestructive: true,
+        onPress: removalSheet.onOpen,
+      },
   ];
 
-  const facts = joinParts([formatDateRange(edition.startDate, edition.endDate), edition.venueName, edition.city]);
+  const facts = joinParts([
+    formatDateRange(edition.startDate, edition.endDate),
+    edition.venueName,
+    edition.city,
+  ]);
   return (
     <>
-      <IconButton icon="dots-vertical" label="Festival options" onPress={menu.onOpen} />
+      <IconButton
+        icon="dots-vertical"
+        label="Festival options"
+        onPress={menu.onOpen}
+      />
       <MenuSheet
         {...menu}
         title={formatFestivalTitle(edition)}

@@ -9,7 +9,10 @@ import { IconButton } from '../../../primitives/IconButton';
 import { Column } from '../../../primitives/layout';
 import { Screen, ScrollContent } from '../../../primitives/Screen';
 import type { SavedQuery } from '../../../store/festivals/useSavedQuery';
-import { useFriendsBySetId, useScheduleSets } from '../../../store/festivals/useSchedule';
+import {
+  useFriendsBySetId,
+  useScheduleSets,
+} from '../../../store/festivals/useSchedule';
 import { EmptySchedule } from './EmptySchedule';
 import { ScheduleFilters } from './ScheduleFilters';
 import { ScheduleFooter } from './ScheduleFooter';
@@ -23,7 +26,10 @@ interface ScheduleViewProps {
   query: SavedQuery<FestivalSchedule>;
 }
 
-export function ScheduleView({ schedule, query }: ScheduleViewProps): ReactElement {
+export function ScheduleView({
+  schedule,
+  query,
+}: ScheduleViewProps): ReactElement {
   const { edition, days } = schedule;
   const navigation = useNavigation();
   const sets = useScheduleSets(schedule);
@@ -47,9 +53,15 @@ export function ScheduleView({ schedule, query }: ScheduleViewProps): ReactEleme
         <IconButton
           icon={isSearchOpen ? 'close' : 'magnify'}
           label={isSearchOpen ? 'Close search' : 'Search the schedule'}
-          onPress={() => filtered.changeFilter({ searchText: isSearchOpen ? null : '' })}
+          onPress={() =>
+            filtered.changeFilter({ searchText: isSearchOpen ? null : '' })
+          }
         />
-        <ScheduleMenu edition={edition} hasTickets={circledCount > 0} onAddSet={addSet} />
+        <ScheduleMenu
+          edition={edition}
+          hasTickets={circledCount > 0}
+          onAddSet={addSet}
+        />
       </StackHeader>
       <Column $gap="md">
         <SavedCopyBanner query={query} message="Showing the saved schedule." />
@@ -68,14 +80,24 @@ export function ScheduleView({ schedule, query }: ScheduleViewProps): ReactEleme
         />
       ) : (
         <ScrollContent>
-          <EmptySchedule edition={edition} filtered={filtered} onAddSet={addSet} />
+          <EmptySchedule
+            edition={edition}
+            filtered={filtered}
+            onAddSet={addSet}
+          />
         </ScrollContent>
       )}
       {!isSearchOpen && sets.length > 0 && (
         <ScheduleFooter
           circledCount={circledCount}
           clashingCount={clashes.size}
-          onOpenTickets={() => navigation.navigate('FestivalTickets', { editionId: edition.id }, { pop: true })}
+          onOpenTickets={() =>
+            navigation.navigate(
+              'FestivalTickets',
+              { editionId: edition.id },
+              { pop: true },
+            )
+          }
         />
       )}
       {sheets}

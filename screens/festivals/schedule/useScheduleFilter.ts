@@ -38,7 +38,10 @@ export interface FilteredSchedule {
 }
 
 /** Search and My sets span the whole festival; the other filters apply to one day. */
-export function useScheduleFilter({ edition, days }: FestivalSchedule, sets: FestivalSet[]): FilteredSchedule {
+export function useScheduleFilter(
+  { edition, days }: FestivalSchedule,
+  sets: FestivalSet[],
+): FilteredSchedule {
   const daysWithSets = useMemo(() => {
     const dates = new Set(sets.map(set => set.date));
     return days.filter(day => dates.size === 0 || dates.has(day.date));
@@ -53,13 +56,21 @@ export function useScheduleFilter({ edition, days }: FestivalSchedule, sets: Fes
 
   // A refreshed schedule, or another day, can lack the chosen day or stage.
   const dates = daysWithSets.map(day => day.date);
-  const date = dates.includes(choice.date) ? choice.date : (dates[0] ?? choice.date);
-  const daySets = useMemo(() => sets.filter(set => set.date === date), [sets, date]);
+  const date = dates.includes(choice.date)
+    ? choice.date
+    : (dates[0] ?? choice.date);
+  const daySets = useMemo(
+    () => sets.filter(set => set.date === date),
+    [sets, date],
+  );
   const stages = useMemo(() => listStages(daySets), [daySets]);
   const stage = stages.find(name => name === choice.stage) ?? null;
 
   const circledIds = useAppSelector(
-    state => selectEditionTickets(state, edition.id).map(ticket => ticket.festivalSetId),
+    state =>
+      selectEditionTickets(state, edition.id).map(
+        ticket => ticket.festivalSetId,
+      ),
     shallowEqual,
   );
   const mySets = useMemo(() => {
@@ -70,19 +81,32 @@ export function useScheduleFilter({ edition, days }: FestivalSchedule, sets: Fes
 
   const query = useDeferredValue(choice.searchText?.trim() ?? '');
   const isSearchOpen = choice.searchText !== null;
-  const searchSets = useMemo(() => (isSearchOpen ? createSetSearch(sets) : null), [isSearchOpen, sets]);
-  const foundSets = useMemo(() => (query ? searchSets?.(query) : undefined), [query, searchSets]);
-  const stageSets = useMemo(() => daySets.filter(set => stage === null || set.stage === stage), [daySets, stage]);
+  const searchSets = useMemo(
+    () => (isSearchOpen ? createSetSearch(sets) : null),
+    [isSearchOpen, sets],
+  );
+  const foundSets = useMemo(
+    () => (query ? searchSets?.(query) : undefined),
+    [query, searchSets],
+  );
+  const stageSets = useMemo(
+    () => daySets.filter(set => stage === null || set.stage === stage),
+    [daySets, stage],
+  );
 
   const festivalWideSets = foundSets ?? (choice.isMySets ? mySets : undefined);
   const dayGrouping = choice.isByTime ? 'hour' : 'stage';
   const grouping = festivalWideSets ? 'day' : dayGrouping;
   const visibleSets = festivalWideSets ?? stageSets;
-  const items = useMemo(() => buildScheduleItems(visibleSets, grouping), [visibleSets, grouping]);
+  const items = useMemo(
+    () => buildScheduleItems(visibleSets, grouping),
+    [visibleSets, grouping],
+  );
 
   return {
     filter: { ...choice, date, stage },
-    changeFilter: changes => setChoice(previous => ({ ...previous, ...changes })),
+    changeFilter: changes =>
+      setChoice(previous => ({ ...previous, ...changes })),
     dates,
     stages,
     query: foundSets ? query : '',

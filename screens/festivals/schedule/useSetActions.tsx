@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import type { FestivalFriend, FestivalSchedule, FestivalSet } from '../../../api/generated';
+import type {
+  FestivalFriend,
+  FestivalSchedule,
+  FestivalSet,
+} from '../../../api/generated';
 import { DeleteShowSheet } from '../../../components/archive/DeleteShowSheet';
 import { DuplicateShowSheet } from '../../../components/archive/DuplicateShowSheet';
 import type { SetActions } from '../../../components/festivals/SetRow';
@@ -23,7 +27,9 @@ export function useSetActions(
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
-  const [uncircledTicket, setUncircledTicket] = useState<DiaryShow | null>(null);
+  const [uncircledTicket, setUncircledTicket] = useState<DiaryShow | null>(
+    null,
+  );
   const [duplicateId, setDuplicateId] = useState<string | null>(null);
   const [friendsSet, setFriendsSet] = useState<FestivalSet | null>(null);
   // A double tap arrives before the first ticket is stored.
@@ -49,7 +55,8 @@ export function useSetActions(
         }
       },
       onUncircle: setUncircledTicket,
-      onOpenTicket: ticket => navigation.navigate('ShowDetail', { showId: ticket.id }),
+      onOpenTicket: ticket =>
+        navigation.navigate('ShowDetail', { showId: ticket.id }),
       onOpenFriends: setFriendsSet,
     }),
     [dispatch, navigation, schedule, showToast],
@@ -59,11 +66,23 @@ export function useSetActions(
   const sheets = (
     <>
       {uncircledTicket && (
-        <DeleteShowSheet isOpen show={uncircledTicket} onClose={closeDeleteSheet} onDeleted={closeDeleteSheet} />
+        <DeleteShowSheet
+          isOpen
+          show={uncircledTicket}
+          onClose={closeDeleteSheet}
+          onDeleted={closeDeleteSheet}
+        />
       )}
-      <DuplicateShowSheet existingShowId={duplicateId} onClose={() => setDuplicateId(null)} />
+      <DuplicateShowSheet
+        existingShowId={duplicateId}
+        onClose={() => setDuplicateId(null)}
+      />
       {friendsSet && (
-        <Sheet isOpen title={`Friends who saw ${friendsSet.artistName}`} onClose={() => setFriendsSet(null)}>
+        <Sheet
+          isOpen
+          title={`Friends who saw ${friendsSet.artistName}`}
+          onClose={() => setFriendsSet(null)}
+        >
           {friendsBySetId.get(friendsSet.id)?.map(friend => (
             <Row key={friend.id} $gap="md">
               <Avatar user={friend} size={40} />
