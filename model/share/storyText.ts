@@ -10,7 +10,7 @@ export interface RecapHighlight {
   name: string;
 }
 
-// A pattern's first match is the excerpt: the whole review, whole sentences, or whole words.
+// About four lines of the image: the whole review if it fits, else whole sentences, else whole words.
 const COMPLETE_EXCERPT = /^.{1,130}$|^.{30,129}[.!?](?= )|^.{15,64}[。！？]/u;
 const PARTIAL_EXCERPT = /^.{60,125}(?= )|^.{125}/u;
 
@@ -60,7 +60,7 @@ export function listRecapHighlights(
 }
 
 /** The text equivalent of a share image. */
-export function describeStory(story: Story): string {
+export function describeStory(story: Story, topMateHandle?: string): string {
   switch (story.kind) {
     case 'show':
       return describeTicket(story.show, story.isUpcoming);
@@ -74,7 +74,7 @@ export function describeStory(story: Story): string {
         `Your ${recap.year}: ${formatCount(recap.showCount, 'show')}`,
         formatCount(recap.newArtistCount, 'new artist'),
         formatCount(recap.venueCount, 'venue'),
-        ...listRecapHighlights(recap).map(
+        ...listRecapHighlights(recap, topMateHandle).map(
           ({ label, name }) => `${label}: ${name}`,
         ),
       ].join(', ');

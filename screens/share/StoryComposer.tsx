@@ -1,5 +1,7 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useListTopMatesQuery } from '../../api/generated';
 import { StoryCapture } from '../../components/share/StoryCapture';
 import { formatCount } from '../../formatters/counts';
 import type { Story } from '../../model/share/story';
@@ -40,7 +42,15 @@ export function StoryComposer({
   const [includesReview, setIncludesReview] = useState(
     show?.visibility !== 'private',
   );
-  const extras = { quote: includesReview ? reviewQuote : undefined };
+  // The image does not wait for the server: it is captured again when the mate arrives.
+  const { data: topMates } = useListTopMatesQuery(
+    story.kind === 'recap' ? { year: story.recap.year } : skipToken,
+    { refetchOnMountOrArgChange: true },
+  );
+  const extras = {
+    quote: includesReview ? reviewQuote : undefined,
+    topMateHandle: topMates?.items[0]?.user.handle,
+  };
   const { captureKey, isCapturing, result, saveResult, retryCapture } =
     useStoryCapture(extras);
   const image = result?.status === 'captured' ? result : undefined;
@@ -68,7 +78,10 @@ export function StoryComposer({
             action={{ label: 'Retry', onPress: retryCapture }}
           />
         )}
-        <StoryPreview uri={image?.uri} description={describeStory(story)} />
+        <StoryPreview
+          uri={image?.uri}
+          description={describeStory(story, extras.topMateHandle)}
+        />
         {reviewQuote !== undefined && (
           <SwitchRow
             title="Include my review"
