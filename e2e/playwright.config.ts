@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from '../dev/chromium';
 
 export default defineConfig({
-  testDir: 'flows',
+  testMatch: 'e2e/{flows,sync}/*.spec.ts',
   outputDir: '../test-results/flows',
   globalSetup: './support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),

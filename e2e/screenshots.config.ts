@@ -4,7 +4,7 @@ import { screenshotVariant } from './support/screenshotVariant';
 import type { PhoneFixtureOptions } from './support/test';
 
 export default defineConfig<PhoneFixtureOptions>(flowsConfig, {
-  testDir: 'screenshots',
+  testMatch: 'e2e/screenshots/*.spec.ts',
   outputDir: '../test-results/screenshots',
   timeout: 180_000,
   // The files share the sample account, which has one valid sign-in code at a time.
