@@ -8,6 +8,7 @@ import { Touchable } from '../../primitives/Touchable';
 import { useDisclosure } from '../../primitives/useDisclosure';
 import { MIN_TARGET_SIZE } from '../../theme/tokens';
 import { AvatarButton } from './AvatarButton';
+import { FollowCounts } from './FollowCounts';
 
 interface ProfileIdentityProps {
   user: Account;
@@ -35,6 +36,7 @@ export function ProfileIdentity({
               : `Going to shows since ${firstYear}`}
           </Text>
         </HandleButton>
+        <FollowCounts userId={user.id} />
       </Fill>
       <HandleSheet {...handleSheet} />
     </Row>

@@ -7,8 +7,10 @@ import {
   queryRows,
   runInTransaction,
 } from '../../db/database.ts';
+import { imports } from '../../db/schema/imports.ts';
 import { invites } from '../../db/schema/social.ts';
 import { emailCodes, users } from '../../db/schema/users.ts';
+import { deleteUpload } from '../imports/upload.ts';
 import { getUserMediaDirectory } from '../media/storage.ts';
 
 /** Removes everything of the user's, and leaves an anonymous `deleted` row under the same id. */
@@ -16,14 +18,24 @@ export async function deleteAccount(
   context: AppContext,
   userId: string,
 ): Promise<void> {
-  await runInTransaction(context.pool, db => deleteAccountRows(db, userId));
+  const { db, pool, config } = context;
+  const ownImports = await db
+    .select({ id: imports.id })
+    .from(imports)
+    .where(eq(imports.userId, userId));
+  await runInTransaction(pool, transaction =>
+    deleteAccountRows(transaction, userId),
+  );
   try {
-    await deleteAccountFiles(context.config, userId);
+    await deleteAccountFiles(config, userId);
+    for (const { id } of ownImports) {
+      await deleteUpload(config, id);
+    }
   } catch (err) {
-    // The account is gone and nothing serves the files; purgeDeletedAccountsJob retries.
+    // The account is gone and nothing serves the files; the hourly jobs remove them later.
     context.logger.error(
       { err },
-      'media directory of a deleted account was not removed',
+      'files of a deleted account were not removed',
     );
   }
 }

@@ -1,0 +1,69 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useGetProfileQuery } from '../../api/generated';
+import { formatNumber } from '../../formatters/counts';
+import { WrappingRow } from '../../primitives/layout';
+import { Text } from '../../primitives/Text';
+import { Touchable } from '../../primitives/Touchable';
+import { useOfflineCopy } from '../../store/useOfflineCopy';
+import { spacing } from '../../theme/tokens';
+
+const HIT_SLOP = { top: 4, bottom: 16 };
+
+export function FollowCounts({ userId }: { userId: string }): ReactElement {
+  const { currentData, refetch } = useGetProfileQuery({ userId });
+  const profile = useOfflineCopy('ownProfile', currentData);
+  // Other people change the follower count, and a tab stays mounted.
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
+  return (
+    <Counts>
+      <CountButton
+        list="following"
+        noun="following"
+        count={profile?.followingCount}
+      />
+      <CountButton
+        list="followers"
+        noun={profile?.followerCount === 1 ? 'follower' : 'followers'}
+        count={profile?.followerCount}
+      />
+    </Counts>
+  );
+}
+
+interface CountButtonProps {
+  list: 'following' | 'followers';
+  noun: string;
+  /** Undefined until the server has answered once. */
+  count: number | undefined;
+}
+
+function CountButton({ list, noun, count }: CountButtonProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Target
+      hitSlop={HIT_SLOP}
+      onPress={() => navigation.navigate('FollowList', { list })}
+    >
+      <Text variant="detail" color="textSecondary">
+        <Text variant="detailBold">
+          {count === undefined ? '–' : formatNumber(count)}
+        </Text>{' '}
+        {noun}
+      </Text>
+    </Target>
+  );
+}
+
+const Counts = styled(WrappingRow)`
+  column-gap: ${spacing.md}px;
+`;
+
+const Target = styled(Touchable)`
+  padding: 2px 0px;
+`;
