@@ -40,7 +40,7 @@ function getDiaryPrefix(userId: string): string {
 function isShowRecord(value: Partial<ShowRecord> | undefined): boolean {
   return (
     typeof value?.base?.id === 'string' &&
-    typeof value.base.date === 'string' &&
+    typeof value.base.dateKey === 'number' &&
     typeof value.base.artistKey === 'string' &&
     Array.isArray(value.mutations)
   );
