@@ -3,18 +3,23 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 import { SetupError } from './SetupError';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference: the headless shell opens a page in half the time.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const MACOS_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
 function findChromium(): string {
-  const searchPaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory =>
-      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchPaths = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ??
     [...searchPaths, ...MACOS_PATHS].find(existsSync);
