@@ -2,9 +2,12 @@ import type { DiaryShow } from './show';
 
 /** True when the artist headlined the show or supported it. */
 export function hasArtist(show: DiaryShow, artistKey: string): boolean {
+  const { supportingArtistKeys } = show;
+  // Most shows have no support, and the length check saves a call for each of them.
   return (
     show.artistKey === artistKey ||
-    show.supportingArtistKeys.includes(artistKey)
+    (supportingArtistKeys.length > 0 &&
+      supportingArtistKeys.includes(artistKey))
   );
 }
 

@@ -30,7 +30,8 @@ export function searchArchive(index: SearchIndex, text: string): SearchResult {
   const words = query.split(' ').sort((a, b) => b.length - a.length);
   const [longestWord = query] = words;
   const hasWords = (names: string): boolean =>
-    names.includes(longestWord) && words.every(word => names.includes(word));
+    names.includes(longestWord) &&
+    (words.length === 1 || words.every(word => names.includes(word)));
 
   if (index.shows.some(({ names }) => hasWords(names))) {
     return {
