@@ -24,6 +24,8 @@ export interface Files {
   deleteStoredFile(name: string): Promise<void>;
   /** Resolves the URI of the cached copy, and downloads the file first if it is not cached. */
   getCachedFileUri(file: RemoteFile): Promise<string>;
+  /** Does nothing when no cached file has that name. */
+  deleteCachedFile(cacheName: string): Promise<void>;
   clearCache(): Promise<void>;
   /** Builds a multipart body with the file in the field "file". */
   createUploadBody(file: LocalFile): Promise<FormData>;

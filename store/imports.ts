@@ -109,12 +109,17 @@ export function shareExport(signal: AbortSignal): AppThunk {
       headers: { Authorization: getAuthorization(token) },
       cacheName,
     });
-    if (!signal.aborted) {
-      await platform.shareSheet.shareFile({
-        uri,
-        name: `houselights-${formatCalendarDate(new Date(getCurrentTime()))}.zip`,
-        mimeType: 'application/zip',
-      });
+    try {
+      if (!signal.aborted) {
+        await platform.shareSheet.shareFile({
+          uri,
+          name: `houselights-${formatCalendarDate(new Date(getCurrentTime()))}.zip`,
+          mimeType: 'application/zip',
+        });
+      }
+    } finally {
+      // The share sheet has made its own copy.
+      await platform.files.deleteCachedFile(cacheName);
     }
   };
 }

@@ -49,6 +49,7 @@ export const files: Files = {
     const cachedUri = await cache.getUri(cacheName);
     return cachedUri ?? cache.write(cacheName, await fetchBlob(url, headers));
   },
+  deleteCachedFile: cache.remove,
   clearCache: cache.removeAll,
   async createUploadBody({ uri, name, mimeType }) {
     const body = new FormData();

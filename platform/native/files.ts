@@ -76,6 +76,10 @@ export const files: Files = {
     return pendingUri;
   },
 
+  deleteCachedFile(cacheName) {
+    return deleteIfExists(getFilePath(CACHE_DIRECTORY, cacheName));
+  },
+
   clearCache() {
     return deleteIfExists(CACHE_DIRECTORY);
   },

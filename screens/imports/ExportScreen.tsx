@@ -43,7 +43,7 @@ export function ExportScreen(): ReactElement {
         <EmptyState
           illustration={shows.length > 0 && <TicketFan shows={shows} />}
           icon={shows.length > 0 ? undefined : 'folder-zip-outline'}
-          title="Your archive is yours"
+          title="Your diary is yours"
           message="Take it all in one zip. Import it into any Houselights account and every ticket comes back with the same look."
         />
         <Panel $gap="lg">
@@ -70,11 +70,9 @@ export function ExportScreen(): ReactElement {
         ) : null}
         <Button
           variant="filled"
-          icon="tray-arrow-down"
+          icon="tray-arrow-up"
           label={
-            exportAction.isRunning
-              ? 'Packing your archive…'
-              : 'Export everything'
+            exportAction.isRunning ? 'Packing your diary…' : 'Export everything'
           }
           isDisabled={!isOnline}
           isLoading={exportAction.isRunning}

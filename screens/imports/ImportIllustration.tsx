@@ -23,7 +23,7 @@ const TABLE_ROWS = [
   ['DATE', 'ARTIST'],
   ['6/27/03', 'Björk'],
   ['5/4/05', SHOW.artistName],
-  ['8/2/08', 'Radiohead'],
+  ['8/2/08', 'Pixies'],
   ['2011', 'Robyn'],
 ];
 

@@ -26,6 +26,10 @@ export class FakeFiles implements Files {
     return `file:///cached/${cacheName}`;
   }
 
+  async deleteCachedFile(cacheName: string): Promise<void> {
+    this.cachedFiles.delete(cacheName);
+  }
+
   async clearCache(): Promise<void> {
     this.cachedFiles.clear();
   }

@@ -60,7 +60,7 @@ export function ColumnsRow({
         }
         message={
           editedColumn
-            ? editedColumn.sample || undefined
+            ? describeSample(editedColumn)
             : 'Tap a column to change what it becomes.'
         }
         onClose={editedColumn ? () => setEditedColumn(null) : sheet.onClose}
@@ -144,6 +144,10 @@ function FieldList({
       )}
     />
   );
+}
+
+function describeSample({ sample }: ImportColumn): string {
+  return sample ? `It starts with “${sample}”.` : 'It’s empty.';
 }
 
 function formatField(field: ImportColumnField | null): string {

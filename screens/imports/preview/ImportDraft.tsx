@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type {
   Import,
@@ -40,6 +41,7 @@ export function ImportDraft({
   onConfirm,
 }: ImportDraftProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [options, setOptions] = useState<ImportOptions>({});
   const [chosenVisibility, setChosenVisibility] = useState<ShowVisibility>();
   // data keeps the previous preview on screen while changed options load.
@@ -71,6 +73,42 @@ export function ImportDraft({
   const failure = error ?? confirm.error;
   const changeOptions = (changes: ImportOptions): void =>
     setOptions({ ...options, ...changes });
+
+  function renderAction(): ReactElement {
+    if (error) {
+      return (
+        <Button
+          icon="refresh"
+          label="Retry"
+          isLoading={isFetching}
+          onPress={() => refetch()}
+        />
+      );
+    }
+    if (shows.length === 0 && !needsDateOrder) {
+      return (
+        <Button
+          label="Import something else"
+          isLoading={isFetching}
+          onPress={() => navigation.goBack()}
+        />
+      );
+    }
+    return (
+      <Button
+        variant="filled"
+        icon="printer-outline"
+        label={
+          needsDateOrder
+            ? 'Choose the date first'
+            : `Import ${formatCount(shows.length, 'show')}`
+        }
+        isDisabled={needsDateOrder}
+        isLoading={isFetching || confirm.isRunning}
+        onPress={() => confirm.run()}
+      />
+    );
+  }
 
   return (
     <>
@@ -121,7 +159,7 @@ export function ImportDraft({
             onChange={order => changeOptions({ dateOrder: order })}
           />
         )}
-        {rating && (
+        {rating && shows.length > 0 && (
           <RatingSection
             rating={{ ...rating, scale: options.ratingScale ?? rating.scale }}
             onChange={ratingScale => changeOptions({ ratingScale })}
@@ -133,27 +171,7 @@ export function ImportDraft({
       </ScrollContent>
       <Footer>
         {failure ? <ErrorMessage message={formatImportError(failure)} /> : null}
-        {error ? (
-          <Button
-            icon="refresh"
-            label="Retry"
-            isLoading={isFetching}
-            onPress={() => refetch()}
-          />
-        ) : (
-          <Button
-            variant="filled"
-            icon="printer-outline"
-            label={
-              needsDateOrder
-                ? 'Choose the date first'
-                : `Import ${formatCount(shows.length, 'show')}`
-            }
-            isDisabled={needsDateOrder || shows.length === 0}
-            isLoading={isFetching || confirm.isRunning}
-            onPress={() => confirm.run()}
-          />
-        )}
+        {renderAction()}
       </Footer>
       {discardSheet}
     </>

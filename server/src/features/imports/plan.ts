@@ -102,11 +102,19 @@ function createPlannedShow(
     festivalSetId: restored?.festivalSetId ?? null,
     importFingerprint,
     kind: restored?.kind ?? 'repeat',
-    // Random through importId, and the same in the preview as in the archive.
-    designSeed:
-      restored?.designSeed ??
-      parseInt(hash('sha256', importId + importFingerprint).slice(0, 8), 16),
+    designSeed: restored?.designSeed ?? createDesignSeed(importId, draft),
   };
+}
+
+/** Random through importId, yet the same in every preview of the row and in the archive. */
+function createDesignSeed(
+  importId: string,
+  { lineNumber, setlistId }: DraftShow,
+): number {
+  return parseInt(
+    hash('sha256', `${importId} ${lineNumber ?? setlistId}`).slice(0, 8),
+    16,
+  );
 }
 
 /** These two fields never change, and a restore keeps them. */
