@@ -63,7 +63,9 @@ export async function scanImage(
 ) {
   await pressButton(phone.page, 'Scan');
   await phone.chooseFile(
-    phone.page.getByRole('button', { name: 'Choose from library' }),
+    phone.page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Choose from library' }),
     image,
   );
 }

@@ -33,19 +33,23 @@ export const ENGLISH_WEEKDAY_PATTERN = WEEKDAY_NAMES.map(([name]) => name).join(
   '|',
 );
 
-function findNameIndex(table: string[][], name: string): number {
-  const key = normalizeName(name);
-  return table.findIndex(names =>
-    names.some(entry => normalizeName(entry) === key),
+function indexNames(table: string[][]): Map<string, number> {
+  return new Map(
+    table.flatMap((names, index) =>
+      names.map(name => [normalizeName(name), index] as const),
+    ),
   );
 }
 
-/** Returns a number from 1 to 12. */
+const MONTH_INDEXES = indexNames(MONTH_NAMES);
+const WEEKDAY_INDEXES = indexNames(WEEKDAY_NAMES);
+
+/** Returns a number from 1 to 12, for a name that MONTH_PATTERN matches. */
 export function parseMonthName(name: string): number {
-  return findNameIndex(MONTH_NAMES, name) + 1;
+  return (MONTH_INDEXES.get(normalizeName(name)) ?? 0) + 1;
 }
 
-/** Returns a number from 0 (Sunday) to 6. */
+/** Returns a number from 0 (Sunday) to 6, for a name that WEEKDAY_PATTERN matches. */
 export function parseWeekdayName(name: string): number {
-  return findNameIndex(WEEKDAY_NAMES, name);
+  return WEEKDAY_INDEXES.get(normalizeName(name)) ?? 0;
 }

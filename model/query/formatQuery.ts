@@ -1,28 +1,36 @@
-import dayjs from 'dayjs';
+import { formatCalendarDate, formatShowDate } from '../../formatters/dates';
+import { joinParts } from '../../formatters/names';
+import type { ShowEvent } from '../show';
 import type { DateFilter, ShowQuery } from './types';
 
-/** Returns "14 Sep 2022", "Sep 2022", "2022" or "". */
-export function formatDateFilter({ date, year, month }: DateFilter): string {
+/** Returns filter in the form in which a show stores its date, or null when it is empty. */
+export function getShowDate({
+  date,
+  year,
+  month,
+}: DateFilter): Pick<ShowEvent, 'date' | 'datePrecision'> | null {
   if (date) {
-    return dayjs(date).format('D MMM YYYY');
+    return { date, datePrecision: 'day' };
   }
-  if (!year) {
-    return '';
-  }
-  return month
-    ? dayjs(new Date(year, month - 1)).format('MMM YYYY')
-    : String(year);
+  return year
+    ? {
+        date: formatCalendarDate(new Date(year, (month ?? 1) - 1)),
+        datePrecision: month ? 'month' : 'year',
+      }
+    : null;
+}
+
+export function formatDateFilter(filter: DateFilter): string {
+  const showDate = getShowDate(filter);
+  return showDate ? formatShowDate(showDate.date, showDate.datePrecision) : '';
 }
 
 /** Writes query as a line that parseShowQueries reads back. */
 export function formatQuery(query: ShowQuery): string {
   const { artistName, venueName, cityName } = query;
-  const names = [
-    artistName,
-    venueName && `at ${venueName}`,
-    cityName && `in ${cityName}`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return [names, formatDateFilter(query)].filter(Boolean).join(', ');
+  const names = joinParts(
+    [artistName, venueName && `at ${venueName}`, cityName && `in ${cityName}`],
+    ' ',
+  );
+  return joinParts([names, formatDateFilter(query)], ', ');
 }

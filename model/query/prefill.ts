@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { SetlistCandidate } from '../../api/generated';
 import { normalizeName } from '../names';
 import type { ShowEvent } from '../show';
+import { getShowDate } from './formatQuery';
 import type { ShowQuery } from './types';
 import { isConnector } from './vocabulary';
 
@@ -49,26 +50,9 @@ export function spellQuery(
 }
 
 /** Returns what query says about a show, for manual entry. */
-export function getQueryEvent({
-  artistName = '',
-  venueName = '',
-  cityName = '',
-  date,
-  year,
-  month,
-}: ShowQuery): Partial<ShowEvent> {
-  const names = { artistName, venueName, city: cityName };
-  if (date) {
-    return { ...names, date, datePrecision: 'day' };
-  }
-  if (year) {
-    return {
-      ...names,
-      date: dayjs(new Date(year, (month ?? 1) - 1)).format('YYYY-MM-DD'),
-      datePrecision: month ? 'month' : 'year',
-    };
-  }
-  return names;
+export function getQueryEvent(query: ShowQuery): Partial<ShowEvent> {
+  const { artistName = '', venueName = '', cityName = '' } = query;
+  return { artistName, venueName, city: cityName, ...getShowDate(query) };
 }
 
 /** Returns the query that looks for a show that is already logged. */

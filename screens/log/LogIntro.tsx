@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { FirstShowTicket } from '../../components/ticket/illustrations';
+import { Ticket } from '../../components/ticket/Ticket';
+import type { TicketContent } from '../../model/ticket/lettering';
 import { SectionHeader } from '../../primitives/headers';
 import { Icon, type IconName } from '../../primitives/Icon';
 import { Column, Fill, Row } from '../../primitives/layout';
@@ -27,6 +28,16 @@ const EXAMPLES: { icon: IconName; line: string; note: string }[] = [
   },
 ];
 
+const STUB_DESIGN_SEED = 9958;
+const STUB_CONTENT: TicketContent = {
+  title: 'That one night',
+  venue: 'Back of a drawer',
+  city: 'Row Z',
+  date: 'Way back',
+  stars: 4,
+  caption: 'Admit one',
+};
+
 /** The Log tab before a search. */
 export function LogIntro({ onScan }: { onScan: () => void }): ReactElement {
   return (
@@ -48,7 +59,14 @@ export function LogIntro({ onScan }: { onScan: () => void }): ReactElement {
         aria-label="Got a box of stubs? Scan them one after another"
         onPress={onScan}
       >
-        <FirstShowTicket width={84} />
+        <Tilted>
+          <Ticket
+            designSeed={STUB_DESIGN_SEED}
+            content={STUB_CONTENT}
+            width={84}
+            hasShadow
+          />
+        </Tilted>
         <Fill $gap="xs">
           <Text variant="heading">Got a box of stubs?</Text>
           <Text variant="detail" color="textSecondary">
@@ -66,6 +84,10 @@ export function LogIntro({ onScan }: { onScan: () => void }): ReactElement {
 
 const Container = styled(Column)`
   margin-top: ${spacing.md}px;
+`;
+
+const Tilted = styled.View`
+  transform: rotate(-4deg);
 `;
 
 const ScanCard = styled(Touchable)`

@@ -35,11 +35,17 @@ export function LogShowScreen(props: TabScreenProps<'Log'>): ReactElement {
     onFinish: () => changeText(''),
   });
 
+  /** Typing dismisses a scan's progress or problem. A scan's lines stay until the field is cleared. */
   function changeText(text: string): void {
     search.changeText(text);
     if (text === '' || scan.state.status !== 'read') {
       scan.resetScan();
     }
+  }
+
+  function submitText(): void {
+    changeText(search.text);
+    search.submitText();
   }
 
   /** A typed search with other results stays, because the next show is often among them. */
@@ -138,7 +144,10 @@ export function LogShowScreen(props: TabScreenProps<'Log'>): ReactElement {
         contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode="on-drag"
       >
-        <ShowSearchField ref={field} search={{ ...search, changeText }} />
+        <ShowSearchField
+          ref={field}
+          search={{ ...search, changeText, submitText }}
+        />
         <WrappingRow $gap="sm">
           <Action>
             <Button
