@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps } from 'react-native';
 import { isUpcoming } from '../../model/show';
-import { Touchable, type TouchableProps } from '../../primitives/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { selectShowById } from '../../store/shows/selectors';
 import { usePhotoUri } from '../../store/usePhotoUri';
 import { describeTicket, TicketCard } from '../ticket/TicketCard';
 import { useSlotWidth } from './slotLayout';
 
-interface FavoriteTicketProps extends TouchableProps {
+interface FavoriteTicketProps extends PressableProps {
   showId: string;
   /** Spoken before the ticket's sentence, such as "Favorite 2". */
   labelPrefix: string;
@@ -16,7 +16,7 @@ interface FavoriteTicketProps extends TouchableProps {
 export function FavoriteTicket({
   showId,
   labelPrefix,
-  ...touchableProps
+  ...pressableProps
 }: FavoriteTicketProps): ReactElement | null {
   const width = useSlotWidth();
   const show = useAppSelector(state => selectShowById(state, showId));
@@ -26,9 +26,11 @@ export function FavoriteTicket({
   }
   const isShowUpcoming = isUpcoming(show, new Date());
   return (
-    <Touchable
+    <Pressable
+      role="button"
+      style={({ pressed }) => pressed && styles.pressed}
       aria-label={`${labelPrefix}: ${describeTicket(show, isShowUpcoming)}`}
-      {...touchableProps}
+      {...pressableProps}
     >
       <TicketCard
         show={show}
@@ -36,6 +38,9 @@ export function FavoriteTicket({
         photoUri={photo.uri}
         isUpcoming={isShowUpcoming}
       />
-    </Touchable>
+    </Pressable>
   );
 }
+
+// It shrinks instead of dimming, because a press can become a drag.
+const styles = StyleSheet.create({ pressed: { transform: [{ scale: 0.96 }] } });

@@ -86,7 +86,7 @@ export function MovableSlot({
       zIndex: isLifted ? 1 : 0,
       transform: [
         { translateX: x ?? withTiming(restingX, TIMING) },
-        { translateY: withTiming(isLifted ? -10 : 0, TIMING) },
+        { translateY: withTiming(isLifted ? -4 : 0, TIMING) },
         { scale: withTiming(isLifted ? 1.1 : 1, TIMING) },
       ],
     };

@@ -32,7 +32,7 @@ export function HandleSheet(sheetProps: HandleSheetProps): ReactElement {
     <Sheet
       {...sheetProps}
       title="Choose your handle"
-      message="Friends find you by it. You can change it any time."
+      message="It’s how friends find you."
     >
       <HandleForm onSaved={sheetProps.onClose} />
     </Sheet>

@@ -7,9 +7,7 @@ import { WrappingRow } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
 import { useOfflineCopy } from '../../store/useOfflineCopy';
-import { spacing } from '../../theme/tokens';
-
-const HIT_SLOP = { top: 4, bottom: 16 };
+import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 
 export function FollowCounts({ userId }: { userId: string }): ReactElement {
   const { currentData, refetch } = useGetProfileQuery({ userId });
@@ -46,10 +44,7 @@ interface CountButtonProps {
 function CountButton({ list, noun, count }: CountButtonProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Target
-      hitSlop={HIT_SLOP}
-      onPress={() => navigation.navigate('FollowList', { list })}
-    >
+    <Target onPress={() => navigation.navigate('FollowList', { list })}>
       <Text variant="detail" color="textSecondary">
         <Text variant="detailBold">
           {count === undefined ? '–' : formatNumber(count)}
@@ -65,5 +60,6 @@ const Counts = styled(WrappingRow)`
 `;
 
 const Target = styled(Touchable)`
-  padding: 2px 0px;
+  min-height: ${MIN_TARGET_SIZE}px;
+  padding-top: ${spacing.xs}px;
 `;

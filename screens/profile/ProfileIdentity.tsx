@@ -6,7 +6,7 @@ import { Fill, Row } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
 import { useDisclosure } from '../../primitives/useDisclosure';
-import { MIN_TARGET_SIZE } from '../../theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { AvatarButton } from './AvatarButton';
 import { FollowCounts } from './FollowCounts';
 
@@ -22,7 +22,7 @@ export function ProfileIdentity({
 }: ProfileIdentityProps): ReactElement {
   const handleSheet = useDisclosure();
   return (
-    <Row $gap="lg">
+    <Container $gap="lg">
       <AvatarButton user={user} />
       <Fill>
         <HandleButton
@@ -39,9 +39,14 @@ export function ProfileIdentity({
         <FollowCounts userId={user.id} />
       </Fill>
       <HandleSheet {...handleSheet} />
-    </Row>
+    </Container>
   );
 }
+
+const Container = styled(Row)`
+  align-items: flex-start;
+  margin-bottom: -${spacing.md}px;
+`;
 
 const HandleButton = styled(Touchable)`
   min-height: ${MIN_TARGET_SIZE}px;

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance, TextInputInstance } from 'react-native';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { formatCount } from '../../formatters/counts';
 import { formatError } from '../../formatters/errors';
@@ -27,15 +28,24 @@ export function DeleteAccountScreen({
   const showToast = useToast();
   const showCount = useAppSelector(state => selectShows(state).length);
   const [phrase, setPhrase] = useState('');
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   const deletion = useAsyncAction(async () => {
     await dispatch(deleteAccount());
     showToast('Your account has been deleted.');
   });
 
+  // The keyboard shrinks the scrolling content, and the field is at its end.
+  function revealField(): void {
+    if (inputRef.current?.isFocused()) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <Screen>
       <StackHeader title="Delete account" />
-      <ScrollContent>
+      <ScrollContent ref={scrollRef} onLayout={revealField}>
         <OfflineBanner message="Deleting your account needs a connection." />
         <Column $gap="md">
           <Text variant="title" role="heading">
@@ -74,6 +84,7 @@ export function DeleteAccountScreen({
           </Panel>
         )}
         <TextField
+          ref={inputRef}
           label={`Type “${CONFIRMATION_PHRASE}”`}
           autoCapitalize="none"
           autoCorrect={false}

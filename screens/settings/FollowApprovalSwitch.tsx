@@ -17,7 +17,7 @@ export function FollowApprovalSwitch(): ReactElement {
   );
   const explanation = isOn
     ? 'Turning this off lets in everyone who’s waiting'
-    : 'Now anyone can follow you and see your shared shows';
+    : 'Anyone can follow you right now';
   return (
     <Column $gap="sm">
       <SwitchRow

@@ -43,7 +43,7 @@ export function NotificationSwitch(): ReactElement {
       <SwitchRow
         icon="bell-outline"
         title="Notifications"
-        subtitle="Shared shows, suggestions and new followers"
+        subtitle="Shared shows, tags and followers"
         isOn={areNotificationsEnabled && permission !== 'undetermined'}
         onChange={changeSetting}
       />
