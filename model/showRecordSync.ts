@@ -125,9 +125,12 @@ export function acknowledgeUpdate(
   record: ShowRecord,
   update: UpdateMutation,
   { outcome, baseAtSend }: { outcome: Show; baseAtSend: DiaryShow },
-): ShowRecord {
+): ShowRecord | null {
   const { base } = record;
   const remaining = record.mutations.filter(mutation => mutation !== update);
+  if (record.isDeletedElsewhere) {
+    return receiveDeletion({ base, mutations: remaining });
+  }
   if (!hasEdit(base, update)) {
     return { ...record, mutations: remaining };
   }

@@ -6,6 +6,7 @@ import { compareNewestFirst, toDiaryShow, type Show } from '../../model/show';
 import { discardUnsyncedChanges } from '../../store/shows/resolutions';
 import {
   selectFavoriteIds,
+  selectShowById,
   selectSyncProblem,
   selectUnsyncedCount,
 } from '../../store/shows/selectors';
@@ -74,6 +75,7 @@ async function settlePhones(phones: SimulatedPhone[]) {
   for (const phone of phones) {
     phone.chooseFault = () => null;
     phone.cancelKill();
+    await recoverPhone(phone);
     // This also waits for a background sync, and reveals a revoked token.
     await phone.sync();
     await recoverPhone(phone);
@@ -109,9 +111,18 @@ async function findDivergence(
   const { favorites } = await account.api.request<ShowPull>('GET', '/shows');
   return phones.flatMap((phone, phoneIndex) => {
     const state = phone.store.getState();
+    const differingIds = [...phone.shows, ...expectedShows]
+      .map(show => show.id)
+      .filter(
+        id =>
+          !isDeepStrictEqual(
+            selectShowById(state, id),
+            expectedShows.find(show => show.id === id),
+          ),
+      );
     const checks = {
       'has unsynced work': selectUnsyncedCount(state) === 0,
-      "has shows that differ from the server's": isDeepStrictEqual(
+      [`differs from the server in shows [${differingIds}]`]: isDeepStrictEqual(
         phone.shows,
         expectedShows,
       ),

@@ -217,6 +217,24 @@ it('keeps unsynced work on a show that was deleted elsewhere', async () => {
   });
 });
 
+it('removes a show that is deleted elsewhere just after a retried edit', async () => {
+  const fixture = await createSyncFixture([show]);
+  const { store, server } = fixture;
+  const isPatch = request => request.method === 'PATCH';
+  injectFault(fixture, isPatch, () => null);
+  await store.dispatch(updateShow({ id, changes: { stars: 4 } }));
+  await store.dispatch(syncNow());
+  injectFault(fixture, isPatch, request => {
+    const response = server.handleRequest(request);
+    server.deleteShow(id);
+    return response;
+  });
+
+  await store.dispatch(syncNow());
+
+  expect(selectShows(store.getState())).toEqual([]);
+});
+
 it('sends favorites after the show that they name', async () => {
   const { store, getWrites } = await createSyncFixture();
   const newId = await store.dispatch(createShow(buildNewShow()));
