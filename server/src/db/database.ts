@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { DrizzleQueryError, type SQL } from 'drizzle-orm';
+import { DrizzleQueryError, type SQL, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -91,6 +91,14 @@ export async function queryRow<Row extends object>(
     throw new Error('Expected the statement to return a row, received none');
   }
   return row;
+}
+
+/**
+ * The right side of `column = …`, for any number of ids. One id is passed as a
+ * scalar, because PostgreSQL plans a statement anew for each short array.
+ */
+export function anyOf(ids: string[]): SQL {
+  return ids.length === 1 ? sql`${ids[0]}` : sql`any(${sql.param(ids)})`;
 }
 
 export function isUniqueViolation(error: unknown): boolean {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { type Database, queryRows } from '../../db/database.ts';
+import { anyOf, type Database, queryRows } from '../../db/database.ts';
 import { isConnected, isPublished } from '../access/rules.ts';
 import { selectMatchingShows } from './matching.ts';
 
@@ -12,14 +12,13 @@ export async function notifySharedShows(
   userId: string,
   showIds: string[],
 ): Promise<void> {
-  const ids = sql.param(showIds);
   // Two friends who log at the same instant cannot see each other's uncommitted
   // row. The second one waits here until the first has committed, and then does.
   await queryRows(
     db,
     sql`select pg_advisory_xact_lock(hashtext('shared_show'), lock_index) from (
           select distinct abs(date - date '2000-01-01') % ${DATE_LOCK_COUNT} as lock_index
-          from shows where id = any(${ids}) order by lock_index) locks`,
+          from shows where id = ${anyOf(showIds)} order by lock_index) locks`,
   );
   await queryRows(
     db,
@@ -32,7 +31,7 @@ export async function notifySharedShows(
           (own.user_id, other.user_id, own.id, other.id),
           (other.user_id, own.user_id, other.id, own.id)
         ) side (user_id, actor_id, show_id, actor_show_id)
-        where own.id = any(${ids}) and other.user_id <> ${userId}
+        where own.id = ${anyOf(showIds)} and other.user_id <> ${userId}
           and ${isPublished('own')} and ${isPublished('other')}
           and ${isConnected(userId, sql`other.user_id`)}
         on conflict do nothing`,

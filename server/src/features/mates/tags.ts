@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { type Database, queryRows } from '../../db/database.ts';
+import { anyOf, type Database, queryRows } from '../../db/database.ts';
 import { isConnected, isTagInEffect } from '../access/rules.ts';
 import { selectCounterpartId } from './matching.ts';
 
 /**
- * Makes `mateUserIds` the show's tags. A user who may not be tagged is left
- * out, because the follow can have ended while the phone was offline. An invite
- * that was claimed after `editTime` stays, because the phone could not know of it.
+ * Makes `mateUserIds` the show's tags, and returns the resulting ids. A user
+ * who may not be tagged is left out, because the follow can have ended while
+ * the phone was offline. An invite that was claimed after `editTime` stays,
+ * because the phone could not know of it.
  */
 export async function replaceTags(
   db: Database,
@@ -16,7 +17,7 @@ export async function replaceTags(
     editTime,
   }: { userId: string; showId: string; editTime: number },
   mateUserIds: string[],
-): Promise<void> {
+): Promise<string[]> {
   const ids = sql.param(mateUserIds);
   await queryRows(
     db,
@@ -30,6 +31,11 @@ export async function replaceTags(
         where mate.id = any(${ids}) and ${isConnected(userId, sql`mate.id`)}
         on conflict (show_id, mate_user_id) do update set is_removed = false`,
   );
+  const tags = await queryRows<{ id: string }>(
+    db,
+    sql`select mate_user_id as id from show_mates where show_id = ${showId} and not is_removed`,
+  );
+  return tags.map(({ id }) => id);
 }
 
 /** Sends the suggestions of those `showIds` that are published, once, to mates who lack the show. */
@@ -42,7 +48,7 @@ export async function notifyTaggedUsers(
     sql`insert into notifications (type, user_id, actor_id, ref_id, show_id, group_id)
         select 'suggestion', tag.mate_user_id, shows.user_id, shows.id, shows.id, shows.festival_edition_id
         from show_mates tag join shows on shows.id = tag.show_id
-        where tag.show_id = any(${sql.param(showIds)}) and tag.state = 'suggested'
+        where tag.show_id = ${anyOf(showIds)} and tag.state = 'suggested'
           and ${isTagInEffect('tag', 'shows')}
           and ${selectCounterpartId('shows', sql`tag.mate_user_id`)} is null
         on conflict do nothing`,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { type Database, queryRows } from '../../db/database.ts';
+import { anyOf, type Database, queryRows } from '../../db/database.ts';
 import { incrementRevision } from './revision.ts';
 
 /**
@@ -15,7 +15,7 @@ export async function deleteShows(
   const tombstones = await queryRows<{ id: string }>(
     db,
     sql`with deleted as (
-          delete from shows where id = any(${sql.param(showIds)}) and user_id = ${userId} returning id
+          delete from shows where id = ${anyOf(showIds)} and user_id = ${userId} returning id
         ), freed_slots as (
           update users set favorites_revision = ${revision}
           where id = ${userId} and exists (select from favorites where show_id in (select id from deleted))

@@ -176,3 +176,14 @@ it("does not let a user edit or delete another's show", async () => {
 
   expect((await user.api.get(`/shows/${show.id}`)).body).toEqual(show);
 });
+
+it('publishes a private show when it is opened to followers', async () => {
+  const { id, publishedAt } = await createShow(user, { visibility: 'private' });
+
+  const response = await patchShow(user, id, { visibility: 'followers' });
+
+  expect([publishedAt, response.body.publishedAt]).toEqual([
+    null,
+    expect.any(String),
+  ]);
+});

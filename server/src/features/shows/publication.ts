@@ -1,7 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { type Database, queryRows } from '../../db/database.ts';
 import { notifySharedShows } from '../mates/sharedShows.ts';
 import { notifyTaggedUsers } from '../mates/tags.ts';
+
+/** Until its festival day has ended, a set's ticket says where its owner is or will be. */
+export function isHeldBack(festivalSetId: SQL): SQL {
+  return sql`exists (select from festival_sets where id = ${festivalSetId} and day_ends_at > now())`;
+}
 
 /**
  * Publishes those of the user's `showIds` that are due: not private, and not a
@@ -21,13 +26,13 @@ export async function publishShows(
         update shows set published_at = now(), revision = (select revision from owner)
         where id = any(${sql.param(showIds)}) and user_id = (select id from owner)
           and visibility = 'followers' and published_at is null
-          and not exists (select from festival_sets where id = festival_set_id and day_ends_at > now())`,
+          and not ${isHeldBack(sql`festival_set_id`)}`,
   );
   await announceShows(db, userId, showIds);
 }
 
 /**
- * Detects shared shows and releases waiting tags. For a bulk writer that has
+ * Detects shared shows and releases waiting tags. For a writer that has
  * set `published_at` itself. Call it last: it holds locks until the commit.
  */
 export async function announceShows(

@@ -1,19 +1,14 @@
 import type { Database } from '../../db/database.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { addUnlistedSet } from '../festivals/unlistedSet.ts';
+import { notifySharedShows } from '../mates/sharedShows.ts';
 import { notifyTaggedUsers, replaceTags } from '../mates/tags.ts';
 import { assertOwnsPhoto } from '../media/queries.ts';
 import { deleteShows } from './deletion.ts';
 import { resolveEvent } from './events.ts';
 import { hasEventChanged, mergeChanges } from './merge.ts';
-import { publishShows } from './publication.ts';
-import {
-  findOwnShow,
-  getShowIdStatus,
-  getVisibleShow,
-  insertShow,
-  updateShow,
-} from './queries.ts';
+import { announceShows } from './publication.ts';
+import { findOwnShow, getShowIdStatus } from './queries.ts';
 import { incrementRevision } from './revision.ts';
 import {
   MAX_SHOW_COUNT,
@@ -21,6 +16,7 @@ import {
   type Show,
   type ShowChanges,
 } from './schemas.ts';
+import { insertShow, updateShow } from './writes.ts';
 
 interface ShowWrite {
   userId: string;
@@ -82,14 +78,15 @@ export async function createShow(
   if (show.photoKey) {
     await assertOwnsPhoto(db, userId, show.photoKey);
   }
-  await insertShow(db, show);
+  const created = await insertShow(db, show);
   if (show.taggedUserIds?.length) {
-    await replaceTags(db, write, show.taggedUserIds);
+    created.taggedUserIds = await replaceTags(db, write, show.taggedUserIds);
+    await notifyTaggedUsers(db, [showId]);
   }
-  if (show.visibility === 'followers') {
-    await publishShows(db, userId, [showId]);
+  if (created.publishedAt) {
+    await notifySharedShows(db, userId, [showId]);
   }
-  return getVisibleShow(db, userId, showId);
+  return created;
 }
 
 export async function editShow(
@@ -113,16 +110,19 @@ export async function editShow(
   if (show.photoKey && show.photoKey !== stored.photoKey) {
     await assertOwnsPhoto(db, userId, show.photoKey);
   }
-  await updateShow(db, { ...show, revision });
+  const updated = await updateShow(db, { ...show, revision });
 
   if (show.taggedUserIds !== stored.taggedUserIds) {
-    await replaceTags(db, write, show.taggedUserIds);
+    updated.taggedUserIds = await replaceTags(db, write, show.taggedUserIds);
     await notifyTaggedUsers(db, [showId]);
   }
-  if (isEventChanged || show.visibility !== stored.visibility) {
-    await publishShows(db, userId, [showId]);
+  const isPublicationChanged =
+    updated.visibility !== stored.visibility ||
+    updated.publishedAt !== stored.publishedAt;
+  if (isEventChanged || isPublicationChanged) {
+    await announceShows(db, userId, [showId]);
   }
-  return getVisibleShow(db, userId, showId);
+  return updated;
 }
 
 /** Succeeds again for a show that is already deleted. */
