@@ -56,8 +56,17 @@ function isArtistName(line: string, match: DateMatch): boolean {
 
 function createDatedQueries(line: string, match: DateMatch): ShowQuery[] {
   const rest = removeDate(line, match);
-  const [, place] = /^at (.+)$/i.exec(rest) ?? [];
-  const names = [...parseNames(rest), ...(place ? splitPlace(place) : [])];
+  // A place and a day are enough to list who played.
+  const place = rest.replace(/^at /i, '');
+  const canBePlace =
+    place !== '' &&
+    match.kind !== 'year' &&
+    match.kind !== 'month' &&
+    !/ at |@/i.test(place);
+  const names = [
+    ...parseNames(rest),
+    ...(canBePlace ? splitPlace(place).slice(0, 1) : []),
+  ];
   const [bestNames = {}, ...otherNames] = names;
   return [
     ...match.filters.map(filter => ({ ...bestNames, ...filter })),

@@ -105,6 +105,16 @@ describe('layouts', () => {
     ]);
   });
 
+  it('offers every night of a tour poster', () => {
+    const { queries } = parseColumn(
+      '^WILCO // JULY 7 CHICAGO // JULY 10 NEW YORK',
+    );
+    expect(queries.slice(0, 2).map(({ date }) => date)).toEqual([
+      '2026-07-10',
+      '2026-07-07',
+    ]);
+  });
+
   it('joins a name that wraps', () => {
     expect(
       parseColumn('^GODSPEED YOU! // ^BLACK EMPEROR // 14 Dec 2019').queries[0]
@@ -188,6 +198,7 @@ describe('privacy', () => {
   it.each([
     'Auftragsnummer: 2233445 // gekauft von: // ^Erika Example // Wilco // Riviera Theatre // 14. Dez 2019',
     '^Wilco // Riviera Theatre // Dec 14, 2019 // Name // ^Erika Example // erika@example.com // Visa ending in 2233',
+    'Wilco // Riviera Theatre // Dec 14, 2019 // Erika Example',
     '^Hi Erika Example, // Wilco // Riviera Theatre // Dec 14, 2019 // Ordered by Erika Example',
     '^Erika Example sent you 2 tickets // Wilco // Riviera Theatre // Dec 14, 2019',
     '^Wilco // Riviera Theatre // Dec 14, 2019 // SEC 104 // Erika Example // 2233 4455 6677',

@@ -29,11 +29,19 @@ export interface DateFormat {
 const WEEKDAY = `(?<weekday>${WEEKDAY_PATTERN})[.,·•\\s-]{1,4}(?:the |den |le )?`;
 const DAY = '(?<day>\\d{1,2})(?:st|nd|rd|th|er)?';
 const MONTH = `(?<monthName>${MONTH_PATTERN})`;
+// French puts the day first, and "Bruno Mars 2018" names no month.
+const LEADING_MONTH = `(?!mars)${MONTH}`;
 // A number before a colon, "pm" or "Uhr" is an hour.
 const NOT_TIME = '(?![:.]\\d\\d(?!\\d)|\\s?(?:[ap]m|uhr)\\b)';
 const YEAR = `['’]?(?<year>\\d{4}|\\d{2}${NOT_TIME})`;
 const GAP = '(?:\\s(?:of|de)\\s|[.,/\\s-]{0,3})';
 const REQUIRED_GAP = '[.,/\\s-]{1,3}';
+const SEASON_START_MONTHS: Record<string, number> = {
+  spring: 3,
+  summer: 6,
+  autumn: 9,
+  fall: 9,
+};
 const COUNT_WORDS = ['a', 'two', 'three', 'four', 'five', 'six'];
 
 function createFormat(
@@ -117,6 +125,13 @@ function resolveOffset(
   }
 }
 
+function resolveSeason({ season = '' }: Groups, today: string): DateFilter[] {
+  const hasStarted =
+    dayjs(today).month() + 1 >=
+    (SEASON_START_MONTHS[season.toLowerCase()] ?? 1);
+  return resolveYear(getYear(today) - Number(!hasStarted), today);
+}
+
 function resolveWeekday(
   { weekday = '', modifier = '' }: Groups,
   today: string,
@@ -143,22 +158,27 @@ export const DATE_FORMATS: DateFormat[] = [
     `(?<month>\\d{1,2})[/-](?<day>\\d{1,2})[/-]${YEAR}`,
     resolveEitherOrder,
   ),
+  createFormat(
+    'full',
+    '(?<month>\\d\\d) (?<day>\\d\\d) (?<year>\\d{4})',
+    resolveEitherOrder,
+  ),
   ...createDayFormats(
     'full',
-    `${MONTH}${GAP}${DAY}${REQUIRED_GAP}${YEAR}`,
+    `${LEADING_MONTH}${GAP}${DAY}${REQUIRED_GAP}${YEAR}`,
     resolveDay,
   ),
   ...createDayFormats('full', `${DAY}${GAP}${MONTH}${GAP}${YEAR}`, resolveDay),
   createFormat(
     'month',
-    `${MONTH}${GAP}(?:['’]|(?=\\d{4}))(?<year>\\d{4}|\\d{2})`,
+    `${LEADING_MONTH}${GAP}(?:['’]|(?=\\d{4}))(?<year>\\d{4}|\\d{2})`,
     resolveMonth,
   ),
   createFormat('month', '(?<month>\\d{1,2})[/.](?<year>\\d{4})', resolveMonth),
   createFormat('month', '(?<year>\\d{4})-(?<month>\\d{2})', resolveMonth),
   ...createDayFormats(
     'yearless',
-    `${MONTH}${GAP}${DAY}${NOT_TIME}`,
+    `${LEADING_MONTH}${GAP}${DAY}${NOT_TIME}`,
     resolveDay,
   ),
   ...createDayFormats('yearless', `${DAY}${GAP}${MONTH}`, resolveDay),
@@ -196,6 +216,11 @@ export const DATE_FORMATS: DateFormat[] = [
     'year',
     "(?:(?:spring|summer|autumn|fall|winter) (?:of )?)?(?:['’]|(?=\\d{4}))(?<year>\\d{4}|\\d{2})",
     ({ year = '' }, today) => resolveYear(parseYear(year, today), today),
+  ),
+  createFormat(
+    'relative',
+    '(?:last|this) (?<season>spring|summer|autumn|fall)',
+    resolveSeason,
   ),
   createFormat('relative', `(?:last|in) ${MONTH}$`, resolveMonth),
   createFormat(

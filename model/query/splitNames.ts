@@ -23,6 +23,7 @@ const SEPARATORS: [SeparatorKind, RegExp][] = [
   ['in', /\sin\s/gi],
 ];
 const MAX_BOUNDARY_COUNT = 4;
+const TOUR_ARTIST_WORD_COUNTS = [2, 1, 3, 4];
 const EDGE_PUNCTUATION = /^[\s,;:|·@/–—-]+|[\s,;:|·@/–—-]+$/g;
 const ARTIST_SUFFIX =
   /[\s,–—-]+(?:live|in concert|concert|gig|playing|played|perform(?:ing)?)$/i;
@@ -100,8 +101,7 @@ function splitAtBoundary(boundary: Boundary): NameFilter[] {
     : [...readings, ...withLeadingCity];
 }
 
-/** Returns the ways to read text as an artist, a venue and a city, most likely first. */
-export function splitNames(text: string): NameFilter[] {
+function splitAtSeparators(text: string): NameFilter[] {
   const boundaries = findBoundaries(removeRegion(text));
   const [first] = boundaries;
   if (!first) {
@@ -122,4 +122,24 @@ export function splitNames(text: string): NameFilter[] {
     ...venueFirst,
     ...(first.kind === 'dash' ? [] : splitWords(text)),
   ];
+}
+
+/** In "Taylor Swift Eras Tour Wembley" the tour's name starts somewhere before "Tour". */
+function splitAtTour(text: string): NameFilter[] {
+  const [, title, place] =
+    /^(.+?) tour(?:$|[\s,–—-]+(?:at |in |@ ?)?(.*))/i.exec(text) ?? [];
+  if (!title || /\sat\s|@/i.test(title)) {
+    return [];
+  }
+  const words = title.split(' ');
+  const [placeFilter] = place ? splitPlace(place) : [];
+  return TOUR_ARTIST_WORD_COUNTS.map(count => ({
+    artistName: trimPunctuation(words.slice(0, count).join(' ')),
+    ...placeFilter,
+  }));
+}
+
+/** Returns the ways to read text as an artist, a venue and a city, most likely first. */
+export function splitNames(text: string): NameFilter[] {
+  return [...splitAtTour(text), ...splitAtSeparators(text)];
 }

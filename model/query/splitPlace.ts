@@ -5,7 +5,7 @@ import {
   isArticle,
   isConnector,
   isKnownCity,
-  isRegionCode,
+  isRegion,
 } from './vocabulary';
 
 const CITY_SEPARATOR = /\s?[,|·]\s?|\s(?:in|[-–—])\s/gi;
@@ -20,14 +20,16 @@ export function createCityFilter(text: string): NameFilter {
   return { cityName: expandCityName(removeRegion(text)) };
 }
 
-/** Removes the state or country code of "Morrison, CO" and "Austin TX". */
+/** Removes the state or country of "Morrison, CO", "Portland, Oregon" and "Austin TX". */
 export function removeRegion(text: string): string {
-  const [, rest = '', separator = '', code = ''] =
-    /^(.+?)(, ?| )([a-z]{2,3})\.?$/i.exec(text) ?? [];
-  const isCertain = separator.includes(',')
-    ? !isKnownCity(code) || /,| in /.test(rest) || isKnownCity(rest)
-    : isKnownCity(rest) || splitTrailingCity(rest) !== null;
-  return isRegionCode(code) && isCertain ? rest : text;
+  const [, rest = '', separator = '', region = ''] =
+    /^(.+)(, ?)([^,]+)$/.exec(text) ?? /^(.+)( )(\S+)$/.exec(text) ?? [];
+  const followsKnownCity =
+    isKnownCity(rest) || splitTrailingCity(rest) !== null;
+  // "LA" and "New York" are also cities.
+  const isCertain =
+    followsKnownCity || (separator !== ' ' && !isKnownCity(region));
+  return isRegion(region) && isCertain ? rest : text;
 }
 
 /** Splits "red rocks denver", but not "coliseu do porto", whose city is part of the name. */
@@ -42,8 +44,11 @@ export function splitTrailingCity(
   ) {
     const city = words.slice(-wordCount).join(' ');
     const previousWord = words[words.length - wordCount - 1] ?? '';
+    // Two letters more often end a name: "Fontaines D.C.".
+    const isInitialism = city.replace(/\./g, '').length <= 2;
     if (
       isKnownCity(city) &&
+      !isInitialism &&
       !isConnector(previousWord) &&
       !isArticle(previousWord)
     ) {

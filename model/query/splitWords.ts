@@ -86,6 +86,9 @@ export function splitWords(text: string): NameFilter[] {
   }
   const withCity = listSplits(text)
     .filter(({ place }) => !isVenueSuffix(place.split(' ').pop() ?? ''))
-    .map(({ artistName, place }) => ({ artistName, cityName: place }));
+    .map(({ artistName, place }) => ({
+      artistName,
+      ...createCityFilter(place),
+    }));
   return [...splitArtistAndVenue(text), ...withCity];
 }

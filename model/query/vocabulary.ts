@@ -60,6 +60,17 @@ const REGION_CODES = createWordSet(`
   nm nv ny oh ok or pa ri sc sd tn tx ut va vt wa wi wv wy ab bc on qc uk us usa
 `);
 
+const REGION_NAMES = new Set(
+  `alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia,
+  hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland,
+  massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada,
+  new hampshire, new jersey, new mexico, new york, north carolina, north dakota, ohio, oklahoma,
+  oregon, pennsylvania, rhode island, south carolina, south dakota, tennessee, texas, utah, vermont,
+  virginia, washington, west virginia, wisconsin, wyoming, ontario, australia, belgium, canada,
+  england, france, germany, ireland, italy, japan, netherlands, portugal, scotland, spain, sweden,
+  united kingdom, united states, wales`.split(/,\s+/),
+);
+
 function getKey(text: string): string {
   return normalizeName(text).replace(/[.,]/g, '');
 }
@@ -86,8 +97,9 @@ export function hasVenueWord(text: string): boolean {
     .some(word => isVenueSuffix(word) || isVenuePrefix(word));
 }
 
-export function isRegionCode(text: string): boolean {
-  return REGION_CODES.has(getKey(text));
+/** A state or a country, as it follows a city. */
+export function isRegion(text: string): boolean {
+  return REGION_CODES.has(getKey(text)) || REGION_NAMES.has(getKey(text));
 }
 
 /** Knows only large cities. Any other city is recognized by its position in the line. */

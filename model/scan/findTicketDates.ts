@@ -131,7 +131,12 @@ export function findTicketDates(
     )
     .filter(({ isOrderDate }) => !isOrderDate)
     .sort(compareDates)
-    .flatMap(({ match }) => match.filters.map(({ date }) => date));
+    // A poster lists several nights. Each night's likeliest year comes before any other year.
+    .flatMap(({ match }) =>
+      match.filters.map(({ date }, rank) => ({ date, rank })),
+    )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ date }) => date);
   return showDates.length > 0
     ? [...new Set(showDates)].slice(0, MAX_DATE_COUNT).map(date => ({ date }))
     : findYear(texts, today);

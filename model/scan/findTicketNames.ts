@@ -1,25 +1,10 @@
 import { normalizeName } from '../names';
 import { createCityFilter, removeRegion } from '../query/splitPlace';
 import type { NameFilter } from '../query/types';
-import {
-  hasVenueWord,
-  isArticle,
-  isConnector,
-  isKnownCity,
-} from '../query/vocabulary';
-import type { LineRole, TicketLine } from './classifyLines';
+import { hasVenueWord, isKnownCity } from '../query/vocabulary';
+import type { TicketLine } from './classifyLines';
+import { createPhrases, PLACE_SEPARATOR, type Phrase } from './createPhrases';
 import { repairWords } from './repairText';
-
-/** One line, or the consecutive lines over which a name wraps. */
-interface Phrase {
-  lines: TicketLine[];
-  text: string;
-  role: LineRole;
-  /** From 0 to 1, relative to the tallest name. */
-  size: number;
-  previousRole?: LineRole;
-  next?: TicketLine;
-}
 
 interface RankedPhrase {
   phrase: Phrase;
@@ -31,87 +16,12 @@ export interface TicketNames {
   place: NameFilter;
 }
 
-const MAX_WRAPPED_LINE_COUNT = 3;
 const MAX_ARTIST_COUNT = 3;
 /** An alternative that scores lower is more likely a person or a sponsor, and must not leave the device. */
 const MAX_ALTERNATIVE_SCORE_GAP = 3;
 const MIN_ALTERNATIVE_SIZE = 0.6;
 const MIN_HEADLINE_SIZE = 0.7;
 const MIN_VENUE_SCORE = 1.5;
-const PLACE_SEPARATOR = /, | [-–—|·] /;
-
-function getHeight({ frame }: TicketLine): number {
-  return frame?.height ?? 1;
-}
-
-function isNameRole(role: LineRole): boolean {
-  return role === 'name' || role === 'artist' || role === 'venue';
-}
-
-function continuesLine(line: TicketLine, next: TicketLine): boolean {
-  if (!isNameRole(line.role) || next.role !== 'name') {
-    return false;
-  }
-  const lastWord = line.text.split(' ').pop() ?? '';
-  if (
-    isConnector(lastWord) ||
-    isArticle(lastWord) ||
-    isConnector(next.text.split(' ')[0] ?? '')
-  ) {
-    return true;
-  }
-  if (!line.frame || !next.frame || line.role === 'artist') {
-    return false;
-  }
-  const heights = [line.frame.height, next.frame.height];
-  const gap = next.frame.top - line.frame.top - line.frame.height;
-  const isSameCase = /\p{Ll}/u.test(line.text) === /\p{Ll}/u.test(next.text);
-  const startsPlace =
-    (hasVenueWord(next.text) && next.text.includes(' ')) !==
-      hasVenueWord(line.text) &&
-    !hasVenueWord(next.text.split(PLACE_SEPARATOR)[0]?.split(' ')[0] ?? '');
-  return (
-    isSameCase &&
-    !startsPlace &&
-    !isKnownCity(next.text) &&
-    Math.min(...heights) / Math.max(...heights) > 0.72 &&
-    gap < Math.min(...heights) * 0.75
-  );
-}
-
-function createPhrases(lines: TicketLine[]): Phrase[] {
-  const groups: TicketLine[][] = [];
-  for (const line of lines.filter(
-    ({ role }) => role !== 'noise' && role !== 'personal',
-  )) {
-    const group = groups[groups.length - 1] ?? [];
-    const last = group[group.length - 1];
-    const isAdjacent =
-      last !== undefined && lines[lines.indexOf(line) - 1] === last;
-    if (
-      isAdjacent &&
-      group.length < MAX_WRAPPED_LINE_COUNT &&
-      continuesLine(last, line)
-    ) {
-      group.push(line);
-    } else {
-      groups.push([line]);
-    }
-  }
-  const tallest = Math.max(
-    ...lines.filter(({ role }) => isNameRole(role)).map(getHeight),
-  );
-  return groups
-    .map((group, index) => ({
-      lines: group,
-      text: group.map(({ text }) => text).join(' '),
-      role: group[0]?.role ?? 'noise',
-      size: Math.max(...group.map(getHeight)) / tallest,
-      previousRole: groups[index - 1]?.[0]?.role,
-      next: groups[index + 1]?.[0],
-    }))
-    .filter(({ role }) => isNameRole(role));
-}
 
 function sumWeights(
   ...evidence: [isPresent: boolean, weight: number][]
@@ -233,8 +143,17 @@ export function findTicketNames(lines: TicketLine[]): TicketNames {
     ),
     scoreVenue,
   ).filter(({ score }) => score >= MIN_VENUE_SCORE);
+  // The attendee's name is usually printed below the artist and the venue.
+  const eventEndIndex = Math.max(
+    ...[best, venue].map(ranked =>
+      ranked ? phrases.indexOf(ranked.phrase) : Infinity,
+    ),
+  );
+  const isBelowEvent = (phrase: Phrase): boolean =>
+    phrases.indexOf(phrase) > eventEndIndex;
   const alternatives = artists.filter(
-    candidate => best && isAlternative(candidate, best),
+    candidate =>
+      best && isAlternative(candidate, best) && !isBelowEvent(candidate.phrase),
   );
   return {
     artistNames: [

@@ -217,6 +217,15 @@ describe('POST /setlists/search', () => {
     expect((await search([query])).candidates).toMatchObject([redRocks]);
   });
 
+  it('lists who played when only a venue and a day are known', async () => {
+    provider.performances = [redRocks, { ...redRocks, artistName: 'MUNA' }];
+    const { candidates } = await search([
+      { artistName: 'Red Rocks', date: redRocks.date },
+      { venueName: 'Red Rocks', date: redRocks.date },
+    ]);
+    expect(candidates).toHaveLength(2);
+  });
+
   it('drops future setlists', async () => {
     provider.performances = [redRocks, { ...redRocks, date: '2999-01-01' }];
     expect(

@@ -8,17 +8,21 @@ import {
 import { ProviderUnavailableError } from '../provider/errors.ts';
 import type { ProviderClient } from '../provider/request.ts';
 import type { SearchRequest, SearchResponse, ShowQuery } from '../schemas.ts';
-import { type Attempt, planSearch, toFilters } from './plan.ts';
+import {
+  type Attempt,
+  isWithin,
+  planSearch,
+  planVenueAttempts,
+  toFilters,
+} from './plan.ts';
 import {
   ArtistFit,
   compareMatches,
   getArtistFit,
-  getPlaceFit,
   isCompleteMatch,
   type Match,
   rankSetlists,
 } from './rank.ts';
-import { containsAll, getWords } from './words.ts';
 
 interface Result {
   attempt: Attempt;
@@ -40,33 +44,6 @@ const MAX_REQUEST_COUNT = 4;
 /** No further request starts after this time, because the app offers manual entry at 10 s. */
 const MAX_DURATION_MS = 8000;
 const EARLIEST_TIME_ZONE = 'UTC+14';
-const NAME_FILTERS = [
-  'artistName',
-  'artistMbid',
-  'venueName',
-  'cityName',
-  'date',
-  'year',
-] as const;
-
-/** True when every setlist that `filters` finds is also found by `broaderFilters`. */
-function isWithin(
-  filters: SetlistFilters,
-  broaderFilters: SetlistFilters,
-): boolean {
-  return NAME_FILTERS.every(name => {
-    const words = getWords(String(filters[name] ?? ''));
-    const broaderWords = getWords(String(broaderFilters[name] ?? ''));
-    // The provider may match only complete venue names.
-    const needsEquality = name === 'venueName' || name === 'date';
-    return (
-      broaderWords.length === 0 ||
-      (needsEquality
-        ? words.join() === broaderWords.join()
-        : containsAll(words, broaderWords))
-    );
-  });
-}
 
 function isAnswered({ results }: Search, filters: SetlistFilters): boolean {
   return results.some(
@@ -142,18 +119,10 @@ async function lookUpVenue(
   }
   search.remainingRequestCount -= 1;
   const venues = await searchVenues(search.client, venueName);
-  return search.queries
-    .filter(query => query.venueName && query.year === year)
-    .flatMap(query =>
-      venues.map(venue => ({ query, venue, ...getPlaceFit(venue, query) })),
-    )
-    .filter(({ coverage }) => coverage === 1)
-    .sort((first, second) => second.score - first.score)
-    .slice(0, 2)
-    .map(({ query, venue }) => ({
-      filters: toFilters({ ...query, venueName: venue.venueName }),
-      kind: 'query',
-    }));
+  return planVenueAttempts(
+    search.queries.filter(query => query.artistName && query.year === year),
+    venues,
+  );
 }
 
 /** Narrows a result that other artists' setlists spread over several pages. */

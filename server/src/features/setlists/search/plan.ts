@@ -1,6 +1,8 @@
 import type { SetlistFilters } from '../provider/client.ts';
+import type { Venue } from '../provider/responses.ts';
 import type { ShowQuery } from '../schemas.ts';
-import { getWords, getWrittenWords } from './words.ts';
+import { getPlaceFit } from './rank.ts';
+import { containsAll, getWords, getWrittenWords } from './words.ts';
 
 export interface Attempt {
   filters: SetlistFilters;
@@ -14,6 +16,14 @@ export interface Attempt {
 
 /** With more dates than this, one request without a date is cheaper than a request for each. */
 const MAX_SEPARATE_DATE_COUNT = 2;
+const FILTER_NAMES = [
+  'artistName',
+  'artistMbid',
+  'venueName',
+  'cityName',
+  'date',
+  'year',
+] as const;
 
 /** An artist and a day identify a show, and the written venue may be abbreviated or renamed. */
 export function toFilters({
@@ -31,6 +41,25 @@ export function toFilters({
   return artistName && venueName
     ? { artistName, venueName, ...time }
     : { artistName, venueName, cityName, ...time };
+}
+
+/** True when every setlist that `filters` finds is also found by `broaderFilters`. */
+export function isWithin(
+  filters: SetlistFilters,
+  broaderFilters: SetlistFilters,
+): boolean {
+  return FILTER_NAMES.every(name => {
+    const words = getWords(String(filters[name] ?? ''));
+    const broaderWords = getWords(String(broaderFilters[name] ?? ''));
+    // The provider may match only complete venue names.
+    const needsEquality = name === 'venueName' || name === 'date';
+    return (
+      broaderWords.length === 0 ||
+      (needsEquality
+        ? words.join() === broaderWords.join()
+        : containsAll(words, broaderWords))
+    );
+  });
 }
 
 function getShortest(names: (string | undefined)[]): string | undefined {
@@ -177,4 +206,30 @@ export function planSearch(queries: ShowQuery[]): Attempt[] {
   return best.date
     ? planDatedSearch(best, queries)
     : planUndatedSearch(best, queries);
+}
+
+/** Continues a venue lookup. The venues give their complete names, or show that the typed place is their city. */
+export function planVenueAttempts(
+  queries: ShowQuery[],
+  venues: Venue[],
+): Attempt[] {
+  const cityKeys = new Set(venues.map(({ city }) => getWords(city).join()));
+  const inCity = queries.filter(
+    ({ venueName, cityName }) =>
+      !venueName && cityName && cityKeys.has(getWords(cityName).join()),
+  );
+  const atVenue = queries
+    .filter(query => query.venueName)
+    .flatMap(query =>
+      venues.map(venue => ({
+        query: { ...query, venueName: venue.venueName },
+        ...getPlaceFit(venue, query),
+      })),
+    )
+    .filter(({ coverage }) => coverage === 1)
+    .sort((first, second) => second.score - first.score)
+    .map(({ query }) => query);
+  return [...inCity, ...atVenue]
+    .slice(0, 2)
+    .map(query => ({ filters: toFilters(query), kind: 'query' }));
 }

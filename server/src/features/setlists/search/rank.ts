@@ -79,8 +79,13 @@ function matchQuery(
   query: ShowQuery,
   queryIndex: number,
 ): Match {
-  const artistFit = getArtistFit(setlist.artistName, query.artistName);
   const place = getPlaceFit(setlist, query);
+  // A query without an artist accepts whoever played at its place.
+  const anyArtistFit =
+    place.coverage === 1 ? ArtistFit.similar : ArtistFit.none;
+  const artistFit = query.artistName
+    ? getArtistFit(setlist.artistName, query.artistName)
+    : anyArtistFit;
   return {
     setlist,
     queryIndex,
