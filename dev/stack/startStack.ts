@@ -105,6 +105,9 @@ async function startServices(
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     SMTP_URL: mailSink.smtpUrl,
     MAIL_FROM: 'Houselights <hello@example.com>',
+    PRIVACY_URL: 'https://example.com/privacy',
+    TERMS_URL: 'https://example.com/terms',
+    CONTACT_URL: 'https://example.com/contact',
     MEDIA_DIRECTORY:
       options.mediaDirectory ?? (await createTemporaryDirectory(resources)),
     SETLISTFM_API_KEY: 'stand-in',

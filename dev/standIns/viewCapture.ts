@@ -10,6 +10,8 @@ export const viewCapture: ViewCapture = {
       canvasWidth: width,
       canvasHeight: height,
       pixelRatio: 1,
+      // Yielding between slices lets loading animations delay a large capture.
+      cloneTimeSliceMs: 0,
       // A phone captures the view alone, wherever it is, also off the screen.
       style: {
         position: 'relative',

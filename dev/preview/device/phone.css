@@ -140,3 +140,14 @@ body > [style*='safe-area-inset-top'] {
     translate: 0;
   }
 }
+
+/* A phone keeps the layout of a covered screen. The web stack hides it with display: none, where FlashList measures every row as 0 high and mounts them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Phones position glyphs at fractions of a pixel; Chromium on Linux rounds them. */
+* {
+  text-rendering: geometricPrecision;
+}
