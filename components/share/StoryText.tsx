@@ -91,12 +91,16 @@ export function StoryText({
     lineHeight,
   });
   const fontSize = toPoints(fitted.fontSize);
+  // Android rounds font sizes up, so a full line can be slightly wider than measured.
+  const overhang = fontSize;
   const lineStyle = {
     color: colors[color],
     fontSize,
     letterSpacing: letterSpacing * fontSize,
     lineHeight: LINE_BOX_EM * fontSize,
     marginVertical: ((lineHeight - LINE_BOX_EM) / 2) * fontSize,
+    marginLeft: align === 'center' ? -overhang : 0,
+    marginRight: -overhang,
     textAlign: align,
   };
 

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import {
   getTicketHeight,
+  PERFORATION_Y,
   TICKET_HEIGHT,
   TICKET_WIDTH,
 } from '../../model/ticket/dimensions';
 import type { TicketContent } from '../../model/ticket/lettering';
-import { PAPERS } from '../../model/ticket/paper';
+
 import {
   getTicketContent,
   type TicketFacts,
@@ -92,13 +93,7 @@ const FIRST_SHOW_CONTENT: TicketContent = {
   caption: 'Admit one',
 };
 
-const OUTLINE_STROKE_WIDTH = 3;
-const OUTLINE_VIEW_BOX = [
-  -OUTLINE_STROKE_WIDTH,
-  0,
-  TICKET_WIDTH + 2 * OUTLINE_STROKE_WIDTH,
-  TICKET_HEIGHT,
-].join(' ');
+const OUTLINE_INSET = 2;
 
 export function WelcomeTickets({
   width = 358,
@@ -145,17 +140,39 @@ export function TicketOutline({
   const { colors } = useTheme();
   const size = { width, height: getTicketHeight(width) };
   return (
-    <View aria-hidden style={[styles.outline, size]}>
-      <Svg {...size} viewBox={OUTLINE_VIEW_BOX} style={StyleSheet.absoluteFill}>
-        <Path
-          d={PAPERS.dashed.outlinePath}
+    <View
+      aria-hidden
+      style={[
+        styles.outline,
+        size,
+        { paddingBottom: size.height - (PERFORATION_Y * width) / TICKET_WIDTH },
+      ]}
+    >
+      <Svg
+        {...size}
+        viewBox={`0 0 ${TICKET_WIDTH} ${TICKET_HEIGHT}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <G
           fill="none"
           stroke={colors.textSecondary}
           strokeOpacity={0.45}
-          strokeWidth={OUTLINE_STROKE_WIDTH}
-          strokeDasharray="8 8"
+          strokeWidth={3}
           strokeLinecap="round"
-        />
+        >
+          <Rect
+            x={OUTLINE_INSET}
+            y={OUTLINE_INSET}
+            width={TICKET_WIDTH - 2 * OUTLINE_INSET}
+            height={TICKET_HEIGHT - 2 * OUTLINE_INSET}
+            rx={14}
+            strokeDasharray="8 8"
+          />
+          <Path
+            d={`M16 ${PERFORATION_Y}H${TICKET_WIDTH - 12}`}
+            strokeDasharray="0.1 9.9"
+          />
+        </G>
       </Svg>
       {children ?? (
         <Icon name="help" size={width * 0.4} color="textSecondary" />

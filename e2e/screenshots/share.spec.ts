@@ -58,6 +58,18 @@ test('share the archive and a year', async ({ openPhone, sampleAccount }) => {
   await captureShare(phone, 'recap');
 });
 
+test('share a festival', async ({ openPhone, sampleAccount }) => {
+  const phone = await openPhone(sampleAccount);
+  await openTab(phone.page, 'Festivals');
+  await phone.page
+    .getByRole('button', { name: /Harbor Lights/ })
+    .first()
+    .click();
+  await pressButton(phone.page, 'See tickets');
+  await pressButton(phone.page, 'Share');
+  await captureShare(phone, 'festival');
+});
+
 for (const showCount of [1, 5]) {
   test(`share an archive of ${showCount}`, async ({
     createAccount,

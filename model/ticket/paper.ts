@@ -15,7 +15,6 @@ import {
 } from './paths';
 
 export interface Paper {
-  outlinePath: string;
   /** The outline and its holes, to be filled with the even-odd rule. */
   path: string;
   /** The part of the outline that the motif covers. */
@@ -122,7 +121,6 @@ function createPaper(cut: DieCut): Paper {
     cut.createHolePath(FIRST_HOLE_X + index * holePitch, PERFORATION_Y),
   );
   return {
-    outlinePath: outline,
     path: outline + holes,
     motifClipPath: `${topEdge}V${MOTIF_HEIGHT}H0Z`,
   };

@@ -8,7 +8,7 @@ import { ScrollContent } from '../../primitives/Screen';
 
 const NO_SHOWS = {
   icon: 'export-variant',
-  message: 'Log a show and its ticket will appear here.',
+  message: 'Your tickets make the picture. Log a show to print the first one.',
   actionLabel: 'Log a show',
   tab: 'Log',
 } as const;
