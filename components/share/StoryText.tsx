@@ -92,20 +92,22 @@ export function StoryText({
   });
   const fontSize = toPoints(fitted.fontSize);
   // Android rounds font sizes up, so a full line can be slightly wider than measured.
-  const overhang = fontSize;
+  const overhang = {
+    marginLeft: align === 'center' ? -fontSize : 0,
+    marginRight: -fontSize,
+  };
   const lineStyle = {
     color: colors[color],
     fontSize,
     letterSpacing: letterSpacing * fontSize,
     lineHeight: LINE_BOX_EM * fontSize,
     marginVertical: ((lineHeight - LINE_BOX_EM) / 2) * fontSize,
-    marginLeft: align === 'center' ? -overhang : 0,
-    marginRight: -overhang,
+
     textAlign: align,
   };
 
   return (
-    <View style={styles.lines}>
+    <View style={[styles.lines, overhang]}>
       {fitted.lines.map((line, index) => (
         <Text
           key={index}

@@ -10,6 +10,7 @@ import {
   openTab,
   pressButton,
 } from '../support/controls';
+import { openFestival } from '../support/festivals';
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/test';
 
@@ -60,11 +61,7 @@ test('share the archive and a year', async ({ openPhone, sampleAccount }) => {
 
 test('share a festival', async ({ openPhone, sampleAccount }) => {
   const phone = await openPhone(sampleAccount);
-  await openTab(phone.page, 'Festivals');
-  await phone.page
-    .getByRole('button', { name: /Harbor Lights/ })
-    .first()
-    .click();
+  await openFestival(phone.page, 'Harbor Lights');
   await pressButton(phone.page, 'See tickets');
   await pressButton(phone.page, 'Share');
   await captureShare(phone, 'festival');
