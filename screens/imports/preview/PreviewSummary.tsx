@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ImportPreview } from '../../../api/generated';
+import { SetlistFmLink } from '../../../components/setlist/SetlistFmLink';
 import { TicketOutline } from '../../../components/ticket/illustrations';
 import { TicketCard } from '../../../components/ticket/TicketCard';
 import { formatCount } from '../../../formatters/counts';
 import { joinParts } from '../../../formatters/names';
 import { EmptyState } from '../../../primitives/EmptyState';
-import { Column } from '../../../primitives/layout';
+import { Column, Fill, Row } from '../../../primitives/layout';
 import { Text } from '../../../primitives/Text';
 import { spacing } from '../../../theme/tokens';
 
@@ -16,7 +17,6 @@ const PREVIEW_TICKET_COUNT = 8;
 const FORMAT_LABELS: Partial<Record<ImportPreview['format'], string>> = {
   concert_archives: 'Concert Archives export',
   houselights: 'Houselights export',
-  setlistfm: 'From setlist.fm',
 };
 
 /** How many shows the import would add, and its first tickets. */
@@ -38,18 +38,21 @@ export function PreviewSummary({
   const yearRange = [...new Set([years[0], years[years.length - 1]])].join('–');
   return (
     <Column $gap="md">
-      <Column>
-        <Text variant="screenTitle" role="heading">
-          {formatCount(shows.length, 'show')}
-        </Text>
-        <Text variant="detail" color="textSecondary" numberOfLines={2}>
-          {joinParts([
-            yearRange,
-            photoCount > 0 ? formatCount(photoCount, 'photo') : '',
-            FORMAT_LABELS[preview.format] ?? preview.name,
-          ])}
-        </Text>
-      </Column>
+      <Row $gap="md">
+        <Fill>
+          <Text variant="screenTitle" role="heading">
+            {formatCount(shows.length, 'show')}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+            {joinParts([
+              yearRange,
+              photoCount > 0 ? formatCount(photoCount, 'photo') : '',
+              FORMAT_LABELS[preview.format] ?? preview.name,
+            ])}
+          </Text>
+        </Fill>
+        {preview.format === 'setlistfm' && <SetlistFmLink />}
+      </Row>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
