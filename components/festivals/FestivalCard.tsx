@@ -97,6 +97,7 @@ export function FestivalCard({
           height={motifSize.height}
         />
       </MotifFrame>
+      <Outline />
     </Card>
   );
 }
@@ -138,4 +139,16 @@ const MotifFrame = styled.View`
   right: 0px;
   bottom: 0px;
   width: 32%;
+`;
+
+/** Keeps the card's edge visible when its paper is close to the screen's color. */
+const Outline = styled.View`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  border-radius: ${radius.panel}px;
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.colors.textPrimary};
+  opacity: 0.1;
+  pointer-events: none;
 `;

@@ -160,7 +160,7 @@ const NameTarget = styled(Touchable)`
 
 const Details = styled.View`
   flex: 1;
-  gap: 2px;
+  gap: 6px;
   margin-left: 14px;
 `;
 

@@ -5,6 +5,7 @@ import {
   importFestival,
 } from '../../dev/client/festivals';
 import { listShows } from '../../dev/client/shows';
+import { openTab, pressButton } from '../support/controls';
 import { openFestival, openNewFestivalForm } from '../support/festivals';
 import { expect, test } from '../support/test';
 
@@ -55,8 +56,8 @@ test('three circled sets become one festival card, and Stats counts them', async
     'Glass Orchard, 01:00',
   );
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Archive');
   await page
     .getByRole('button', { name: `${name} 2020, festival, 3 sets` })
     .click();
@@ -66,9 +67,9 @@ test('three circled sets become one festival card, and Stats counts them', async
     }),
   ).toHaveCount(3);
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Stats' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Stats');
   await expect(
     page.getByRole('button', { name: new RegExp(`${name}.*3 sets`) }),
   ).toBeVisible();
@@ -92,14 +93,12 @@ test('sets that are circled or added offline reach the server', async ({
     page.getByText('Offline. Showing the saved schedule.'),
   ).toBeVisible();
   await circleSets(page, 'Low Tide');
-  await page
-    .getByRole('button', { name: 'Add a set that isn’t listed' })
-    .click();
+  await pressButton(page, 'Add a set that isn’t listed');
   await page
     .getByRole('textbox', { name: 'Artist', exact: true })
     .fill('Secret Guest');
   await page.getByRole('textbox', { name: 'Start time' }).fill('2:30 am');
-  await page.getByRole('button', { name: 'Add and circle' }).click();
+  await pressButton(page, 'Add and circle');
   await expect(getSet(page, 'Secret Guest, 02:30')).toBeChecked();
   expect(await listShows(account)).toEqual([]);
 
@@ -126,11 +125,11 @@ test('uncircling deletes the ticket only after confirmation', async ({
   await expect(getSet(page, 'Low Tide')).toBeChecked();
 
   await getSet(page, 'Low Tide').click();
-  await page.getByRole('button', { name: 'Keep it' }).click();
+  await pressButton(page, 'Keep it');
   await expect(getSet(page, 'Low Tide')).toBeChecked();
 
   await getSet(page, 'Low Tide').click();
-  await page.getByRole('button', { name: 'Delete ticket' }).click();
+  await pressButton(page, 'Delete ticket');
   await expect(getSet(page, 'Low Tide')).not.toBeChecked();
   await expect.poll(() => listShows(account)).toEqual([]);
 });
@@ -145,9 +144,9 @@ test('future sets flag their clash and read upcoming', async ({
   await openFestival(page, name);
   await circleSets(page, 'Low Tide', 'Moth Club');
 
-  await page.getByRole('button', { name: 'My sets' }).click();
+  await pressButton(page, 'My sets');
   await expect(page.getByText('Clashes with Moth Club')).toBeVisible();
-  await page.getByRole('button', { name: 'See tickets' }).click();
+  await pressButton(page, 'See tickets');
   await expect(
     page.getByRole('button', { name: /17 July 2099, upcoming/ }),
   ).toHaveCount(2);
@@ -167,10 +166,10 @@ test('a pasted line-up becomes a festival after its preview', async ({
   await page
     .getByRole('textbox', { name: 'Line-up text' })
     .fill('Saturday\nThe Shed:\n9pm Low Tide\nMonday\nMoth Club');
-  await page.getByRole('button', { name: 'Preview' }).click();
+  await pressButton(page, 'Preview');
   await expect(page.getByText('1 line left out.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Add festival' }).click();
+  await pressButton(page, 'Add festival');
   await circleSets(page, 'Low Tide, 21:00, The Shed');
 });
 
@@ -187,8 +186,8 @@ test('a file with an ambiguous date asks how to read it', async ({
     mimeType: 'text/csv',
     buffer: Buffer.from('Artist,Date,Time\nLow Tide,03/07/2025,20:00'),
   });
-  await page.getByRole('button', { name: 'Preview' }).click();
-  await page.getByRole('button', { name: 'Day first' }).click();
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Day first');
   await expect(page.getByText('Thursday 3 July')).toBeVisible();
 });
 
@@ -205,10 +204,10 @@ test("setlist.fm supplies a past festival's line-up", async ({
   });
   await page.getByRole('textbox', { name: 'Venue' }).fill('Harbor Point Park');
   await page.getByRole('radio', { name: 'setlist.fm' }).click();
-  await page.getByRole('button', { name: 'Find sets on setlist.fm' }).click();
+  await pressButton(page, 'Find sets on setlist.fm');
   await expect(page.getByText('16 sets')).toBeVisible({ timeout: 20_000 });
 
-  await page.getByRole('button', { name: 'Add festival' }).click();
+  await pressButton(page, 'Add festival');
   await page.getByRole('checkbox').first().click();
   await expect(page.getByText('1 set circled')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {
   importFestival,
 } from '../../dev/client/festivals';
 import { captureScreen } from '../support/captureScreen';
+import { openTab } from '../support/controls';
 import { openFestival, openNewFestivalForm } from '../support/festivals';
 import { test } from '../support/test';
 
@@ -18,7 +19,7 @@ const fill = (page, name, text) =>
 test('festivals and a past schedule', async ({ sampleAccount, openPhone }) => {
   const phone = await openPhone(sampleAccount);
   const { page } = phone;
-  await page.getByRole('tab', { name: 'Festivals' }).click();
+  await openTab(page, 'Festivals');
   await page.getByText('Upcoming', { exact: true }).last().waitFor();
   await captureScreen(page, 'festivals');
   await fill(page, 'Search festivals or artists', 'moth');
@@ -178,7 +179,7 @@ test('loading, failed and empty states', async ({
 }) => {
   const { page } = await openPhone(sampleAccount);
   await captureRequestStates(page, LIST_URL, 'festivals', () =>
-    page.getByRole('tab', { name: 'Festivals' }).click(),
+    openTab(page, 'Festivals'),
   );
   await press(page, 'Retry');
   await captureRequestStates(page, SCHEDULE_URL, 'festival-schedule', () =>
@@ -189,7 +190,7 @@ test('loading, failed and empty states', async ({
   await newPhone.page.route(LIST_URL, route =>
     route.fulfill({ json: { editions: [] }, headers: CORS_HEADERS }),
   );
-  await newPhone.page.getByRole('tab', { name: 'Festivals' }).click();
+  await openTab(newPhone.page, 'Festivals');
   await captureScreen(newPhone.page, 'festivals-empty');
 });
 

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { openTab } from './controls';
 import type { Phone } from './Phone';
 
 /** Opens a schedule from the Festivals tab, by searching for query. */
 export async function openFestival(page: Page, name: string, query = name) {
-  await page.getByRole('tab', { name: 'Festivals' }).click();
+  await openTab(page, 'Festivals');
   await page
     .getByRole('textbox', { name: 'Search festivals or artists' })
     .fill(query);
@@ -22,7 +23,7 @@ export async function openNewFestivalForm(
   }: { name: string; startDate?: string; endDate?: string },
 ) {
   const { page } = phone;
-  await page.getByRole('tab', { name: 'Festivals' }).click();
+  await openTab(page, 'Festivals');
   await page.getByRole('button', { name: 'New festival' }).click();
   await page.getByRole('textbox', { name: 'Festival', exact: true }).fill(name);
   await page.getByRole('textbox', { name: 'City' }).fill('Portland');

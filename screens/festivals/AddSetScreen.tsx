@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { DaySelector } from '../../components/festivals/DaySelector';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
 import {
@@ -21,6 +22,7 @@ import { useDiscardGuard } from '../../primitives/useDiscardGuard';
 import { circleUnlistedSet } from '../../store/festivals/circleSet';
 import { useAppDispatch } from '../../store/hooks';
 import { DuplicateShowError } from '../../store/shows/errors';
+import { spacing } from '../../theme/tokens';
 import type { StackScreenProps } from '../routeParams';
 
 const MAX_STAGE_SUGGESTION_COUNT = 4;
@@ -108,7 +110,7 @@ export function AddSetScreen({
             error={errors.stage}
             onChangeText={changeField('stage')}
           />
-          <WrappingRow $gap="sm">
+          <Suggestions>
             {stageSuggestions.map(stage => (
               <Chip
                 key={stage}
@@ -116,7 +118,7 @@ export function AddSetScreen({
                 onPress={() => changeField('stage')(stage)}
               />
             ))}
-          </WrappingRow>
+          </Suggestions>
         </Column>
         <SwitchRow
           title="It was a surprise set"
@@ -147,3 +149,7 @@ export function AddSetScreen({
     </Screen>
   );
 }
+
+const Suggestions = styled(WrappingRow)`
+  column-gap: ${spacing.sm}px;
+`;

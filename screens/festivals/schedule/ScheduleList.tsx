@@ -12,6 +12,7 @@ import {
   type ScheduleGrouping,
   type ScheduleItem,
 } from '../../../model/festivals/scheduleItems';
+import { usePlatform } from '../../../platform/PlatformContext';
 import { Button } from '../../../primitives/Button';
 import { spacing } from '../../../theme/tokens';
 
@@ -34,7 +35,13 @@ export function ScheduleList({
   clashes,
   onAddSet,
 }: ScheduleListProps): ReactElement {
+  const { links } = usePlatform();
   const nowMs = useCurrentTime();
+  // The provider's terms require a link wherever its data appears.
+  const setlistUrl = useMemo(
+    () => items.map(item => item.type === 'set' && item.set.setlistUrl).find(Boolean),
+    [items],
+  );
   const [initialIndex] = useState(() =>
     grouping === 'hour' ? findCurrentHeadingIndex(items, nowMs) : undefined,
   );
@@ -82,6 +89,9 @@ export function ScheduleList({
             label="Add a set that isn’t listed"
             onPress={onAddSet}
           />
+          {setlistUrl && (
+            <Button variant="link" icon="open-in-new" label="Line-up from setlist.fm" onPress={() => links.openUrl(setlistUrl)} />
+          )}
         </ListFooter>
       }
     />
