@@ -187,7 +187,7 @@ test('a file with an ambiguous date asks how to read it', async ({
     buffer: Buffer.from('Artist,Date,Time\nLow Tide,03/07/2025,20:00'),
   });
   await pressButton(page, 'Preview');
-  await pressButton(page, 'Day first');
+  await page.getByRole('button', { name: 'Day first' }).click();
   await expect(page.getByText('Thursday 3 July')).toBeVisible();
 });
 

@@ -1,11 +1,20 @@
 import { buildSet } from '../../test/support/buildFestival';
 import { findClashes } from './clashes';
 
-const headliner = buildSet('Headliner', { startTime: '23:30', endTime: '00:30' });
+const headliner = buildSet('Headliner', {
+  startTime: '23:30',
+  endTime: '00:30',
+});
 
 it('flags both sets when they overlap across midnight', () => {
-  const clashes = findClashes([headliner, buildSet('Late', { stage: 'Barn', startTime: '00:15' })]);
-  expect(Object.fromEntries(clashes)).toEqual({ Headliner: ['Late'], Late: ['Headliner'] });
+  const clashes = findClashes([
+    headliner,
+    buildSet('Late', { stage: 'Barn', startTime: '00:15' }),
+  ]);
+  expect(Object.fromEntries(clashes)).toEqual({
+    Headliner: ['Late'],
+    Late: ['Headliner'],
+  });
 });
 
 it.each([

@@ -1,10 +1,16 @@
 import { buildSchedule } from '../../test/support/buildFestival';
-import { getCurrentDate, getInstantOnDay, parseClockTime } from './festivalClock';
+import {
+  getCurrentDate,
+  getInstantOnDay,
+  parseClockTime,
+} from './festivalClock';
 
 const { days } = buildSchedule();
 
 it("places 01:00 in the night after the day, in the festival's zone", () => {
-  expect(getInstantOnDay(days[0], '01:00')).toBe(new Date('2026-07-18T01:00+09:00').toISOString());
+  expect(getInstantOnDay(days[0], '01:00')).toBe(
+    new Date('2026-07-18T01:00+09:00').toISOString(),
+  );
 });
 
 it.each([

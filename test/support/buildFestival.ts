@@ -1,4 +1,8 @@
-import type { FestivalEdition, FestivalSchedule, FestivalSet } from '../../api/generated';
+import type {
+  FestivalEdition,
+  FestivalSchedule,
+  FestivalSet,
+} from '../../api/generated';
 import { getInstantOnDay } from '../../model/festivals/festivalClock';
 
 const EDITION_ID = 'edition-1';
@@ -7,7 +11,9 @@ const EDITION_ID = 'edition-1';
 const FRIDAY = { date: '2026-07-17', endsAt: '2026-07-17T21:00:00.000Z' };
 const SATURDAY = { date: '2026-07-18', endsAt: '2026-07-18T21:00:00.000Z' };
 
-export function buildEdition(overrides: Partial<FestivalEdition> = {}): FestivalEdition {
+export function buildEdition(
+  overrides: Partial<FestivalEdition> = {},
+): FestivalEdition {
   return {
     id: EDITION_ID,
     name: 'Harbor Lights',
@@ -27,7 +33,10 @@ export function buildEdition(overrides: Partial<FestivalEdition> = {}): Festival
 }
 
 /** The id is the artist's name, and the instants follow from the clock times. */
-export function buildSet(artistName: string, overrides: Partial<FestivalSet> = {}): FestivalSet {
+export function buildSet(
+  artistName: string,
+  overrides: Partial<FestivalSet> = {},
+): FestivalSet {
   const { date = FRIDAY.date, startTime = null, endTime = null } = overrides;
   const day = date === FRIDAY.date ? FRIDAY : SATURDAY;
   return {
@@ -50,5 +59,9 @@ export function buildSet(artistName: string, overrides: Partial<FestivalSet> = {
 }
 
 export function buildSchedule(sets: FestivalSet[] = []): FestivalSchedule {
-  return { edition: buildEdition({ setCount: sets.length }), days: [FRIDAY, SATURDAY], sets };
+  return {
+    edition: buildEdition({ setCount: sets.length }),
+    days: [FRIDAY, SATURDAY],
+    sets,
+  };
 }

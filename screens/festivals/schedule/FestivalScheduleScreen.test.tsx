@@ -1,17 +1,27 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { SetTime } from '../../../components/festivals/SetTime';
 import { PlatformContext } from '../../../platform/PlatformContext';
 import { buildSchedule, buildSet } from '../../../test/support/buildFestival';
 import { buildShow } from '../../../test/support/buildShow';
-import { createErrorResponse, createTestStore } from '../../../test/support/createTestStore';
+import {
+  createErrorResponse,
+  createTestStore,
+} from '../../../test/support/createTestStore';
 import { darkTheme } from '../../../theme/themes';
 import { FestivalScheduleScreen } from './FestivalScheduleScreen';
 
 // Every render of a row renders its SetTime, so this mock counts them.
-jest.mock('../../../components/festivals/SetTime', () => ({ SetTime: jest.fn(() => null) }));
+jest.mock('../../../components/festivals/SetTime', () => ({
+  SetTime: jest.fn(() => null),
+}));
 
 const SET_COUNT = 4082;
 const SETS_PER_STAGE = 43;
@@ -39,7 +49,9 @@ function renderScreen({ store, platform }) {
       <Provider store={store}>
         <ThemeProvider theme={darkTheme}>
           <NavigationContainer>
-            <FestivalScheduleScreen route={{ params: { editionId: SCHEDULE.edition.id } }} />
+            <FestivalScheduleScreen
+              route={{ params: { editionId: SCHEDULE.edition.id } }}
+            />
           </NavigationContainer>
         </ThemeProvider>
       </Provider>
@@ -48,13 +60,17 @@ function renderScreen({ store, platform }) {
 }
 
 async function openSchedule(options = {}) {
-  const device = await createTestStore({ handleRequest: serveSchedule, ...options });
+  const device = await createTestStore({
+    handleRequest: serveSchedule,
+    ...options,
+  });
   await renderScreen(device);
   await screen.findAllByRole('checkbox');
   return device;
 }
 
-const getSet = index => screen.getByRole('checkbox', { name: new RegExp(`バンド ${index},`) });
+const getSet = index =>
+  screen.getByRole('checkbox', { name: new RegExp(`バンド ${index},`) });
 
 it('mounts a bounded number of rows', async () => {
   await openSchedule();
@@ -69,14 +85,23 @@ it('renders only the circled row again', async () => {
   await screen.findByText('1 set circled');
 
   expect(getSet(2)).toBeChecked();
-  expect(new Set(SetTime.mock.calls.map(([props]) => props.startTime))).toEqual(new Set(['20:02']));
+  expect(new Set(SetTime.mock.calls.map(([props]) => props.startTime))).toEqual(
+    new Set(['20:02']),
+  );
 });
 
 it('stores the schedule in values of at most 500 kB', async () => {
   const { platform } = await openSchedule();
-  const listByteCounts = () => [...platform.storage.values.values()].map(value => Buffer.byteLength(value));
+  const listByteCounts = () =>
+    [...platform.storage.values.values()].map(value =>
+      Buffer.byteLength(value),
+    );
 
-  await waitFor(() => expect(listByteCounts().reduce((sum, count) => sum + count)).toBeGreaterThan(1_000_000));
+  await waitFor(() =>
+    expect(
+      listByteCounts().reduce((sum, count) => sum + count),
+    ).toBeGreaterThan(1_000_000),
+  );
   expect(Math.max(...listByteCounts())).toBeLessThanOrEqual(500_000);
 });
 
@@ -88,7 +113,9 @@ it('shows the saved schedule after a restart when requests fail', async () => {
 
   await renderScreen({ ...device, store: await device.restart() });
 
-  expect(await screen.findByText('Can’t connect. Showing the saved schedule.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Can’t connect. Showing the saved schedule.'),
+  ).toBeOnTheScreen();
   expect(getSet(0)).toBeOnTheScreen();
 });
 
@@ -108,7 +135,9 @@ it('ignores a second tap while the ticket is being stored', async () => {
 it('offers the existing ticket when the set was logged manually', async () => {
   const { artistName, date } = SCHEDULE.sets[0];
   const { venueName } = SCHEDULE.edition;
-  await openSchedule({ shows: [buildShow({ artistName, venueName, date, setlistId: null })] });
+  await openSchedule({
+    shows: [buildShow({ artistName, venueName, date, setlistId: null })],
+  });
 
   await fireEvent.press(getSet(0));
 
@@ -116,6 +145,10 @@ it('offers the existing ticket when the set was logged manually', async () => {
 });
 
 it('says that a removed festival is gone', async () => {
-  await renderScreen(await createTestStore({ handleRequest: () => createErrorResponse(404, 'not_found') }));
+  await renderScreen(
+    await createTestStore({
+      handleRequest: () => createErrorResponse(404, 'not_found'),
+    }),
+  );
   expect(await screen.findByText('This festival is gone')).toBeOnTheScreen();
 });

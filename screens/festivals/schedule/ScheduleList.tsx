@@ -39,7 +39,10 @@ export function ScheduleList({
   const nowMs = useCurrentTime();
   // The provider's terms require a link wherever its data appears.
   const setlistUrl = useMemo(
-    () => items.map(item => item.type === 'set' && item.set.setlistUrl).find(Boolean),
+    () =>
+      items
+        .map(item => item.type === 'set' && item.set.setlistUrl)
+        .find(Boolean),
     [items],
   );
   const [initialIndex] = useState(() =>
@@ -90,7 +93,12 @@ export function ScheduleList({
             onPress={onAddSet}
           />
           {setlistUrl && (
-            <Button variant="link" icon="open-in-new" label="Line-up from setlist.fm" onPress={() => links.openUrl(setlistUrl)} />
+            <Button
+              variant="link"
+              icon="open-in-new"
+              label="Line-up from setlist.fm"
+              onPress={() => links.openUrl(setlistUrl)}
+            />
           )}
         </ListFooter>
       }
