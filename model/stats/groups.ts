@@ -1,4 +1,4 @@
-import type { DiaryShow } from '../show';
+import { compareNewestFirst, type DiaryShow } from '../show';
 
 /** Shows by key. Keys and shows keep the order in which they were added. */
 export type ShowGroups<Key = string> = Map<Key, DiaryShow[]>;
@@ -16,21 +16,33 @@ export function addToGroup<Key>(
   }
 }
 
-/** Returns the largest groups first; the earlier group wins a tie. */
+/** Orders groups by size, and then by their first show, which is the newest. */
+function compareGroups(left: DiaryShow[], right: DiaryShow[]): number {
+  const [leftShow, rightShow] = [left[0], right[0]];
+  const areComparable = leftShow && rightShow && leftShow !== rightShow;
+  return (
+    right.length - left.length ||
+    (areComparable ? compareNewestFirst(leftShow, rightShow) : 0)
+  );
+}
+
 export function selectLargestGroups<Key>(
   groups: ShowGroups<Key>,
   limit: number,
 ): [Key, DiaryShow[]][] {
   // Sorting thousands of artists to keep ten costs more than the rest of Stats.
   let largest: [Key, DiaryShow[]][] = [];
-  let sizeToExceed = 0;
+  let lastKept: DiaryShow[] | undefined;
   groups.forEach((shows, key) => {
-    if (shows.length > sizeToExceed) {
+    if (
+      lastKept === undefined ||
+      (shows.length >= lastKept.length && compareGroups(shows, lastKept) < 0)
+    ) {
       largest.push([key, shows]);
       largest = largest
-        .sort((left, right) => right[1].length - left[1].length)
+        .sort((left, right) => compareGroups(left[1], right[1]))
         .slice(0, limit);
-      sizeToExceed = largest[limit - 1]?.[1].length ?? 0;
+      lastKept = largest[limit - 1]?.[1];
     }
   });
   return largest;
@@ -38,6 +50,10 @@ export function selectLargestGroups<Key>(
 
 /** The earlier spelling wins a tie. */
 export function findMostFrequent(spellings: string[]): string {
+  const [firstSpelling = ''] = spellings;
+  if (spellings.every(spelling => spelling === firstSpelling)) {
+    return firstSpelling;
+  }
   const counts = new Map<string, number>();
   for (const spelling of spellings) {
     counts.set(spelling, (counts.get(spelling) ?? 0) + 1);

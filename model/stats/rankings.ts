@@ -64,18 +64,9 @@ export function rankArtists(
   }));
 }
 
-/** Maps each venue name to its only known city, or to null when it has several. */
-function findOnlyCityKeys(
-  shows: readonly DiaryShow[],
-): Map<string, string | null> {
-  const cityKeys = new Map<string, string | null>();
-  shows.forEach(({ venueKey, cityKey }) => {
-    const knownCityKey = cityKeys.get(venueKey);
-    if (cityKey !== '' && knownCityKey !== cityKey) {
-      cityKeys.set(venueKey, knownCityKey === undefined ? cityKey : null);
-    }
-  });
-  return cityKeys;
+function hasSeveralCities(shows: DiaryShow[]): boolean {
+  const cityKey = shows.find(show => show.cityKey !== '')?.cityKey;
+  return shows.some(show => show.cityKey !== cityKey && show.cityKey !== '');
 }
 
 /** One name in two cities is two venues. A show without a city joins its venue unless that is ambiguous. */
@@ -83,20 +74,24 @@ export function rankVenues(
   shows: readonly DiaryShow[],
   limit: number,
 ): Ranking {
-  const onlyCityKeys = findOnlyCityKeys(shows);
   const groups: ShowGroups = new Map();
-  shows.forEach(show => {
-    const { venueKey } = show;
-    if (venueKey !== '') {
-      const isAmbiguous = onlyCityKeys.get(venueKey) === null;
-      // A normalized name contains no line break.
-      addToGroup(
-        groups,
-        isAmbiguous ? `${venueKey}\n${show.cityKey}` : venueKey,
-        show,
-      );
+  shows.forEach(show => addToGroup(groups, show.venueKey, show));
+  groups.delete('');
+  const ambiguousKeys: string[] = [];
+  groups.forEach((venueShows, venueKey) => {
+    if (venueShows.length > 1 && hasSeveralCities(venueShows)) {
+      ambiguousKeys.push(venueKey);
     }
   });
+  for (const venueKey of ambiguousKeys) {
+    // A normalized name contains no line break.
+    groups
+      .get(venueKey)
+      ?.forEach(show =>
+        addToGroup(groups, `${venueKey}\n${show.cityKey}`, show),
+      );
+    groups.delete(venueKey);
+  }
   return rankGroups(groups, limit, venueShows => ({
     name: findMostFrequent(venueShows.map(show => show.venueName)),
     city: findMostFrequent(venueShows.map(show => show.city).filter(Boolean)),

@@ -29,7 +29,9 @@ export function ProfileIdentity({
           accessibilityHint="Changes your handle"
           onPress={handleSheet.onOpen}
         >
-          <Text variant="title">@{user.handle}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            @{user.handle}
+          </Text>
           <Text variant="caption">
             {firstYear === undefined
               ? 'Your first ticket is one show away'

@@ -21,11 +21,17 @@ export function ProfileTotals({ stats }: { stats: Stats }): ReactElement {
         .map(({ noun, count }) => formatCount(count, noun))
         .join(', ')}
     >
-      {totals.map(({ noun, count }) => (
-        <Total key={noun}>
-          <Text variant="figure">{formatNumber(count)}</Text>
-          <Label variant="fieldLabel">{count === 1 ? noun : `${noun}s`}</Label>
-        </Total>
+      {[totals.slice(0, 2), totals.slice(2)].map((pair, pairIndex) => (
+        <Pair key={pairIndex}>
+          {pair.map(({ noun, count }) => (
+            <Total key={noun}>
+              <Text variant="figure">{formatNumber(count)}</Text>
+              <Label variant="fieldLabel">
+                {count === 1 ? noun : `${noun}s`}
+              </Label>
+            </Total>
+          ))}
+        </Pair>
       ))}
     </Container>
   );
@@ -38,9 +44,16 @@ const Container = styled(Panel)`
   padding: ${spacing.md}px ${spacing.sm}px;
 `;
 
+/** With large text the totals wrap two by two. */
+const Pair = styled.View`
+  flex-direction: row;
+  flex-grow: 1;
+  gap: ${spacing.sm}px;
+`;
+
 const Total = styled.View`
   flex-grow: 1;
-  min-width: 20%;
+  min-width: 60px;
   align-items: center;
 `;
 

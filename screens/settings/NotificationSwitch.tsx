@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
 import type { NotificationPermission } from '../../platform/localNotifications';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Banner } from '../../primitives/Banner';
-import { Column } from '../../primitives/layout';
+import { Icon } from '../../primitives/Icon';
+import { ListRow } from '../../primitives/ListRow';
 import { SwitchRow } from '../../primitives/SwitchRow';
 import { useToast } from '../../primitives/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -39,24 +39,23 @@ export function NotificationSwitch(): ReactElement {
   }
 
   return (
-    <Column $gap="sm">
+    <>
       <SwitchRow
         icon="bell-outline"
-        title="Notifications"
+        title="Notify me"
         subtitle="Shared shows, tags and followers"
         isOn={areNotificationsEnabled && permission !== 'undetermined'}
         onChange={changeSetting}
       />
       {areNotificationsEnabled && permission === 'denied' && (
-        <Banner
+        <ListRow
           icon="bell-off-outline"
-          message="Your phone blocks them. You’ll still see them in the app."
-          action={{
-            label: 'Open Settings',
-            onPress: () => permissions.openSettings(),
-          }}
+          title="Allow on this phone"
+          subtitle="Your phone blocks notifications, so they only appear inside the app"
+          trailing={<Icon name="open-in-new" size={20} color="pending" />}
+          onPress={() => permissions.openSettings()}
         />
       )}
-    </Column>
+    </>
   );
 }

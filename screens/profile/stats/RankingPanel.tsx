@@ -57,7 +57,7 @@ export function RankingPanel({
           <Fill $gap="xs">
             <Row $gap="md">
               <Fill>
-                <Text numberOfLines={2}>
+                <Text numberOfLines={4}>
                   {name}
                   {city !== '' && <Text variant="caption">{`  ${city}`}</Text>}
                 </Text>
