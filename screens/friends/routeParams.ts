@@ -10,7 +10,7 @@ export type FriendRouteParams = {
   UserProfile: { userId: string };
   FollowList: { list: FollowListName };
   BlockedUsers: undefined;
-  SharedShows: { userId: string; handle: string };
+  SharedShows: { user: UserSummary };
   /** Carries the show as the list had it, so that it opens offline. */
   FriendShow: { user: UserSummary; show: Show; ownShowId?: string | null };
   FriendFestival: {

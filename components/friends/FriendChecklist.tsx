@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
+import type { UserSummary } from '../../api/generated';
+import { formatError } from '../../formatters/errors';
+import { normalizeHandle } from '../../model/handle';
+import { Banner } from '../../primitives/Banner';
+import { Icon } from '../../primitives/Icon';
+import { Fill } from '../../primitives/layout';
+import { SearchField } from '../../primitives/SearchField';
+import { Text } from '../../primitives/Text';
+import { Touchable } from '../../primitives/Touchable';
+import { useRefetchOnFocus } from '../../store/friends/useRefetchOnFocus';
+import { useTaggableFriends } from '../../store/friends/useTaggableFriends';
+import { spacing } from '../../theme/tokens';
+import { Avatar } from '../users/Avatar';
+import { UserRowsSkeleton } from './UserRow';
+
+const MAX_COUNT_WITHOUT_SEARCH = 6;
+
+interface FriendChecklistProps {
+  selectedIds: string[];
+  onToggle: (userId: string) => void;
+  /** Friends who cannot be selected, each with the reason. */
+  notesById?: Record<string, string>;
+}
+
+/** The taggable friends, for a sheet that is not scrollable itself. */
+export function FriendChecklist({
+  selectedIds,
+  onToggle,
+  notesById = {},
+}: FriendChecklistProps): ReactElement {
+  const { data, isLoading, error, refetch } = useTaggableFriends();
+  const [query, setQuery] = useState('');
+  useRefetchOnFocus(refetch);
+
+  if (isLoading) {
+    return <UserRowsSkeleton />;
+  }
+  if (!data) {
+    return (
+      <Banner
+        icon="cloud-alert-outline"
+        message={formatError(error)}
+        action={{ label: 'Retry', onPress: () => refetch() }}
+      />
+    );
+  }
+  const handlePart = normalizeHandle(query);
+  return (
+    <>
+      {data.items.length > MAX_COUNT_WITHOUT_SEARCH && (
+        <SearchField
+          label="Search your friends"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <FlatList
+        data={data.items.filter(({ handle }) => handle.includes(handlePart))}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text color="textSecondary">
+            {data.items.length === 0
+              ? 'No friends here yet. Follow someone from Friends, in the Feed tab, and they’ll be on this list.'
+              : 'None of your friends has that handle.'}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <FriendOption
+            friend={item}
+            isSelected={selectedIds.includes(item.id)}
+            note={notesById[item.id]}
+            onPress={() => onToggle(item.id)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+interface FriendOptionProps {
+  friend: UserSummary;
+  isSelected: boolean;
+  note: string | undefined;
+  onPress: () => void;
+}
+
+function FriendOption({
+  friend,
+  isSelected,
+  note,
+  onPress,
+}: FriendOptionProps): ReactElement {
+  return (
+    <Option
+      role="checkbox"
+      aria-checked={isSelected}
+      disabled={note !== undefined}
+      onPress={onPress}
+    >
+      <Avatar user={friend} size={40} />
+      <Fill>
+        <Text variant="bodyMedium" numberOfLines={1}>
+          @{friend.handle}
+        </Text>
+        {note !== undefined && <Text variant="caption">{note}</Text>}
+      </Fill>
+      {note === undefined ? (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'accent' : 'textSecondary'}
+          size={26}
+        />
+      ) : (
+        <Icon name="check" color="textSecondary" size={26} />
+      )}
+    </Option>
+  );
+}
+
+const Option = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  padding: ${spacing.sm}px 0px;
+`;
