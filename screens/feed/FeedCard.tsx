@@ -30,7 +30,9 @@ export const FeedCard = memo(function FeedCardView({
       <Row $gap="md">
         <Author
           aria-label={`@${user.handle}`}
-          onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
+          onPress={() =>
+            navigation.navigate('UserProfile', { userId: user.id })
+          }
         >
           <Avatar user={user} size={32} />
           <Text variant="button" numberOfLines={1}>

@@ -83,7 +83,10 @@ export function FriendShowScreen({
         )}
         <FriendShowMates show={show} />
         {show.setlistId !== null && (
-          <SetlistSongs setlistId={show.setlistId} setlistUrl={show.setlistUrl} />
+          <SetlistSongs
+            setlistId={show.setlistId}
+            setlistUrl={show.setlistUrl}
+          />
         )}
       </ScrollContent>
       <Footer>

@@ -27,9 +27,10 @@ export function SharedShowsScreen({
   const { items, sharedShowsById } = useMemo(() => {
     const sharedShows = list.items ?? [];
     return {
-      items: sharedShows.map(
-        ({ showId }): ShowItem => ({ type: 'show', key: showId }),
-      ),
+      items: sharedShows.map(({ showId }): ShowItem => ({
+        type: 'show',
+        key: showId,
+      })),
       sharedShowsById: new Map(sharedShows.map(item => [item.showId, item])),
     };
   }, [list.items]);
