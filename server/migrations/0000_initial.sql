@@ -21,7 +21,9 @@ CREATE TABLE "festival_editions" (
 	"time_zone" text NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
+	"listed_set_count" integer DEFAULT 0 NOT NULL,
 	"is_official" boolean DEFAULT false NOT NULL,
 	"author_id" uuid,
 	"is_shared" boolean DEFAULT false NOT NULL,
@@ -299,7 +301,7 @@ ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_key_media_key_fk" FOREIGN KEY ("avatar_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "festival_editions_author_id_index" ON "festival_editions" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "festival_sets_edition_id_index" ON "festival_sets" USING btree ("edition_id");--> statement-breakpoint
+CREATE INDEX "festival_sets_edition_id_is_listed_index" ON "festival_sets" USING btree ("edition_id","is_listed");--> statement-breakpoint
 CREATE INDEX "festival_sets_author_id_index" ON "festival_sets" USING btree ("author_id") WHERE author_id is not null;--> statement-breakpoint
 CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_actor_id_user_id_type_ref_id_index" ON "notifications" USING btree ("actor_id","user_id","type","ref_id");--> statement-breakpoint

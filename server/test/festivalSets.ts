@@ -28,6 +28,7 @@ export async function createFestivalSet(
       timeZone: 'UTC',
       startDate: date,
       endDate: date,
+      startsAt: new Date(Date.parse(date) + 6 * 3_600_000),
       endsAt: dayEndsAt,
       isOfficial: !authorId,
       authorId,

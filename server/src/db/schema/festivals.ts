@@ -24,8 +24,12 @@ export const festivalEditions = pgTable(
     timeZone: text().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
+    /** When the first festival day starts. */
+    startsAt: instant().notNull(),
     /** When the last festival day ends. */
     endsAt: instant().notNull(),
+    /** Listed sets that are not cancelled; see `updateSetCount`. */
+    listedSetCount: integer().notNull().default(0),
     /** An operator's import, which everyone sees. */
     isOfficial: boolean().notNull().default(false),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -65,7 +69,7 @@ export const festivalSets = pgTable(
     isCancelled: boolean().notNull().default(false),
   },
   table => [
-    index().on(table.editionId),
+    index().on(table.editionId, table.isListed),
     index()
       .on(table.authorId)
       .where(sql`author_id is not null`),

@@ -98,6 +98,13 @@ it('cancels a missing set and keeps its ticket', async () => {
   await user.api.get(`/shows/${ticket.id}`).expect(200);
 });
 
+it('leaves a cancelled set out of setCount', async () => {
+  const { name, user } = await setUpFestival();
+  await importRows(server, name, ROWS.slice(0, 2));
+  const { body } = await user.api.get('/festivals').query({ query: name });
+  expect(body.editions).toMatchObject([{ setCount: 2 }]);
+});
+
 it('restores a cancelled set that returns', async () => {
   const { name, user, editionId, sets } = await setUpFestival();
   await importRows(server, name, ROWS.slice(0, 2));

@@ -10,6 +10,7 @@ import {
   buildSetRow,
   type EditionRow,
   type SetRow,
+  updateSetCount,
   writeSets,
 } from './rows.ts';
 import type { ScheduledSet } from './schedule/types.ts';
@@ -80,6 +81,8 @@ export async function importSchedule(
     .update(festivalSets)
     .set({ isCancelled: true })
     .where(inArray(festivalSets.id, cancelledIds));
+
+  await updateSetCount(db, edition.id);
 
   const changedIds = [...matches]
     .filter(([incoming, stored]) => hasChanged(stored, incoming))

@@ -3,14 +3,11 @@ import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
-import { addDays, getDayEnd } from './festivalDay.ts';
+import { formatClockTime } from './festivalDay.ts';
 import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
-import { formatClockTimes } from './setDrafts.ts';
 
 /** The list without a query holds the editions nearest to today; search finds the rest. */
 const MAX_LISTED_EDITION_COUNT = 300;
-
-type StoredEdition = Omit<Edition, 'startsAt'>;
 
 /**
  * For the set `s` of a visible edition. A set that a visitor added says where
@@ -26,17 +23,10 @@ function canViewSet(viewerId: string): SQL {
 
 function selectEditionColumns(viewerId: string): SQL {
   return sql`e.id, e.name, e.year, e.city, e.venue_name as "venueName", e.time_zone as "timeZone",
-    e.start_date as "startDate", e.end_date as "endDate", e.ends_at as "endsAt",
+    e.start_date as "startDate", e.end_date as "endDate", e.starts_at as "startsAt", e.ends_at as "endsAt",
     e.author_id is not distinct from ${viewerId} as "isOwn", e.is_shared as "isShared",
-    (select count(*)::int from festival_sets s
-      where s.edition_id = e.id and not s.is_cancelled and ${canViewSet(viewerId)}) as "setCount"`;
-}
-
-function addStartsAt<Row extends StoredEdition>(row: Row): Row & Edition {
-  return {
-    ...row,
-    startsAt: getDayEnd(addDays(row.startDate, -1), row.timeZone).toISOString(),
-  };
+    e.listed_set_count + (select count(*)::int from festival_sets s
+      where s.edition_id = e.id and not s.is_listed and ${canViewSet(viewerId)}) as "setCount"`;
 }
 
 export async function findEdition(
@@ -44,12 +34,12 @@ export async function findEdition(
   viewerId: string,
   editionId: string,
 ): Promise<Edition | undefined> {
-  const [row] = await queryRows<StoredEdition>(
+  const [row] = await queryRows<Edition>(
     db,
     sql`select ${selectEditionColumns(viewerId)} from festival_editions e
       where e.id = ${editionId} and ${canViewEdition(viewerId, 'e')}`,
   );
-  return row && addStartsAt(row);
+  return row;
 }
 
 /** Throws 404 for an edition that is missing or that the viewer cannot see. */
@@ -72,7 +62,7 @@ export async function listEditions(
   query: string,
 ): Promise<(Edition & { matchedArtists: string[] })[]> {
   const text = normalizeName(query);
-  const rows = await queryRows<StoredEdition & { matchedArtists: string[] }>(
+  return queryRows<Edition & { matchedArtists: string[] }>(
     db,
     sql`with matches as (
         select s.edition_id, (array_agg(distinct s.artist_name))[1:3] as artists from festival_sets s
@@ -89,7 +79,6 @@ export async function listEditions(
         abs(e.start_date - current_date), e.id
       limit ${MAX_LISTED_EDITION_COUNT}`,
   );
-  return rows.map(addStartsAt);
 }
 
 export async function listSets(
@@ -106,14 +95,18 @@ export async function listSets(
       from festival_sets s where s.edition_id = ${edition.id} and ${canViewSet(viewerId)}
       order by s.is_cancelled, s.position, s.id`,
   );
-  const toDate = (instant: string | null): Date | null =>
-    instant ? new Date(instant) : null;
+  // Zone conversion dominates the cost of a large schedule, and most sets share their instants.
+  const instants = new Set(rows.flatMap(row => [row.startsAt, row.endsAt]));
+  const clockTimes = new Map(
+    [...instants].map(instant => [
+      instant,
+      instant && formatClockTime(new Date(instant), edition.timeZone),
+    ]),
+  );
   return rows.map(row => ({
     ...row,
-    ...formatClockTimes(
-      { startsAt: toDate(row.startsAt), endsAt: toDate(row.endsAt) },
-      edition.timeZone,
-    ),
+    startTime: clockTimes.get(row.startsAt) ?? null,
+    endTime: clockTimes.get(row.endsAt) ?? null,
   }));
 }
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from '../../db/database.ts';
+import { type Database, queryRows } from '../../db/database.ts';
 import { festivalEditions, festivalSets } from '../../db/schema/festivals.ts';
 import { normalizeName } from '../shows/names.ts';
-import { getDayEnd } from './festivalDay.ts';
+import { addDays, getDayEnd } from './festivalDay.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 import type { EditionInput } from './schemas.ts';
 
@@ -21,6 +21,7 @@ export function buildEditionRow(
     ...input,
     year,
     searchText: normalizeName(`${input.name} ${year} ${input.city}`),
+    startsAt: getDayEnd(addDays(input.startDate, -1), input.timeZone),
     endsAt: getDayEnd(input.endDate, input.timeZone),
   };
 }
@@ -64,4 +65,17 @@ export async function writeSets(
         },
       });
   }
+}
+
+/** Call after changing an edition's listed sets. The list of editions would otherwise count every schedule. */
+export async function updateSetCount(
+  db: Database,
+  editionId: string,
+): Promise<void> {
+  await queryRows(
+    db,
+    sql`update festival_editions e set listed_set_count = (
+        select count(*) from festival_sets s where s.edition_id = e.id and s.is_listed and not s.is_cancelled)
+      where e.id = ${editionId}`,
+  );
 }

@@ -6,7 +6,12 @@ import { ApiError, NotFoundError, ValidationError } from '../../http/errors.ts';
 import { normalizeName } from '../shows/names.ts';
 import { getDayEnd, listDates } from './festivalDay.ts';
 import { getEdition, listSets } from './queries.ts';
-import { buildEditionRow, buildSetRow, writeSets } from './rows.ts';
+import {
+  buildEditionRow,
+  buildSetRow,
+  updateSetCount,
+  writeSets,
+} from './rows.ts';
 import { getSetKey, MAX_SET_COUNT } from './schedule/buildSchedule.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 import type {
@@ -85,6 +90,7 @@ export async function addSets(
   await insertUserSets(db, userId, edition, newSets, {
     isListed: edition.isOwn,
   });
+  await updateSetCount(db, editionId);
   return newSets.length;
 }
 

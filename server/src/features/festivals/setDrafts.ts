@@ -8,16 +8,6 @@ import type { SetDraft } from './schemas.ts';
 
 // The app converts no time zones, so it exchanges festival days and clock times.
 
-export function formatClockTimes(
-  { startsAt, endsAt }: Pick<ScheduledSet, 'startsAt' | 'endsAt'>,
-  timeZone: string,
-): Pick<SetDraft, 'startTime' | 'endTime'> {
-  return {
-    startTime: startsAt && formatClockTime(startsAt, timeZone),
-    endTime: endsAt && formatClockTime(endsAt, timeZone),
-  };
-}
-
 export function toSetDraft(set: ScheduledSet, timeZone: string): SetDraft {
   return {
     artistName: set.artistName,
@@ -26,7 +16,8 @@ export function toSetDraft(set: ScheduledSet, timeZone: string): SetDraft {
     date: set.date,
     setlistId: set.setlistId ?? null,
     setlistUrl: set.setlistUrl ?? null,
-    ...formatClockTimes(set, timeZone),
+    startTime: set.startsAt && formatClockTime(set.startsAt, timeZone),
+    endTime: set.endsAt && formatClockTime(set.endsAt, timeZone),
   };
 }
 

@@ -28,6 +28,28 @@ it.each([
   ]);
 });
 
+it("places a time by the calendar's own definition of its zone", () => {
+  const text = `BEGIN:VCALENDAR
+BEGIN:VTIMEZONE
+TZID:Customized Time Zone
+BEGIN:STANDARD
+DTSTART:16010101T000000
+TZOFFSETFROM:+0900
+TZOFFSETTO:+0900
+END:STANDARD
+END:VTIMEZONE
+BEGIN:VEVENT
+DTSTART;TZID="Customized Time Zone":20260605T200000
+SUMMARY:Moth Club
+END:VEVENT
+END:VCALENDAR`;
+  const { sets } = parseScheduleFile(
+    { name: 'a.ics', bytes: Buffer.from(text) },
+    { timeZone: 'UTC' },
+  );
+  expect(sets[0].startsAt).toEqual(new Date('2026-06-05T11:00Z'));
+});
+
 it('reads an all-day event as a set without a time', () => {
   const schedule = parseEvents([
     'DTSTART;VALUE=DATE:20260605',

@@ -14,6 +14,8 @@ interface Component {
   lines: string[];
 }
 
+/** A definition is parsed with each event. Longer ones are the histories of IANA zones, which need none. */
+const MAX_TIME_ZONE_LENGTH = 2000;
 /** Marks a floating time, which node-ical would otherwise read in the server's zone. */
 const FLOATING_TIME =
   /^(DT(?:START|END))(?:;VALUE=DATE-TIME)?:(\d{8}T\d{6})$/gm;
@@ -33,9 +35,7 @@ export function readICalendar(
       `a calendar has at most ${maxEventCount} events, received ${components.length}`,
     );
   }
-  const timeZoneLines = components
-    .filter(component => component.type === 'VTIMEZONE')
-    .flatMap(component => component.lines);
+  const timeZoneTexts = indexTimeZones(components);
   const source: ScheduleSource = {
     name: /^X-WR-CALNAME[^:]*:(.+)$/m.exec(text)?.[1],
     rows: [],
@@ -47,8 +47,11 @@ export function readICalendar(
     }
     const eventText = lines.join('\n');
     const isFloating = eventText.search(FLOATING_TIME) >= 0;
+    const timeZoneId = /;TZID=(?:"([^"\n]*)"|([^:;\n]*))/.exec(eventText);
+    const timeZoneText =
+      timeZoneTexts.get(timeZoneId?.[1] ?? timeZoneId?.[2] ?? '') ?? '';
     const event = parseEvent(
-      [...timeZoneLines, eventText.replace(FLOATING_TIME, '$1:$2Z')].join('\n'),
+      `${timeZoneText}\n${eventText.replace(FLOATING_TIME, '$1:$2Z')}`,
     );
     const reason = getSkipReason(event);
     if (reason) {
@@ -89,6 +92,20 @@ function splitComponents(text: string): Component[] {
     );
   }
   return components;
+}
+
+/** Maps a TZID to its definition, which node-ical needs for a custom zone such as Outlook writes. */
+function indexTimeZones(components: Component[]): Map<string, string> {
+  const texts = components
+    .filter(component => component.type === 'VTIMEZONE')
+    .map(component => component.lines.join('\n'))
+    .filter(text => text.length <= MAX_TIME_ZONE_LENGTH);
+  return new Map(
+    texts.map(text => [
+      /^TZID:(.*)$/m.exec(text)?.[1]?.replaceAll('\\', '').trim() ?? '',
+      text,
+    ]),
+  );
 }
 
 function parseEvent(componentText: string): VEvent | undefined {

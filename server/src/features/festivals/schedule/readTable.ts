@@ -89,7 +89,7 @@ function findColumn(header: TableRow, column: Column): number | undefined {
 }
 
 function getColumnKey(cell: string): string {
-  return normalizeName(cell).replace(/\(.*\)|[^a-z]/g, '');
+  return normalizeName(cell).replace(/\([^()]*\)|[^a-z]/g, '');
 }
 
 function getCell(row: TableRow, columnIndex: number | undefined): string {

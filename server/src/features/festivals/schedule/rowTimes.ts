@@ -21,6 +21,8 @@ export type RowTime =
       end: Date | number | null;
     };
 
+/** No date or time is longer, and TIMESTAMP backtracks on long text. */
+const MAX_TIME_TEXT_LENGTH = 100;
 const TIMESTAMP = new RegExp(
   String.raw`^(.*?\d.*?)(?:T|,?\s+(?:at\s+)?)(${CLOCK_RANGE_PATTERN})(?:\.\d+)?$`,
   'i',
@@ -30,6 +32,13 @@ const ZONED_TIMESTAMP =
 
 /** Returns null when the row's time is unreadable. */
 export function parseRowTime(row: ScheduleRow): RowTime | null {
+  if (
+    [row.date ?? '', row.start, row.end].some(
+      text => text.length > MAX_TIME_TEXT_LENGTH,
+    )
+  ) {
+    return null;
+  }
   // A sheet can keep the whole timestamp in its date column.
   const hasTimestampAsDate =
     row.start === '' && row.date !== null && containsTime(row.date);
