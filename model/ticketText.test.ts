@@ -150,6 +150,7 @@ describe('layouts', () => {
     'Skid Row',
     'The Doors',
     'Bloc Party',
+    'Thank You Scientist',
     'Taking Back Sunday',
     'The 1975',
     'U2',

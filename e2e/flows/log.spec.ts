@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../support/controls';
 import {
+  cancelScan,
   drawTicket,
   getCandidate,
   getSearchField,
@@ -178,8 +179,36 @@ test.describe('typed line', () => {
   });
 });
 
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test("keeps the setlist's calendar date", async ({
+      account,
+      phone: { page },
+    }) => {
+      await pickRedRocksShow(page);
+      await pressButton(page, 'Save ticket');
+
+      await expect(getTicket(page, '14 September 2022')).toBeVisible();
+      await expect
+        .poll(() => listShows(account))
+        .toMatchObject([{ date: '2022-09-14' }]);
+    });
+  });
+}
+
 test.describe('scan', () => {
   test.slow();
+
+  test('offers another try after the camera is closed', async ({
+    phone: { page },
+  }) => {
+    await cancelScan(page);
+
+    await expect(page.getByText('Nothing scanned')).toBeVisible();
+    await expect(getButton(page, 'Scan again')).toBeVisible();
+  });
 
   test('turns a ticket into a saved show and offers the next scan', async ({
     account,

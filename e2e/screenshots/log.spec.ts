@@ -2,6 +2,7 @@ import { createShow } from '../../dev/client/shows';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getTicket, pressButton } from '../support/controls';
 import {
+  cancelScan,
   drawTicket,
   getCandidate,
   openLogTab,
@@ -76,6 +77,9 @@ test('scan', async ({ browser, openPhone, createAccount }) => {
   await phone.updateSettings({ cameraPermission: 'unavailable' });
   await scanWithCamera(page);
   await captureScreen(page, 'scan-no-camera');
+  await phone.updateSettings({ cameraPermission: 'granted' });
+  await cancelScan(page);
+  await captureScreen(page, 'scan-cancelled');
 
   await scanImage(phone, await drawTicket(browser, []));
   await expect(page.getByText('No text found')).toBeVisible({

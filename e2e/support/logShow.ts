@@ -74,3 +74,11 @@ export async function scanWithCamera(page: Page) {
   await pressButton(page, 'Scan');
   await page.getByRole('button', { name: 'Take a photo' }).click();
 }
+
+export async function cancelScan(page: Page) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    scanWithCamera(page),
+  ]);
+  await fileChooser.element().dispatchEvent('cancel');
+}

@@ -187,7 +187,7 @@ export const NOISE = [
     'purchase confirmation',
     'date of purchase',
     'payment (?:summary|method)',
-    'thank you',
+    'thank you(?: for|[.!]?$)',
     'thanks for',
     "you'?re (?:going|in|all set)",
     'event (?:code|details|info)',

@@ -124,7 +124,11 @@ export function SearchResults({
 
   return (
     <>
-      <QueryChips query={result.query} onChange={search.submitQueries} />
+      <QueryChips
+        key={result.request.text}
+        query={result.query}
+        onChange={search.submitQueries}
+      />
       {renderOutcome()}
     </>
   );
