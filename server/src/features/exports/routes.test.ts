@@ -20,6 +20,7 @@ import {
 } from '../../../test/shows.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { restorePhotosJob } from '../imports/restore/restorePhotosJob.ts';
+import { deletePhotoFiles } from '../media/storage.ts';
 
 const server = await startTestServer();
 
@@ -206,6 +207,18 @@ describe('a restore', () => {
         totalCount: 1,
       },
     ]);
+  });
+
+  test('reports a photo whose file was gone at export time', async () => {
+    const user = await server.createUser();
+    const key = await uploadPhoto(user);
+    await createShow(user, { photoKey: key });
+    await deletePhotoFiles(server.context.config, { userId: user.id, key });
+    const { body } = await uploadFile(
+      await server.createUser(),
+      (await downloadExport(user)).zip,
+    );
+    expect(body.warnings).toMatchObject([{ reason: 'photo_missing' }]);
   });
 
   test.each(['2024-06-01', '2999-06-01'])(

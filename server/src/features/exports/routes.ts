@@ -14,7 +14,14 @@ export const exportRoutes: Route[] = [
     contentType: 'application/zip',
     async handle({ context, userId, response }) {
       response.attachment('houselights-export.zip');
-      await writeExport(context, userId, response);
+      await writeExport(context, userId, response).catch(ignoreCancellation);
     },
   }),
 ];
+
+/** A client that cancels its download is no server error. */
+function ignoreCancellation(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+}

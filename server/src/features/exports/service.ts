@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { ZipArchive } from 'archiver';
+import { ZipArchive, type ZipEntryData } from 'archiver';
 import { stringify } from 'csv-stringify';
 import type { AppContext } from '../../context.ts';
 import { getPhotoPath } from '../media/storage.ts';
@@ -40,23 +42,35 @@ export async function writeExport(
   });
 
   const archive = new ZipArchive();
-  // A photo that was deleted after the query is left out; a restore reports it.
-  archive.on('warning', err =>
-    context.logger.warn({ err }, 'export skipped a photo'),
-  );
-  archive.append(createCsvStream(shows), { name: CSV_FILE_NAME });
-  archive.append(Readable.from(generateJson(account, shows)), {
+  const transfer = pipeline(archive, output);
+  const addEntry = (
+    content: Readable | Buffer,
+    entry: ZipEntryData,
+  ): Promise<unknown> => {
+    archive.append(content, entry);
+    return Promise.race([once(archive, 'entry'), transfer]);
+  };
+  await addEntry(createCsvStream(shows), { name: CSV_FILE_NAME });
+  await addEntry(Readable.from(generateJson(account, shows)), {
     name: JSON_FILE_NAME,
   });
   for (const [name, key] of photoKeysByFile) {
-    const entry = { name, store: true };
-    archive.file(getPhotoPath(context.config, { userId, key }, 'full'), entry);
+    const photo = await readFile(
+      getPhotoPath(context.config, { userId, key }, 'full'),
+    ).catch(ignoreMissingFile);
+    if (photo) {
+      await addEntry(photo, { name, store: true });
+    }
   }
-  try {
-    await Promise.all([pipeline(archive, output), archive.finalize()]);
-  } finally {
-    archive.abort();
+  await Promise.all([archive.finalize(), transfer]);
+}
+
+/** A photo that was deleted after the query is left out; a restore reports it. */
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') {
+    throw error;
   }
+  return null;
 }
 
 function createCsvStream(shows: ExportedShow[]): Readable {

@@ -5,6 +5,8 @@ import { readCellLine, readCellText } from './cells.ts';
 const ACT_SEPARATOR_PATTERN = /\s[/|]\s|\sw\/|[;\n]/;
 const COMMA_PATTERN = /,(?!\d{3}\b)/;
 const MAX_COMMA_PART_COUNT = 4;
+/** Far more than a show keeps, so the row is still reported as shortened. */
+const MAX_CELL_PART_COUNT = 1000;
 
 const WELL_KNOWN_ACTS_WITH_COMMAS = [
   'Black Country, New Road',
@@ -45,7 +47,7 @@ export function createActSplitter(singleActNames: string[]): ActSplitter {
     const parts =
       isCommaSeparated && !hasActSeparator(text)
         ? splitAtCommas(text, protectedKeys)
-        : text.split(ACT_SEPARATOR_PATTERN);
+        : text.split(ACT_SEPARATOR_PATTERN, MAX_CELL_PART_COUNT);
     return parts.map(readCellLine).filter(name => name !== '');
   };
 }
@@ -63,7 +65,7 @@ export function removeRepeatedActs(names: string[]): string[] {
 }
 
 function splitAtCommas(text: string, protectedKeys: Set<string>): string[] {
-  const parts = text.split(COMMA_PATTERN);
+  const parts = text.split(COMMA_PATTERN, MAX_CELL_PART_COUNT);
   const names: string[] = [];
   let index = 0;
   while (index < parts.length) {

@@ -26,6 +26,8 @@ const YEARLESS_RANGE_PATTERN = /\p{L}\.? \d+ ?[-&] ?\d+$|\p{L}\.?$/u;
 /** In "mar. 4 juil." and "mar, 4 de julio", "mar" is Tuesday and not March. */
 const TUESDAY_PATTERN = /^mar\W+(?=\d+(?:er)? (?!to |and )\p{L}|\d+[/.]\d)/u;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+/** Longer text is no date, and would make the patterns above slow. */
+const MAX_DATE_LENGTH = 100;
 const DAY_MS = 86_400_000;
 
 /**
@@ -33,6 +35,9 @@ const DAY_MS = 86_400_000;
  * Returns null when text is no date.
  */
 export function readDateText(text: string): DateReadings | null {
+  if (text.length > MAX_DATE_LENGTH) {
+    return null;
+  }
   if (/^\d{5}(?:[.,]\d+)?$/.test(text)) {
     return readSerialNumber(parseInt(text, 10));
   }

@@ -88,6 +88,7 @@ test.each([
   ['1990s', 'invalid_date'],
   ['2018-2019', 'invalid_date'],
   ['long ago', 'invalid_date'],
+  [`2019${'?'.repeat(100)}`, 'invalid_date'],
 ])('reports "%s" as %s', (text, expected) => {
   expect(readDate(text)).toBe(expected);
 });

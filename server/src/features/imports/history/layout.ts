@@ -28,11 +28,14 @@ export interface TableLayout {
 
 export const MAX_COLUMN_COUNT = 256;
 export const HEADER_SEARCH_ROW_COUNT = 30;
+/** Excel's own limit. What is cut here is past every field's limit, and reported there. */
+const MAX_CELL_LENGTH = 32_767;
 const SAMPLE_ROW_COUNT = 200;
 const MAX_LABEL_LENGTH = 80;
 
 /** Finds the header below any title rows, and what each column holds. */
-export function detectLayout(rows: TableRow[]): TableLayout {
+export function detectLayout(table: TableRow[]): TableLayout {
+  const rows = table.map(clipRow);
   const headerIndex = findHeaderIndex(rows);
   const headers = rows[headerIndex]?.cells.map(readCellLine) ?? [];
   const dataRows = rows
@@ -45,6 +48,15 @@ export function detectLayout(rows: TableRow[]): TableLayout {
   assignByContent(columns, sampleRows, headerIndex < 0);
   assignSetlistColumn(columns, dataRows);
   return { columns, dataRows };
+}
+
+function clipRow({ lineNumber, cells }: TableRow): TableRow {
+  return {
+    lineNumber,
+    cells: cells
+      .slice(0, MAX_COLUMN_COUNT)
+      .map(cell => cell.slice(0, MAX_CELL_LENGTH)),
+  };
 }
 
 export function countKnownHeaders(row: TableRow): number {
@@ -89,20 +101,17 @@ function listColumns(headers: string[], dataRows: TableRow[]): Column[] {
     (max, row) => Math.max(max, row.cells.length),
     headers.length,
   );
-  return Array.from(
-    { length: Math.min(width, MAX_COLUMN_COUNT) },
-    (_, index): Column => {
-      const sampleRow = dataRows.find(
-        row => row.cells[index] && readCellLine(row.cells[index]),
-      );
-      return {
-        index,
-        header: shortenText(headers[index] ?? ''),
-        sample: shortenText(readCellLine(sampleRow?.cells[index])),
-        field: null,
-      };
-    },
-  ).filter(column => column.header || column.sample);
+  return Array.from({ length: width }, (_, index): Column => {
+    const sampleRow = dataRows.find(
+      row => row.cells[index] && readCellLine(row.cells[index]),
+    );
+    return {
+      index,
+      header: shortenText(headers[index] ?? ''),
+      sample: shortenText(readCellLine(sampleRow?.cells[index])),
+      field: null,
+    };
+  }).filter(column => column.header || column.sample);
 }
 
 function assignByHeader(columns: Column[], sampleRows: TableRow[]): void {
@@ -205,7 +214,7 @@ function assignSetlistColumn(columns: Column[], dataRows: TableRow[]): void {
   }
 }
 
-export function hasField(columns: Column[], field: ColumnField): boolean {
+function hasField(columns: Column[], field: ColumnField): boolean {
   return columns.some(column => column.field === field);
 }
 
@@ -229,7 +238,7 @@ function holdsMostly(
 /** Stricter than readDateText, which also finds a year in "The 1975". */
 function isDateLike(cell: string): boolean {
   const text = cell.trim();
-  if (text.length > MAX_LABEL_LENGTH || /^\d+[.,]\d+$/.test(text)) {
+  if (!/\d/.test(text) || /^\d+[.,]\d+$/.test(text)) {
     return false;
   }
   const readings = readDateText(text);

@@ -8,11 +8,15 @@ interface Rating {
 }
 
 const MAX_STARS = 4;
+const MAX_RATING_LENGTH = 40;
 const NUMBER_PATTERN =
   /^(\d+(?:[.,]\d+)?) ?(½)? ?(?:(%)|(?:\/|out of|of|sur|von|de|su) ?(\d+))? ?(?:stars?|[★⭐*])?$/iu;
 
 /** Returns null when text is no rating. */
 export function readRating(text: string): Rating | null {
+  if (text.length > MAX_RATING_LENGTH) {
+    return null;
+  }
   const compactText = text.replace(/\ufe0f/g, '');
   if (/^[★⭐*☆½ ]+$/u.test(compactText)) {
     const value =
