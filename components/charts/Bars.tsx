@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-// The package's root would add every chart type, 2 MB of bytecode, to the bundle.
+// The package's root would add every chart type to the bundle.
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 import { formatNumber } from '../../formatters/counts';
 import { fonts } from '../../theme/tokens';

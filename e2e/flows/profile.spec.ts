@@ -183,3 +183,21 @@ test('opens the matching tickets from each part of Stats, offline', async ({
   await page.getByRole('radio', { name: '2024' }).click();
   await expect(getButton(page, 'April 2024, 1 show')).toBeVisible();
 });
+
+test('counts a new follower and opens the list', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const [account, follower] = [await createAccount(), await createAccount()];
+  const { page } = await openPhone(account);
+  await openTab(page, 'Profile');
+  await expect(getButton(page, '0 followers')).toBeVisible();
+
+  await follower.api.request('PUT', `/follows/${account.user.id}`);
+  await openTab(page, 'Archive');
+  await openTab(page, 'Profile');
+  await pressButton(page, '1 follower');
+  await expect(
+    page.getByText(`@${follower.user.handle}`, { exact: true }),
+  ).toBeVisible();
+});

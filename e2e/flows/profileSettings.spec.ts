@@ -105,3 +105,18 @@ test('deletes the account on the web page', async ({
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await expect(listShows(account)).rejects.toThrow('401');
 });
+
+test("opens the operator's privacy policy", async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const { privacyUrl } = await account.api.request<{ privacyUrl: string }>(
+    'GET',
+    '/links',
+  );
+  const phone = await openPhone(account);
+  await openSettings(phone.page);
+  await phone.page.getByRole('link', { name: 'Privacy policy' }).click();
+  await expect.poll(() => phone.getOpenedUrls()).toEqual([privacyUrl]);
+});
