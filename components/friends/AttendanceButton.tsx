@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { ShowPreview } from '../../api/generated';
+import type { Show } from '../../api/generated';
 import { getFriendPrefill } from '../../model/friends/prefill';
 import { Button } from '../../primitives/Button';
 import { selectOwnShowId } from '../../store/friends/selectors';
 import { useAppSelector } from '../../store/hooks';
 
 interface AttendanceButtonProps {
-  show: ShowPreview;
+  show: Show;
   /** The user's ticket to the same event, according to the server. */
   ownShowId?: string | null;
   /** Makes it the screen's main button. */
@@ -33,7 +33,11 @@ export function AttendanceButton({
         variant={isProminent ? 'filled' : 'outlined'}
         isCompact={!isProminent}
         onPress={() =>
-          navigation.navigate('ShowEditor', { prefill: getFriendPrefill(show) })
+          navigation.navigate('ShowEditor', {
+            prefill: getFriendPrefill(show),
+            // Links the two tickets, which a partial date cannot match.
+            suggestedShowId: show.id,
+          })
         }
       />
     );

@@ -62,7 +62,7 @@ export function ReportSheet({
     <Sheet
       {...sheet}
       title={showId ? 'Report this show' : `Report @${user.handle}`}
-      message="What’s wrong? They won’t know who reported it."
+      message="They won’t know who reported it."
     >
       <View role="radiogroup" aria-label="Reason">
         {REASONS.map(({ value, label }) => (

@@ -32,12 +32,14 @@ export function SuggestTile({ showId }: { showId: string }): ReactElement {
         title="Suggest to a friend"
         message={
           delayMessage ??
-          'They’ll be asked to add this show. Your rating, review and photo aren’t sent.'
+          'They’ll be asked to add this show to their own archive.'
         }
       >
         <SuggestForm
           showId={showId}
-          successMessage={delayMessage ? 'Saved for later.' : 'Suggested.'}
+          successMessage={
+            delayMessage ? 'Suggestion saved.' : 'Suggestion sent.'
+          }
           onClose={sheet.onClose}
         />
       </Sheet>

@@ -51,7 +51,7 @@ export function TagFriendsField({
         {...sheet}
         isScrollable={false}
         title="Who were you with?"
-        message="They’ll be asked to add this show. Your rating, review and photo aren’t sent."
+        message="They’ll be asked to add this show to their own archive."
       >
         <FriendChecklist selectedIds={userIds} onToggle={toggleTag} />
         <Button variant="filled" label="Done" onPress={sheet.onClose} />

@@ -93,6 +93,20 @@ test('"I was there too" logs the show, and the feed says so before any sync', as
   await expect(getFeedCard(page, 'You were both there')).toBeVisible();
 });
 
+test('"I was there too" also links a show that has only a month', async ({
+  openPhone,
+}) => {
+  await createShow(friend, { date: '2009-06-01', datePrecision: 'month' });
+  const { page } = await openPhone(account);
+  await openTab(page, 'Feed');
+
+  await pressButton(page, 'I was there too');
+  await pressButton(page, 'Save ticket');
+
+  await openTab(page, 'Feed');
+  await expect(getFeedCard(page, 'You were both there')).toBeVisible();
+});
+
 test('renders a review with HTML and SQL as text', async ({ openPhone }) => {
   const review = `<img src=x onerror="alert(1)"><b>loud</b>'); DROP TABLE shows;--`;
   await createShow(friend, { artistName: 'Wilco', review });

@@ -46,7 +46,7 @@ export function UserSearchResults({
       <EmptyState
         icon="account-search-outline"
         title="No one by that handle"
-        message="Check the spelling, or invite them by text."
+        message="Check the spelling. If they’re not here yet, invite them by text."
       />
     );
   }
