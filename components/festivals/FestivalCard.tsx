@@ -67,7 +67,7 @@ export function FestivalCard({
         <Title
           $color={palette.foreground}
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.1}
         >
           {title}
         </Title>

@@ -13,6 +13,7 @@ import { MIN_TARGET_SIZE, spacing } from '../../theme/tokens';
 import { SetFriends } from './SetFriends';
 import { SetRing } from './SetRing';
 import { SetTime } from './SetTime';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface SetActions {
   onCircle: (set: FestivalSet) => void;
@@ -41,6 +42,7 @@ export const SetRow = memo(function SetRowView({
   friends,
 }: SetRowProps): ReactElement {
   const ticket = useAppSelector(state => selectSetTicket(state, set.id));
+  const isLargeText = useIsLargeText();
   // The list recycles rows, so this names the set whose ring is to be drawn in.
   const [pressedSetId, setPressedSetId] = useState<string | null>(null);
   if (pressedSetId !== null && pressedSetId !== set.id) {
@@ -63,6 +65,7 @@ export const SetRow = memo(function SetRowView({
     <Container>
       {/* Until the set is circled, the name only widens the checkbox's target. */}
       <NameTarget
+        $isStacked={isLargeText}
         role={ticket ? 'button' : 'none'}
         aria-hidden={!ticket}
         focusable={Boolean(ticket)}
@@ -71,7 +74,7 @@ export const SetRow = memo(function SetRowView({
         onPress={ticket ? () => actions.onOpenTicket(ticket) : toggleSet}
       >
         <SetTime startTime={set.startTime} isPlaying={isPlaying} />
-        <Details>
+        <Details $isStacked={isLargeText}>
           <Name>
             <ArtistName
               variant="bodyMedium"
@@ -150,18 +153,19 @@ const Container = styled(Row)`
   border-bottom-color: ${({ theme }) => theme.colors.border};
 `;
 
-const NameTarget = styled(Touchable)`
+const NameTarget = styled(Touchable)<{ $isStacked: boolean }>`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
+  align-items: ${({ $isStacked }) => ($isStacked ? 'stretch' : 'center')};
   min-height: 52px;
   padding: 11px ${spacing.md}px 11px 0px;
 `;
 
-const Details = styled.View`
-  flex: 1;
+const Details = styled.View<{ $isStacked: boolean }>`
+  flex-grow: 1;
+  flex-shrink: 1;
   gap: 6px;
-  margin-left: 14px;
+  margin: ${({ $isStacked }) => ($isStacked ? '8px 0px 0px' : '0px 0px 0px 14px')};
 `;
 
 const Name = styled.View`

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Text } from '../../primitives/Text';
 
 interface SetTimeProps {
@@ -12,13 +13,17 @@ export function SetTime({
   isPlaying = false,
 }: SetTimeProps): ReactElement {
   return (
-    <Text
+    <Time
       variant="mono"
       color={isPlaying ? 'accent' : 'textSecondary'}
       maxFontSizeMultiplier={1.5}
     >
       {startTime ?? '··:··'}
       {'\u00a0'}
-    </Text>
+    </Time>
   );
 }
+
+const Time = styled(Text)`
+  flex-shrink: 0;
+`;

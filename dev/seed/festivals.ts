@@ -18,11 +18,11 @@ interface SampleFestival {
 // Festivals and acts are invented: no real event is given a made-up schedule.
 // prettier-ignore
 const ARTISTS = [
-  'Glass Orchard', 'Marisol Vane', 'Low Tide Choir', 'Paper Satellites', 'Moth Club', 'Juniper Static', 'The Lamplighters',
-  'Odd Harvest', 'Neon Heron', 'Sóley Rún', 'Velvet Almanac', 'Kid Meridian', 'Salt & Signal', 'Hollow Pines', 'Ultramarina',
-  'DJ Night Bus', 'Fern Radio', 'Copper Saints', 'Ines Okoro Trio', 'Slow Comet', 'Wax Museum Fire', 'Tall Grass', 'Parlour Ghosts',
+  'Glass Orchard', 'Weather Vanes', 'Low Tide Choir', 'Paper Satellites', 'Moth Club', 'Static Bloom', 'The Lamplighters',
+  'Odd Harvest', 'Neon Heron', 'Café Aurora', 'Velvet Almanac', 'Meridian Arcade', 'Salt & Signal', 'Hollow Pines', 'Ultramarina',
+  'DJ Night Bus', 'Fern Radio', 'Copper Saints', 'Third Rail Trio', 'Slow Comet', 'Wax Museum Fire', 'Tall Grass', 'Parlour Ghosts',
   'Mono Lake Disco', 'Little Aviary', 'Cassette Future', 'Dune Parade', 'The Quiet Engines', 'Honey Riot', 'Blue Hour Brass Band',
-  'Pilar y los Ecos', 'Afterimage', 'North Ferry', 'Sister Voltage', 'Cold Brew Cowboys', 'Amber Antenna', 'Rook & Wren',
+  'Los Ecos Polares', 'Afterimage', 'North Ferry', 'Sister Voltage', 'Cold Brew Cowboys', 'Amber Antenna', 'Rook & Wren',
   'Late Checkout', 'Tin Cathedral', 'Yuzu Motor Club', 'Garden State Lights', 'Echo Tenants', 'Mirrorball Monks',
   'Wild Arithmetic', 'Soft Power Lines', 'Lantern Season', 'Ocean Floor Show', 'The Last Trams',
 ];

@@ -57,13 +57,13 @@ test('festivals and a past schedule', async ({ sampleAccount, openPhone }) => {
 test('a festival that is on now', async ({ sampleAccount, openPhone }) => {
   const { page } = await openPhone(sampleAccount);
   await openFestival(page, 'Fieldwork');
+  await press(page, 'My sets');
+  await captureScreen(page, 'festival-my-sets');
+  await press(page, 'My sets');
   await press(page, 'By time');
   await captureScreen(page, 'festival-by-time');
   await press(page, 'All stages');
   await captureScreen(page, 'festival-stages');
-  await page.getByRole('radio', { name: 'All stages' }).click();
-  await press(page, 'My sets');
-  await captureScreen(page, 'festival-my-sets');
 });
 
 test('long names, a cancelled set and friends', async ({
@@ -81,7 +81,7 @@ test('long names, a cancelled set and friends', async ({
       '18:00',
     ],
     ['Low Tide', 'Pier', '2024-06-01', '19:00'],
-    ['宇多田バンド', 'Pier', '2024-06-01', '20:00'],
+    ['夜行バンド', 'Pier', '2024-06-01', '20:00'],
     ['TBA', '', '2024-06-01', ''],
     ...[2, 3, 4, 5, 6, 7, 8].map(day => [
       'Moth Club',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { FestivalCard } from '../../components/festivals/FestivalCard';
 import { ListHeading } from '../../components/festivals/ListHeading';
@@ -21,13 +20,6 @@ const PHASE_TITLES: Record<EditionPhase, string> = {
   upcoming: 'Upcoming',
   past: 'Past',
 };
-const SCROLL_ANCHORING = { disabled: true };
-
-interface Item {
-  phase: EditionPhase;
-  /** Null for the phase's heading. */
-  edition: ListedEdition | null;
-}
 
 interface EditionListProps {
   editions: ListedEdition[];
@@ -39,30 +31,27 @@ export function EditionList({
   onRefresh,
 }: EditionListProps): ReactElement {
   const refresh = useAsyncAction(async () => onRefresh());
-  const items = groupEditions(editions, useCurrentTime()).flatMap(group =>
-    [null, ...group.editions].map((edition): Item => ({
-      phase: group.phase,
-      edition,
-    })),
-  );
+  const sections = groupEditions(editions, useCurrentTime()).map(group => ({
+    key: group.phase,
+    data: group.editions,
+  }));
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.edition?.id ?? item.phase}
-      getItemType={item => (item.edition ? 'edition' : 'heading')}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+    <SectionList
+      sections={sections}
+      keyExtractor={edition => edition.id}
+      stickySectionHeadersEnabled={false}
+      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshing={refresh.isRunning}
       onRefresh={refresh.run}
-      renderItem={({ item: { phase, edition } }) =>
-        edition ? (
-          <EditionCell edition={edition} phase={phase} />
-        ) : (
-          <ListHeading title={PHASE_TITLES[phase]} />
-        )
-      }
+      renderSectionHeader={({ section }) => (
+        <ListHeading title={PHASE_TITLES[section.key]} />
+      )}
+      renderItem={({ item, section }) => (
+        <EditionCell edition={item} phase={section.key} />
+      )}
     />
   );
 }

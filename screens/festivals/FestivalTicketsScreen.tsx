@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { renderOwnTicket } from '../../components/archive/renderOwnTicket';
 import { TicketGrid } from '../../components/archive/TicketGrid';
 import { TicketOutline } from '../../components/ticket/illustrations';
@@ -11,7 +12,7 @@ import { Button } from '../../primitives/Button';
 import { EmptyState } from '../../primitives/EmptyState';
 import { StackHeader } from '../../primitives/headers';
 import { IconButton } from '../../primitives/IconButton';
-import { Fill, Panel, Row } from '../../primitives/layout';
+import { Panel, WrappingRow } from '../../primitives/layout';
 import { Screen, ScrollContent } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
 import { selectEditionTickets } from '../../store/festivals/selectors';
@@ -67,8 +68,8 @@ export function FestivalTicketsScreen({
         renderTicket={renderOwnTicket}
         header={
           <Panel>
-            <Row $gap="md">
-              <Fill>
+            <WrappingRow $gap="md">
+              <Summary>
                 <Text variant="heading">
                   {formatCount(tickets.length, 'set')}
                 </Text>
@@ -78,17 +79,22 @@ export function FestivalTicketsScreen({
                     festival.city,
                   ])}
                 </Text>
-              </Fill>
+              </Summary>
               <Button
                 isCompact
                 icon="calendar-clock-outline"
                 label="Schedule"
                 onPress={openSchedule}
               />
-            </Row>
+            </WrappingRow>
           </Panel>
         }
       />
     </Screen>
   );
 }
+
+const Summary = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;

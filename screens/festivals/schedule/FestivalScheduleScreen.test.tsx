@@ -29,7 +29,7 @@ const SETS_PER_STAGE = 43;
 // Each set of a stage has its own start time, and each name has three-byte characters.
 const SCHEDULE = buildSchedule(
   Array.from({ length: SET_COUNT }, (_, index) =>
-    buildSet(`宇多田バンド ${index}`, {
+    buildSet(`夜行バンド ${index}`, {
       stage: `Stage ${Math.floor(index / SETS_PER_STAGE)}`,
       startTime: `20:${String(index % SETS_PER_STAGE).padStart(2, '0')}`,
     }),

@@ -19,6 +19,7 @@ import { spacing } from '../../../theme/tokens';
 const SCROLL_ANCHORING = { disabled: true };
 
 interface ScheduleListProps {
+  header: ReactElement | null;
   items: ScheduleItem[];
   grouping: ScheduleGrouping;
   actions: SetActions;
@@ -28,6 +29,7 @@ interface ScheduleListProps {
 }
 
 export function ScheduleList({
+  header,
   items,
   grouping,
   actions,
@@ -84,6 +86,7 @@ export function ScheduleList({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       ListFooterComponent={
         <ListFooter>
           <Button

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FestivalSchedule } from '../../../api/generated';
 import { SavedCopyBanner } from '../../../components/festivals/SavedCopyBanner';
+import { useIsLargeText } from '../../../components/festivals/useIsLargeText';
 import { listStages } from '../../../model/festivals/scheduleItems';
 import { formatFestivalTitle } from '../../../model/ticket/ticketFacts';
 import { StackHeader } from '../../../primitives/headers';
@@ -39,6 +40,12 @@ export function ScheduleView({
   const { filter, grouping, items, clashes, circledCount } = filtered;
   const isSearchOpen = filter.searchText !== null;
 
+  const banner = (
+    <SavedCopyBanner query={query} message="Showing the saved schedule." />
+  );
+  // In large text a pinned banner would leave no room for the sets.
+  const isBannerInList = useIsLargeText();
+
   const addSet = (): void =>
     navigation.navigate('AddSet', {
       calendar: { edition, days },
@@ -64,13 +71,14 @@ export function ScheduleView({
         />
       </StackHeader>
       <Column $gap="md">
-        <SavedCopyBanner query={query} message="Showing the saved schedule." />
+        {!isBannerInList && banner}
         {(sets.length > 0 || isSearchOpen) && <ScheduleFilters {...filtered} />}
       </Column>
       {items.length > 0 ? (
         <ScheduleList
           // Another day, stage or search starts again at the top.
           key={[grouping, filter.date, filter.stage, filtered.query].join()}
+          header={isBannerInList ? banner : null}
           items={items}
           grouping={grouping}
           actions={actions}

@@ -215,11 +215,13 @@ describe('friends who saw a set', () => {
 
 it('finds an edition by an artist without regard to accents', async () => {
   const { editionId } = await importRows(server, 'Fieldwork', [
-    'Sóley Þór,Pier,2020-05-22 20:00',
+    'Café Þoka,Pier,2020-05-22 20:00',
   ]);
   const user = await server.createUser();
-  const { body } = await user.api.get('/festivals').query({ query: 'soley' });
+  const { body } = await user.api
+    .get('/festivals')
+    .query({ query: 'cafe thoka' });
   expect(body.editions).toMatchObject([
-    { id: editionId, matchedArtists: ['Sóley Þór'] },
+    { id: editionId, matchedArtists: ['Café Þoka'] },
   ]);
 });
