@@ -1003,11 +1003,11 @@ export type GetInvitePageApiArg = {
   token: string;
 };
 export type GetAppleAppSiteAssociationApiResponse = /** status 200 Success */ {
-  [key: string]: any;
+  [key: string]: unknown;
 };
 export type GetAppleAppSiteAssociationApiArg = void;
 export type GetAndroidAssetLinksApiResponse = /** status 200 Success */ {
-  [key: string]: any;
+  [key: string]: unknown;
 }[];
 export type GetAndroidAssetLinksApiArg = void;
 export type ListNotificationsApiResponse =
@@ -1270,7 +1270,7 @@ export type ErrorResponse = {
     /** Technical English, not for display. */
     message: string;
     details?: {
-      [key: string]: any;
+      [key: string]: unknown;
     };
   };
 };

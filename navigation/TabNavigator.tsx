@@ -6,11 +6,13 @@ import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
 import { LogShowScreen } from '../screens/log/LogShowScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { TabParams } from '../screens/routeParams';
+import { useFriendSync } from '../store/friends/useFriendSync';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  useFriendSync();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
