@@ -9,6 +9,8 @@ import { PlatformContext } from './platform/PlatformContext';
 import { ToastProvider } from './primitives/Toast';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { createAppStore, type AppStore } from './store/createAppStore';
+import { createPollingGateway } from './store/push/createPollingGateway';
+import { startPush } from './store/push/startPush';
 import { startSync } from './store/sync/startSync';
 import { AppThemeProvider } from './theme/AppThemeProvider';
 
@@ -41,6 +43,8 @@ function LoadedApp({ platform, config }: AppProps): ReactElement | null {
   }, [platform, config, showBoundary]);
 
   useEffect(() => (store ? startSync(store) : undefined), [store]);
+
+  useEffect(() => (store ? startPush(store, createPollingGateway) : undefined), [store]);
 
   if (store === null) {
     return null;

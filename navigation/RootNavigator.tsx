@@ -15,6 +15,7 @@ import { renderFestivalScreens } from './groups/festivalScreens';
 import { renderFriendScreens } from './groups/friendScreens';
 import { renderImportScreens } from './groups/importScreens';
 import { renderLogScreens } from './groups/logScreens';
+import { renderNotificationScreens } from './groups/notificationScreens';
 import { renderProfileScreens } from './groups/profileScreens';
 import { renderShareScreens } from './groups/shareScreens';
 import { LinkHandler } from './LinkHandler';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
             {renderArchiveScreens()}
             {renderLogScreens()}
             {renderFriendScreens()}
+{renderNotificationScreens()}
             {renderFestivalScreens()}
             {renderProfileScreens()}
             {renderShareScreens()}

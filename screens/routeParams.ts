@@ -4,10 +4,12 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StorySubject } from '../model/share/story';
 import type { FestivalFields, ShowFields } from '../model/show';
 import type { FestivalRouteParams } from './festivals/routeParams';
 import type { FriendRouteParams } from './friends/routeParams';
 import type { ImportRouteParams } from './imports/routeParams';
+import type { InviteRouteParams } from './invites/routeParams';
 import type { LogRouteParams } from './log/routeParams';
 import type { ProfileRouteParams } from './profile/routeParams';
 
@@ -28,12 +30,6 @@ export interface NewShowParams {
   suggestedShowId?: string;
 }
 
-export type ShareImageParams =
-  | { kind: 'show'; showId: string }
-  | { kind: 'archive' }
-  | { kind: 'festival'; editionId: string }
-  | { kind: 'recap'; year: number };
-
 export type TabParams = {
   Archive: { printedShowId?: string } | undefined;
   Feed: undefined;
@@ -51,12 +47,13 @@ type CoreRouteParams = {
   ShowDetail: { showId: string };
   ShowEditor: { showId: string } | NewShowParams;
   Photo: { photoKey: string | null; localPhotoName?: string | null };
-  ShareImage: ShareImageParams;
+  ShareImage: StorySubject;
 };
 
 export type RootStackParams = CoreRouteParams &
   LogRouteParams &
   FriendRouteParams &
+  InviteRouteParams &
   FestivalRouteParams &
   ProfileRouteParams &
   ImportRouteParams;

@@ -15,6 +15,10 @@ export const backgroundFetch: BackgroundFetch = {
       {
         minimumFetchInterval: FETCH_INTERVAL_MINUTES,
         requiredNetworkType: NativeBackgroundFetch.NETWORK_TYPE_ANY,
+        // Android only: keeps the schedule after the app closes or the phone restarts.
+        enableHeadless: true,
+        stopOnTerminate: false,
+        startOnBoot: true,
       },
       // The system throttles an app that leaves a task unfinished.
       taskId => task().finally(() => NativeBackgroundFetch.finish(taskId)),
@@ -22,3 +26,14 @@ export const backgroundFetch: BackgroundFetch = {
     );
   },
 };
+
+/** Android runs task, without mounting the app, for a fetch that is granted after the app has closed. */
+export function registerHeadlessTask(task: () => Promise<void>): void {
+  NativeBackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
+    if (!timeout) {
+      // The next fetch is the retry.
+      await task().catch(() => undefined);
+    }
+    NativeBackgroundFetch.finish(taskId);
+  });
+}

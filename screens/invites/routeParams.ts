@@ -1,0 +1,3 @@
+export type InviteRouteParams = {
+  ClaimInvite: { token: string };
+};
