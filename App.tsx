@@ -44,7 +44,10 @@ function LoadedApp({ platform, config }: AppProps): ReactElement | null {
 
   useEffect(() => (store ? startSync(store) : undefined), [store]);
 
-  useEffect(() => (store ? startPush(store, createPollingGateway) : undefined), [store]);
+  useEffect(
+    () => (store ? startPush(store, createPollingGateway) : undefined),
+    [store],
+  );
 
   if (store === null) {
     return null;

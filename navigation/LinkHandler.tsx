@@ -5,7 +5,10 @@ import { parseNotificationId } from '../model/notifications/notificationTarget';
 import { usePlatform } from '../platform/PlatformContext';
 import type { RootStackParams } from '../screens/routeParams';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectPendingInviteToken, setPendingInviteToken } from '../store/invites';
+import {
+  selectPendingInviteToken,
+  setPendingInviteToken,
+} from '../store/invites';
 import { markNotificationsRead } from '../store/push/notificationThunks';
 import { selectSession } from '../store/session';
 import { getLinkAction } from './linking';
@@ -45,7 +48,9 @@ export function LinkHandler({ navigationRef }: LinkHandlerProps): null {
     }
   });
 
-  const openPendingInvite = useEffectEvent(() => openInvite(pendingInviteToken));
+  const openPendingInvite = useEffectEvent(() =>
+    openInvite(pendingInviteToken),
+  );
 
   useEffect(() => openPendingInvite(), [status]);
 

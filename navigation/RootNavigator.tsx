@@ -56,7 +56,7 @@ export function RootNavigator(): ReactElement {
             {renderArchiveScreens()}
             {renderLogScreens()}
             {renderFriendScreens()}
-{renderNotificationScreens()}
+            {renderNotificationScreens()}
             {renderFestivalScreens()}
             {renderProfileScreens()}
             {renderShareScreens()}

@@ -12,7 +12,14 @@ type SessionStatus = 'signedOut' | 'awaitingCode' | 'signedIn';
 const LINKING_CONFIGS: Record<SessionStatus, LinkingConfig> = {
   signedOut: { screens: { Welcome: 'confirm' } },
   awaitingCode: { screens: { Confirm: 'confirm' } },
-  signedIn: { screens: { ShowDetail: 'shows/:showId', UserProfile: 'users/:userId', FollowList: 'follows/:list(requests)', Friends: 'friends' } },
+  signedIn: {
+    screens: {
+      ShowDetail: 'shows/:showId',
+      UserProfile: 'users/:userId',
+      FollowList: 'follows/:list(requests)',
+      Friends: 'friends',
+    },
+  },
 };
 
 const LINK_PREFIX = /^(houselights:\/\/|https?:\/\/[^/]+\/)/;

@@ -12,7 +12,7 @@ export function PasteInviteLink(): ReactElement {
   return (
     <>
       <Target onPress={sheet.onOpen}>
-        <Text variant="detail" align="center">
+        <Text variant="detail" color="textSecondary" align="center">
           No password. Have an invite?{' '}
           <TextSpan $color="accent">Paste the link</TextSpan>
         </Text>

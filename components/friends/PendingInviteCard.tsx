@@ -36,7 +36,9 @@ function InviteCard({ token }: { token: string }): ReactElement {
         <Icon name="ticket-outline" size={28} color="pending" />
         <Fill>
           <Text variant="heading">{refusal.title}</Text>
-          <Text variant="detail">{refusal.message}</Text>
+          <Text variant="detail" color="textSecondary">
+            {refusal.message}
+          </Text>
         </Fill>
         <IconButton
           icon="close"
@@ -64,7 +66,7 @@ function InviteCard({ token }: { token: string }): ReactElement {
         <Text variant="heading" numberOfLines={2}>
           {invite?.show.artistName ?? 'A ticket from a friend'}
         </Text>
-        <Text variant="detail" numberOfLines={3}>
+        <Text variant="detail" color="textSecondary" numberOfLines={3}>
           {invite
             ? `${joinParts([`@${invite.inviterHandle} saved you a ticket`, invite.show.venueName], ' from ')}.`
             : 'Your invite is saved. It opens when you sign in.'}

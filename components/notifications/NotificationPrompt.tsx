@@ -33,7 +33,10 @@ export function NotificationPrompt({
       <Banner
         icon="bell-off-outline"
         message="Your phone blocks alerts, so they only appear in the app."
-        action={{ label: 'Settings', onPress: () => permissions.openSettings() }}
+        action={{
+          label: 'Settings',
+          onPress: () => permissions.openSettings(),
+        }}
       />
     );
   }

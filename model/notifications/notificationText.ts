@@ -58,8 +58,16 @@ export function formatNotification(
       };
     case 'new_follower':
       return isFollowRequest(notification)
-        ? { title: 'Follow request', subject, predicate: 'asked to follow you.' }
-        : { title: 'New follower', subject, predicate: 'started following you.' };
+        ? {
+            title: 'Follow request',
+            subject,
+            predicate: 'asked to follow you.',
+          }
+        : {
+            title: 'New follower',
+            subject,
+            predicate: 'started following you.',
+          };
   }
 }
 

@@ -10,7 +10,8 @@ import type { InviteBlocker } from '../../store/invites';
 const TEXTS: Record<InviteBlocker, { title: string; message: string }> = {
   private: {
     title: 'Only you can see this show',
-    message: 'Turn off “Only me” on the ticket, and you can send it to a friend.',
+    message:
+      'Turn off “Only me” on the ticket, and you can send it to a friend.',
   },
   upcoming: {
     title: 'This set hasn’t happened yet',

@@ -21,8 +21,9 @@ export function ClaimResult({
 }): ReactElement {
   const { inviter, show, showId } = invite;
   const navigation = useNavigation();
-  const localShowId = useAppSelector(state => selectOwnShowId(state, show));
-  const ownShowId = localShowId ?? invite.ownShowId;
+  // After a sign-in the diary may still be loading, so the server's answer counts too.
+  const ownShowId =
+    useAppSelector(state => selectOwnShowId(state, show)) ?? invite.ownShowId;
 
   function openEditor(): void {
     navigation.dispatch(

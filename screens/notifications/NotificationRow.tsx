@@ -59,11 +59,8 @@ export function NotificationRow({
           </TypeDisc>
         </View>
         <Fill $gap="xs">
-          <Text variant="detail" color="textPrimary" numberOfLines={5}>
-            <Text variant="detailBold" color="textPrimary">
-              {subject}
-            </Text>{' '}
-            {predicate}
+          <Text variant="detail" numberOfLines={5}>
+            <Text variant="detailBold">{subject}</Text> {predicate}
           </Text>
           <Row $gap="sm">
             {!read && <UnreadDot />}

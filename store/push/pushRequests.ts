@@ -1,8 +1,5 @@
 import { Platform } from 'react-native';
-import {
-  generatedApi,
-  type UndeliveredNotifications,
-} from '../../api/generated';
+import type { UndeliveredNotifications } from '../../api/generated';
 import { isNotFound } from '../../model/friends/isNotFound';
 import type { PushHandler, PushMessage } from '../../platform/pushGateway';
 import { sendAsAccount, type Account } from '../account';
@@ -41,27 +38,16 @@ export function deleteToken({
   });
 }
 
-/** Reloads the count, because the poll's own may predate a request that marked the list as read. */
-function reconcileUnreadCount(unreadCount: number): AppThunk<void> {
-  return (dispatch, getState) => {
-    const { data } = generatedApi.endpoints.getUnreadCount.select()(getState());
-    if (data?.unreadCount !== unreadCount) {
-      dispatch(generatedApi.util.invalidateTags(['UnreadCount']));
-    }
-  };
-}
-
 function fetchMessages(
   registration: PushRegistration,
 ): AppThunk<Promise<PushMessage[]>> {
   return async dispatch => {
     try {
-      const { items, unreadCount } = await dispatch(
+      const { items } = await dispatch(
         sendAsAccount<UndeliveredNotifications>(registration.account, {
           url: `${getTokenUrl(registration.pushToken)}/notifications`,
         }),
       );
-      dispatch(reconcileUnreadCount(unreadCount));
       return items;
     } catch (error) {
       if (!isNotFound(error)) {

@@ -3,7 +3,7 @@ import { generatedApi } from '../../api/generated';
 import type { PushGateway } from '../../platform/pushGateway';
 import { loadPushToken } from '../../services/pushToken';
 import { selectToken } from '../account';
-import { sessionEnded, signedIn } from '../actions';
+import { sessionEnded, signedIn, syncSucceeded } from '../actions';
 import { addAppListener } from '../listeners';
 import { addSignOutTask } from '../session';
 import type { AppStore, AppThunk } from '../types';
@@ -56,6 +56,15 @@ export function startPush(
       addAppListener({
         actionCreator: sessionEnded,
         effect: (_, { extra }) => extra.platform.localNotifications.cancelAll(),
+      }),
+    ),
+    // The list may have been read on another phone.
+    dispatch(
+      addAppListener({
+        actionCreator: syncSucceeded,
+        effect: () => {
+          dispatch(generatedApi.util.invalidateTags(['UnreadCount']));
+        },
       }),
     ),
     // Following someone is the first action that can lead to a notification.
