@@ -22,7 +22,11 @@ const getWrongCode = (code: string) =>
 async function requestCode(email = createEmail()) {
   await signUp(email).expect(202);
   await server.runQueuedJobs(sendCodeMailJob);
-  const { text = '', html } = sink.mails.at(-1) ?? {};
+  const { text = '', html } =
+    sink.mails.findLast(
+      ({ to }) =>
+        [to].flat()[0]?.value[0]?.address === email.trim().toLowerCase(),
+    ) ?? {};
   return {
     email,
     html,
