@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
+import { Button } from '../../../primitives/Button';
 import { Divider, Fill, Row } from '../../../primitives/layout';
 import { Sheet, type SheetProps } from '../../../primitives/Sheet';
 import { Text } from '../../../primitives/Text';
@@ -32,12 +33,15 @@ export function RowListSheet<Item extends { lineNumber: number | null }>({
                 {detail !== '' && <Text variant="caption">{detail}</Text>}
               </Fill>
               {item.lineNumber !== null && (
-                <Text variant="mono">Line {item.lineNumber}</Text>
+                <Text variant="mono" maxFontSizeMultiplier={1.2}>
+                  Line {item.lineNumber}
+                </Text>
               )}
             </ListItem>
           );
         }}
       />
+      <Button label="Done" onPress={sheetProps.onClose} />
     </Sheet>
   );
 }
