@@ -6,7 +6,7 @@ import { formatError } from '../../formatters/errors';
 import { normalizeHandle } from '../../model/handle';
 import { Banner } from '../../primitives/Banner';
 import { Icon } from '../../primitives/Icon';
-import { Fill } from '../../primitives/layout';
+import { Column, Fill } from '../../primitives/layout';
 import { SearchField } from '../../primitives/SearchField';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
@@ -19,6 +19,8 @@ import { UserRowsSkeleton } from './UserRow';
 const MAX_COUNT_WITHOUT_SEARCH = 6;
 
 interface FriendChecklistProps {
+  /** Scrolls with the list, which leaves it room under large text or the keyboard. */
+  header: ReactElement;
   selectedIds: string[];
   onToggle: (userId: string) => void;
   /** Friends who cannot be selected, each with the reason. */
@@ -27,6 +29,7 @@ interface FriendChecklistProps {
 
 /** The taggable friends, for a sheet that is not scrollable itself. */
 export function FriendChecklist({
+  header,
   selectedIds,
   onToggle,
   notesById = {},
@@ -35,48 +38,57 @@ export function FriendChecklist({
   const [query, setQuery] = useState('');
   useRefetchOnFocus(refetch);
 
-  if (isLoading) {
-    return <UserRowsSkeleton />;
-  }
-  if (!data) {
+  const friends = data?.items ?? [];
+  const handlePart = normalizeHandle(query);
+
+  function renderEmptyState(): ReactElement {
+    if (isLoading) {
+      return <UserRowsSkeleton />;
+    }
+    if (!data) {
+      return (
+        <Banner
+          icon="cloud-alert-outline"
+          message={formatError(error)}
+          action={{ label: 'Retry', onPress: () => refetch() }}
+        />
+      );
+    }
     return (
-      <Banner
-        icon="cloud-alert-outline"
-        message={formatError(error)}
-        action={{ label: 'Retry', onPress: () => refetch() }}
-      />
+      <Text color="textSecondary">
+        {friends.length === 0
+          ? 'No friends here yet. Follow someone from Friends, in the Feed tab, and they’ll be on this list.'
+          : 'None of your friends has that handle.'}
+      </Text>
     );
   }
-  const handlePart = normalizeHandle(query);
+
   return (
-    <>
-      {data.items.length > MAX_COUNT_WITHOUT_SEARCH && (
-        <SearchField
-          label="Search your friends"
-          value={query}
-          onChangeText={setQuery}
+    <FlatList
+      data={friends.filter(({ handle }) => handle.includes(handlePart))}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <Header $gap="md">
+          {header}
+          {friends.length > MAX_COUNT_WITHOUT_SEARCH && (
+            <SearchField
+              label="Search your friends"
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+        </Header>
+      }
+      ListEmptyComponent={renderEmptyState()}
+      renderItem={({ item }) => (
+        <FriendOption
+          friend={item}
+          isSelected={selectedIds.includes(item.id)}
+          note={notesById[item.id]}
+          onPress={() => onToggle(item.id)}
         />
       )}
-      <FlatList
-        data={data.items.filter(({ handle }) => handle.includes(handlePart))}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <Text color="textSecondary">
-            {data.items.length === 0
-              ? 'No friends here yet. Follow someone from Friends, in the Feed tab, and they’ll be on this list.'
-              : 'None of your friends has that handle.'}
-          </Text>
-        }
-        renderItem={({ item }) => (
-          <FriendOption
-            friend={item}
-            isSelected={selectedIds.includes(item.id)}
-            note={notesById[item.id]}
-            onPress={() => onToggle(item.id)}
-          />
-        )}
-      />
-    </>
+    />
   );
 }
 
@@ -119,6 +131,10 @@ function FriendOption({
     </Option>
   );
 }
+
+const Header = styled(Column)`
+  margin-bottom: ${spacing.sm}px;
+`;
 
 const Option = styled(Touchable)`
   flex-direction: row;

@@ -8,6 +8,7 @@ import { Button } from '../../primitives/Button';
 import { ErrorMessage } from '../../primitives/ErrorMessage';
 import { Column } from '../../primitives/layout';
 import { Sheet } from '../../primitives/Sheet';
+import { Text } from '../../primitives/Text';
 import { useToast } from '../../primitives/Toast';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useDisclosure } from '../../primitives/useDisclosure';
@@ -26,20 +27,10 @@ export function SuggestTile({ showId }: { showId: string }): ReactElement {
   return (
     <>
       <ActionTile icon="send-outline" label="Suggest" onPress={sheet.onOpen} />
-      <Sheet
-        {...sheet}
-        isScrollable={false}
-        title="Suggest to a friend"
-        message={
-          delayMessage ??
-          'They’ll be asked to add this show to their own archive.'
-        }
-      >
+      <Sheet {...sheet} isScrollable={false} title="Suggest to a friend">
         <SuggestForm
           showId={showId}
-          successMessage={
-            delayMessage ? 'Suggestion saved.' : 'Suggestion sent.'
-          }
+          delayMessage={delayMessage}
           onClose={sheet.onClose}
         />
       </Sheet>
@@ -65,13 +56,13 @@ function getDelayMessage(
 
 interface SuggestFormProps {
   showId: string;
-  successMessage: string;
+  delayMessage: string | undefined;
   onClose: () => void;
 }
 
 function SuggestForm({
   showId,
-  successMessage,
+  delayMessage,
   onClose,
 }: SuggestFormProps): ReactElement {
   const navigation = useNavigation();
@@ -83,7 +74,7 @@ function SuggestForm({
   const suggest = useAsyncAction(async () => {
     await dispatch(addTags(showId, selectedIds));
     onClose();
-    showToast(successMessage);
+    showToast(delayMessage ? 'Suggestion saved.' : 'Suggestion sent.');
   });
 
   function openInvite(): void {
@@ -100,26 +91,32 @@ function SuggestForm({
   return (
     <>
       <FriendChecklist
+        header={
+          <Column $gap="md">
+            <Text color="textSecondary">
+              {delayMessage ??
+                'They’ll be asked to add this show to their own archive.'}
+            </Text>
+            <Button
+              variant="neutral"
+              icon="message-text-outline"
+              label="Invite by text"
+              onPress={openInvite}
+            />
+          </Column>
+        }
         selectedIds={selectedIds}
         notesById={notesById}
         onToggle={userId => setSelectedIds(toggleUserId(selectedIds, userId))}
       />
       {suggest.error ? <ErrorMessage message={STORAGE_ERROR_MESSAGE} /> : null}
-      <Column $gap="sm">
-        <Button
-          variant="filled"
-          label="Send suggestion"
-          isDisabled={selectedIds.length === 0}
-          isLoading={suggest.isRunning}
-          onPress={suggest.run}
-        />
-        <Button
-          variant="neutral"
-          icon="message-text-outline"
-          label="Invite by text"
-          onPress={openInvite}
-        />
-      </Column>
+      <Button
+        variant="filled"
+        label="Send suggestion"
+        isDisabled={selectedIds.length === 0}
+        isLoading={suggest.isRunning}
+        onPress={suggest.run}
+      />
     </>
   );
 }

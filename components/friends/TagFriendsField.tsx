@@ -8,6 +8,7 @@ import { Chip } from '../../primitives/Chip';
 import { SectionHeader } from '../../primitives/headers';
 import { Column, WrappingRow } from '../../primitives/layout';
 import { Sheet } from '../../primitives/Sheet';
+import { Text } from '../../primitives/Text';
 import { useDisclosure } from '../../primitives/useDisclosure';
 import { useTaggableFriends } from '../../store/friends/useTaggableFriends';
 import { spacing } from '../../theme/tokens';
@@ -40,20 +41,25 @@ export function TagFriendsField({
               onRemove={() => toggleTag(userId)}
             />
           ))}
-        <Chip
-          icon="plus"
-          color="accent"
-          label="Tag friends"
-          onPress={sheet.onOpen}
-        />
+        <ChipFrame>
+          <Chip
+            icon="plus"
+            color="accent"
+            label="Tag friends"
+            onPress={sheet.onOpen}
+          />
+        </ChipFrame>
       </Chips>
-      <Sheet
-        {...sheet}
-        isScrollable={false}
-        title="Who were you with?"
-        message="They’ll be asked to add this show to their own archive."
-      >
-        <FriendChecklist selectedIds={userIds} onToggle={toggleTag} />
+      <Sheet {...sheet} isScrollable={false} title="Who were you with?">
+        <FriendChecklist
+          header={
+            <Text color="textSecondary">
+              They’ll be asked to add this show to their own archive.
+            </Text>
+          }
+          selectedIds={userIds}
+          onToggle={toggleTag}
+        />
         <Button variant="filled" label="Done" onPress={sheet.onClose} />
       </Sheet>
     </Column>

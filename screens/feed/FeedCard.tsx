@@ -11,7 +11,7 @@ import { formatElapsedTime } from '../../formatters/elapsedTime';
 import { formatNameList, joinParts } from '../../formatters/names';
 import type { FestivalSummary } from '../../model/archive/archiveItems';
 import { Button } from '../../primitives/Button';
-import { Fill, Row } from '../../primitives/layout';
+import { Fill, WrappingRow } from '../../primitives/layout';
 import { Stars } from '../../primitives/Stars';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
@@ -27,7 +27,7 @@ export const FeedCard = memo(function FeedCardView({
   const { user, show, festivalSets } = item;
   return (
     <CardFrame role="article" $gap="xs">
-      <Row $gap="md">
+      <Byline>
         <Author
           aria-label={`@${user.handle}`}
           onPress={() =>
@@ -42,7 +42,7 @@ export const FeedCard = memo(function FeedCardView({
         <Text variant="caption">
           {formatElapsedTime(show.publishedAt ?? show.createdAt, new Date())}
         </Text>
-      </Row>
+      </Byline>
       {festivalSets && show.festival && show.festivalEditionId ? (
         <FestivalBody
           user={user}
@@ -148,8 +148,13 @@ function FestivalBody({
   );
 }
 
+const Byline = styled(WrappingRow)`
+  column-gap: ${spacing.sm}px;
+`;
+
 const Author = styled(Touchable)`
-  flex: 1;
+  flex-grow: 1;
+  max-width: 100%;
   flex-direction: row;
   align-items: center;
   gap: ${spacing.md}px;

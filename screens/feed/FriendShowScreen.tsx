@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   useGetShowQuery,
   useListShowMatesQuery,
@@ -10,10 +9,10 @@ import { AttendanceButton } from '../../components/friends/AttendanceButton';
 import { MatesSheet } from '../../components/friends/MatesSheet';
 import { MatesSummary } from '../../components/friends/MatesSummary';
 import { UserMenu } from '../../components/friends/UserMenu';
+import { TicketAndPhoto } from '../../components/photos/TicketAndPhoto';
 import { SetlistSongs } from '../../components/setlist/SetlistSongs';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { TicketOutline } from '../../components/ticket/illustrations';
-import { TicketWithPhoto } from '../../components/ticket/TicketWithPhoto';
 import { formatElapsedTime } from '../../formatters/elapsedTime';
 import { formatNameList } from '../../formatters/names';
 import { isNotFound } from '../../model/friends/isNotFound';
@@ -29,8 +28,6 @@ import { removeTagBetween } from '../../store/friends/tags';
 import { useRefetchOnFocus } from '../../store/friends/useRefetchOnFocus';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session';
-import { usePhotoUri } from '../../store/usePhotoUri';
-import { spacing } from '../../theme/tokens';
 import { PersonRow } from '../friends/PersonRow';
 import type { StackScreenProps } from '../routeParams';
 
@@ -93,23 +90,6 @@ export function FriendShowScreen({
         <AttendanceButton isProminent show={show} ownShowId={ownShowId} />
       </Footer>
     </Screen>
-  );
-}
-
-function TicketAndPhoto({ show }: { show: Show }): ReactElement {
-  const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const fullPhoto = usePhotoUri(show, 'full');
-  const thumbnail = usePhotoUri(show, 'thumbnail');
-  return (
-    <TicketWithPhoto
-      show={show}
-      photoUri={fullPhoto.uri ?? thumbnail.uri}
-      width={width - 2 * spacing.lg}
-      onPressPhoto={() =>
-        navigation.navigate('Photo', { photoKey: show.photoKey })
-      }
-    />
   );
 }
 

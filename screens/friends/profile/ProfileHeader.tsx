@@ -10,7 +10,13 @@ import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { Avatar } from '../../../components/users/Avatar';
 import { formatCount, formatNumber } from '../../../formatters/counts';
 import { SectionHeader } from '../../../primitives/headers';
-import { Column, Fill, Panel, Row } from '../../../primitives/layout';
+import {
+  Column,
+  Fill,
+  Panel,
+  Row,
+  WrappingRow,
+} from '../../../primitives/layout';
 import { ListRow } from '../../../primitives/ListRow';
 import { Skeleton, SkeletonBlock } from '../../../primitives/Skeleton';
 import { Text } from '../../../primitives/Text';
@@ -26,9 +32,9 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   return (
     <Column $gap="lg">
       <OfflineBanner message="This profile may be out of date." />
-      <Row $gap="lg">
+      <WrappingRow $gap="lg">
         <Avatar user={user} size={AVATAR_SIZE} />
-        <Fill $gap="xs">
+        <Identity $gap="xs">
           <Text variant="title" role="heading">
             @{user.handle}
           </Text>
@@ -41,16 +47,14 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
               Follows you
             </Text>
           )}
-        </Fill>
-      </Row>
+        </Identity>
+      </WrappingRow>
       {user.incomingFollow === 'requested' && (
         <RowPanel>
-          <Row $gap="sm">
-            <Fill>
-              <Text variant="bodyMedium">Wants to follow you</Text>
-            </Fill>
+          <RequestRow $gap="sm">
+            <Text variant="bodyMedium">Wants to follow you</Text>
             <RequestButtons user={user} />
-          </Row>
+          </RequestRow>
         </RowPanel>
       )}
       <FollowButton isProminent user={user} />
@@ -124,4 +128,13 @@ const RowPanel = styled(Panel)`
   justify-content: center;
   min-height: 60px;
   padding: 0px ${spacing.sm}px 0px ${spacing.lg}px;
+`;
+
+const RequestRow = styled(WrappingRow)`
+  justify-content: space-between;
+  padding: ${spacing.sm}px 0px;
+`;
+
+const Identity = styled(Column)`
+  max-width: 100%;
 `;
