@@ -161,8 +161,11 @@ test.describe('tags', () => {
     await createShow(account, { artistName: 'Wilco' });
     const phone = await openPhone(account);
     const { page } = phone;
+    await Promise.all([
+      page.waitForResponse('**/api/friends'),
+      phone.restartApp(),
+    ]);
     await expect(getTicket(page, 'Wilco')).toBeVisible();
-    await page.waitForLoadState('networkidle');
     await phone.goOffline();
     await phone.restartApp();
 
