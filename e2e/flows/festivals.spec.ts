@@ -86,13 +86,15 @@ test('sets that are circled or added offline reach the server', async ({
   const { page } = phone;
   await openFestival(page, name);
   await phone.goOffline();
+  // Writes are queued in order, so a stored ticket means that the schedule is stored too.
+  await circleSets(page, 'Low Tide');
   await phone.restartApp();
 
   await openFestival(page, name, 'moth club');
   await expect(
     page.getByText('Offline. Showing the saved schedule.'),
   ).toBeVisible();
-  await circleSets(page, 'Low Tide');
+  await expect(getSet(page, 'Low Tide')).toBeChecked();
   await pressButton(page, 'Add a set that isn’t listed');
   await page
     .getByRole('textbox', { name: 'Artist', exact: true })

@@ -5,6 +5,7 @@ import type { FestivalPreview, FestivalSetDraft } from '../../../api/generated';
 import { FestivalCard } from '../../../components/festivals/FestivalCard';
 import { ListHeading } from '../../../components/festivals/ListHeading';
 import { SetTime } from '../../../components/festivals/SetTime';
+import { SetlistFmLink } from '../../../components/setlist/SetlistFmLink';
 import { formatCount } from '../../../formatters/counts';
 import {
   formatFestivalDay,
@@ -62,7 +63,7 @@ function PreviewSummary({
   const isFromSetlists = draft.source === 'setlists';
   const notes = [
     isFromSetlists
-      ? 'Line-up from setlist.fm.'
+      ? 'These sets have no times.'
       : formatTimeZoneNote(preview.timeZone),
     isNewEdition
       ? 'Your followers see it once it’s over, or when you share it.'
@@ -84,6 +85,7 @@ function PreviewSummary({
         circledCount={0}
       />
       <Text variant="caption">{joinParts(notes, ' ')}</Text>
+      {isFromSetlists && <SetlistFmLink url={sets[0]?.setlistUrl} />}
       {sets.length === 0 && (
         <Banner
           icon="information-outline"

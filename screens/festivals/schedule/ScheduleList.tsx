@@ -5,6 +5,7 @@ import type { FestivalFriend } from '../../../api/generated';
 import { ListHeading } from '../../../components/festivals/ListHeading';
 import { SetRow, type SetActions } from '../../../components/festivals/SetRow';
 import { useCurrentTime } from '../../../components/festivals/useCurrentTime';
+import { SetlistFmLink } from '../../../components/setlist/SetlistFmLink';
 import { formatNameList } from '../../../formatters/names';
 import { isPlaying } from '../../../model/festivals/festivalClock';
 import {
@@ -12,7 +13,6 @@ import {
   type ScheduleGrouping,
   type ScheduleItem,
 } from '../../../model/festivals/scheduleItems';
-import { usePlatform } from '../../../platform/PlatformContext';
 import { Button } from '../../../primitives/Button';
 import { spacing } from '../../../theme/tokens';
 
@@ -37,9 +37,7 @@ export function ScheduleList({
   clashes,
   onAddSet,
 }: ScheduleListProps): ReactElement {
-  const { links } = usePlatform();
   const nowMs = useCurrentTime();
-  // The provider's terms require a link wherever its data appears.
   const setlistUrl = useMemo(
     () =>
       items
@@ -95,14 +93,7 @@ export function ScheduleList({
             label="Add a set that isn’t listed"
             onPress={onAddSet}
           />
-          {setlistUrl && (
-            <Button
-              variant="link"
-              icon="open-in-new"
-              label="Line-up from setlist.fm"
-              onPress={() => links.openUrl(setlistUrl)}
-            />
-          )}
+          {setlistUrl && <SetlistFmLink url={setlistUrl} />}
         </ListFooter>
       }
     />
