@@ -86,7 +86,9 @@ function OptionList<Value extends string | number>({
             trailing={
               <Row $gap="sm">
                 {item.value === value && <Icon name="check" color="accent" />}
-                <Text variant="caption">{item.detail}</Text>
+                <Text variant="caption" maxFontSizeMultiplier={1.2}>
+                  {item.detail}
+                </Text>
               </Row>
             }
           />

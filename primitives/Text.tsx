@@ -13,7 +13,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'fieldLabel', 'mono'];
-const DISPLAY_VARIANTS: TextVariant[] = ['screenTitle', 'figure'];
+
+/** Text grows to twice its size. Large styles grow less, as the system's own do, so that words still fit a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.3,
+  figure: 1.3,
+  quote: 1.6,
+  title: 1.7,
+};
 
 export function Text({
   variant = 'body',
@@ -27,7 +34,7 @@ export function Text({
   return (
     <ColoredText
       $color={color}
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[textStyles[variant], { textAlign: align }, style]}
       {...textProps}
     />
