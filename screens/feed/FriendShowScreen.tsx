@@ -6,8 +6,7 @@ import {
   type Show,
 } from '../../api/generated';
 import { AttendanceButton } from '../../components/friends/AttendanceButton';
-import { MatesSheet } from '../../components/friends/MatesSheet';
-import { MatesSummary } from '../../components/friends/MatesSummary';
+import { MateList } from '../../components/friends/MateList';
 import { UserMenu } from '../../components/friends/UserMenu';
 import { TicketAndPhoto } from '../../components/photos/TicketAndPhoto';
 import { SetlistSongs } from '../../components/setlist/SetlistSongs';
@@ -23,7 +22,6 @@ import { Icon } from '../../primitives/Icon';
 import { Row } from '../../primitives/layout';
 import { Footer, Screen, ScrollContent } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
-import { useDisclosure } from '../../primitives/useDisclosure';
 import { removeTagBetween } from '../../store/friends/tags';
 import { useRefetchOnFocus } from '../../store/friends/useRefetchOnFocus';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -98,21 +96,13 @@ function FriendShowMates({ show }: { show: Show }): ReactElement {
   const ownUserId = useAppSelector(state => selectUser(state)?.id);
   const { currentData, refetch } = useListShowMatesQuery({ id: show.id });
   useRefetchOnFocus(refetch);
-  const sheet = useDisclosure();
   const mates = currentData?.items ?? [];
   return (
-    <>
-      <MatesSummary
-        users={mates.map(({ user }) => user)}
-        onPress={sheet.onOpen}
-      />
-      <MatesSheet
-        {...sheet}
-        mates={mates}
-        canRemoveTag={({ user }) => user.id === ownUserId}
-        onRemoveTag={() => dispatch(removeTagBetween(show.id, show.userId))}
-      />
-    </>
+    <MateList
+      mates={mates}
+      canRemoveTag={({ user }) => user.id === ownUserId}
+      onRemoveTag={() => dispatch(removeTagBetween(show.id, show.userId))}
+    />
   );
 }
 

@@ -8,9 +8,10 @@ import { ErrorMessage } from '../../primitives/ErrorMessage';
 import { Sheet } from '../../primitives/Sheet';
 import { useToast } from '../../primitives/Toast';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
-import type { Disclosure } from '../../primitives/useDisclosure';
+import { useDisclosure } from '../../primitives/useDisclosure';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session';
+import { MatesSummary } from './MatesSummary';
 import { UserRow } from './UserRow';
 
 const STATE_LABELS: Record<ShowMate['state'], string> = {
@@ -19,19 +20,20 @@ const STATE_LABELS: Record<ShowMate['state'], string> = {
   shared: 'Logged it too',
 };
 
-interface MatesSheetProps extends Disclosure {
+interface MateListProps {
   mates: ShowMate[];
   canRemoveTag: (mate: ShowMate) => boolean;
   onRemoveTag: (mate: ShowMate) => Promise<unknown>;
 }
 
-export function MatesSheet({
+/** A show's mates in one line, which opens a sheet of all of them. */
+export function MateList({
   mates,
   canRemoveTag,
   onRemoveTag,
-  ...sheet
-}: MatesSheetProps): ReactElement {
+}: MateListProps): ReactElement {
   const navigation = useNavigation();
+  const sheet = useDisclosure();
   const showToast = useToast();
   const ownUserId = useAppSelector(state => selectUser(state)?.id);
 
@@ -52,35 +54,41 @@ export function MatesSheet({
   }
 
   return (
-    <Sheet {...sheet} title="Show mates" onClose={close}>
-      <View>
-        {mates.map(mate => (
-          <UserRow
-            key={mate.user.id}
-            user={mate.user}
-            subtitle={STATE_LABELS[mate.state]}
-            onPress={
-              mate.user.id === ownUserId
-                ? undefined
-                : () => openProfile(mate.user.id)
-            }
-          >
-            {canRemoveTag(mate) && (
-              <Button
-                isCompact
-                variant="neutral"
-                label="Remove tag"
-                accessibilityLabel={`Remove tag of @${mate.user.handle}`}
-                isDisabled={removal.isRunning}
-                onPress={() => removal.run(mate)}
-              />
-            )}
-          </UserRow>
-        ))}
-      </View>
-      {removal.error ? (
-        <ErrorMessage message={formatError(removal.error)} />
-      ) : null}
-    </Sheet>
+    <>
+      <MatesSummary
+        users={mates.map(({ user }) => user)}
+        onPress={sheet.onOpen}
+      />
+      <Sheet {...sheet} title="Show mates" onClose={close}>
+        <View>
+          {mates.map(mate => (
+            <UserRow
+              key={mate.user.id}
+              user={mate.user}
+              subtitle={STATE_LABELS[mate.state]}
+              onPress={
+                mate.user.id === ownUserId
+                  ? undefined
+                  : () => openProfile(mate.user.id)
+              }
+            >
+              {canRemoveTag(mate) && (
+                <Button
+                  isCompact
+                  variant="neutral"
+                  label="Remove tag"
+                  accessibilityLabel={`Remove tag of @${mate.user.handle}`}
+                  isDisabled={removal.isRunning}
+                  onPress={() => removal.run(mate)}
+                />
+              )}
+            </UserRow>
+          ))}
+        </View>
+        {removal.error ? (
+          <ErrorMessage message={formatError(removal.error)} />
+        ) : null}
+      </Sheet>
+    </>
   );
 }
