@@ -123,11 +123,12 @@ test('withholds a listed show that has since become private', async ({
   openPhone,
 }) => {
   const show = await createShow(friend, { artistName: 'Wilco' });
-  const { page } = await openPhone(account);
-  await openTab(page, 'Feed');
-  await expect(getFeedCard(page, 'Wilco')).toBeVisible();
-
+  const staleFeed = await account.api.request('GET', '/feed');
   await editShow(friend, show.id, { visibility: 'private' });
+  const { page } = await openPhone(account);
+  await page.route('**/api/feed*', route => route.fulfill({ json: staleFeed }));
+
+  await openTab(page, 'Feed');
   await openFeedShow(page, 'Wilco');
 
   await expect(page.getByText('This ticket isn’t available')).toBeVisible();
