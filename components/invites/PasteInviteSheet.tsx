@@ -67,6 +67,7 @@ export function PasteInviteSheet({
         onSubmitEditing={() => submit.run()}
       />
       <Button
+        variant="filled"
         label="Use this invite"
         isLoading={submit.isRunning}
         onPress={submit.run}

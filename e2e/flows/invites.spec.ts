@@ -226,3 +226,14 @@ test('offers to send an unsynced show once it has synced', async ({
 
   await expect(getButton(page, 'Write the text')).toBeVisible();
 });
+
+test('the landing page loads its typefaces from the server', async ({ createAccount, page }) => {
+  const { url } = await createInvite(await createAccount());
+
+  await page.goto(url);
+  const statuses = await page.evaluate(async () =>
+    Array.from(await document.fonts.ready, font => font.status),
+  );
+
+  expect(new Set(statuses)).toEqual(new Set(['loaded']));
+});

@@ -36,7 +36,6 @@ test('sending an invite', async ({ createAccount, openPhone }) => {
   await captureScreen(page, 'invite-sent');
 
   await phone.goOffline();
-  await pressButton(page, 'Text another friend');
   await captureScreen(page, 'invite-offline');
 });
 

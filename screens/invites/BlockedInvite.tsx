@@ -62,7 +62,7 @@ export function BlockedInvite({
         />
       </ScrollContent>
       <Footer>
-        <Button variant="outlined" {...actions[blocker]} />
+        <Button {...actions[blocker]} />
       </Footer>
     </>
   );

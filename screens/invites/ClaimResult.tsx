@@ -54,7 +54,7 @@ export function ClaimResult({
             <Text color="textSecondary" align="center">
               {ownShowId
                 ? 'This show is already in your archive, and now you’re show mates.'
-                : 'Add it now, or find it later under Suggestions in Friends.'}
+                : 'Add it now, or later from Friends.'}
             </Text>
           </Column>
         </Hero>
@@ -71,9 +71,9 @@ export function ClaimResult({
       </ScrollContent>
       <Footer>
         {ownShowId ? (
-          <Button label="Open your ticket" onPress={openOwnShow} />
+          <Button variant="filled" label="Open your ticket" onPress={openOwnShow} />
         ) : (
-          <Button icon="plus" label="Add to my archive" onPress={openEditor} />
+          <Button variant="filled" icon="plus" label="Add to my archive" onPress={openEditor} />
         )}
         <Button
           variant="link"

@@ -12,6 +12,7 @@ import { Footer, Screen, ScrollContent } from '../../primitives/Screen';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectInviteBlocker, sendInvite } from '../../store/invites';
+import { selectIsOnline } from '../../store/network';
 import { BlockedInvite } from './BlockedInvite';
 
 const MESSAGES_BY_CODE = {
@@ -39,6 +40,7 @@ export function InviteComposer({ show }: { show: DiaryShow }): ReactElement {
 
 function SendableInvite({ show }: { show: DiaryShow }): ReactElement {
   const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
   const [hasComposed, setHasComposed] = useState(false);
   const send = useAsyncAction(async () => {
     await dispatch(sendInvite(show));
@@ -52,8 +54,8 @@ function SendableInvite({ show }: { show: DiaryShow }): ReactElement {
           title={hasComposed ? 'Who else was there?' : 'Save a friend a ticket'}
           message={
             hasComposed
-              ? 'Each link works for one person, for 30 days. You’ll see it in Notifications when they accept.'
-              : 'They get a link to this show, ready to log. Your rating, review and photo aren’t sent.'
+              ? 'Each link works for one person and lasts 30 days.'
+              : 'They get this show, ready to log, without your stars, review or photo.'
           }
         />
       </ScrollContent>
@@ -66,8 +68,10 @@ function SendableInvite({ show }: { show: DiaryShow }): ReactElement {
           <ErrorMessage message={formatError(send.error, MESSAGES_BY_CODE)} />
         )}
         <Button
+          variant="filled"
           icon="message-text-outline"
           label={hasComposed ? 'Text another friend' : 'Write the text'}
+          isDisabled={!isOnline}
           isLoading={send.isRunning}
           onPress={send.run}
         />

@@ -51,7 +51,7 @@ export function NotificationsScreen({
                 message="When a friend was at the same show, tags you or follows you, you’ll hear about it here."
               >
                 <Button
-                  icon="account-multiple-plus-outline"
+                  variant="filled" icon="account-multiple-plus-outline"
                   label="Find friends"
                   onPress={() => navigation.navigate('Friends')}
                 />
