@@ -57,9 +57,7 @@ test('acceptance check 8: a new user who signs up through a texted link finds th
   await openFriends(page);
   await pressButton(page, 'Add it: Big Thief');
 
-  await expect(
-    page.getByRole('img', { name: /Big Thief at Ryman Auditorium/ }).last(),
-  ).toBeVisible();
+  await expect(page.getByText('Nashville · 12 Apr 2024')).toBeVisible();
   await expect(getButton(page, 'Save ticket')).toBeVisible();
   await inviterPhone.restartApp();
   await getBell(inviterPhone.page).click();

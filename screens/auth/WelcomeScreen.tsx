@@ -10,6 +10,7 @@ import { Footer, Screen } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
 import { Wordmark } from '../../primitives/Wordmark';
 import { useAppSelector } from '../../store/hooks';
+import { selectPendingInviteToken } from '../../store/invites';
 import { selectSession } from '../../store/session';
 import { spacing } from '../../theme/tokens';
 import type { StackScreenProps } from '../routeParams';
@@ -22,13 +23,15 @@ export function WelcomeScreen({
 }: StackScreenProps<'Welcome'>): ReactElement {
   const session = useAppSelector(selectSession);
   const { width, height } = useWindowDimensions();
+  // The invite's card needs the room.
+  const heroRatio = useAppSelector(selectPendingInviteToken) ? 0.36 : 0.47;
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
 
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Hero $gap="md">
-          <WelcomeTickets width={Math.min(width, height * 0.47)} />
+          <WelcomeTickets width={Math.min(width, height * heroRatio)} />
           <Column>
             <Wordmark size={Math.min(52, height * 0.07)} />
             <Text color="textSecondary" align="center">

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { AppContext } from './context.ts';
 import { NotFoundError, sendError } from './http/errors.ts';
+import { createFontHandlers } from './http/fonts.ts';
 import { createRequestLog } from './http/requestLog.ts';
 import type { Route } from './http/route.ts';
 import { createRouter } from './http/router.ts';
@@ -23,6 +24,7 @@ export function createApp(context: AppContext, routes: Route[]): Express {
     }),
   );
   app.use(compression({ threshold: COMPRESSION_THRESHOLD, level: 1 }));
+  app.use('/fonts', createFontHandlers());
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -4,6 +4,7 @@ import { createFestivalSet } from '../../../test/festivalSets.ts';
 import { createFriends, followUser, getItems } from '../../../test/friends.ts';
 import { createShow } from '../../../test/shows.ts';
 import { startTestServer, type TestUser } from '../../../test/testServer.ts';
+import { createSession } from '../auth/sessions.ts';
 import { type Notification, notificationPageSchema } from './schemas.ts';
 
 const server = await startTestServer();
@@ -113,8 +114,16 @@ describe('a push token', () => {
     expect(await getUndelivered(user, tablet)).toHaveLength(1);
   });
 
-  it('receives nothing from before its registration', async () => {
+  it('receives what arrived between the sign-in and its registration', async () => {
     const { owner } = await createFriends(server);
+
+    expect(await getUndelivered(owner, await registerToken(owner))).toHaveLength(1);
+  });
+
+  it('receives nothing from before the sign-in', async () => {
+    const { owner } = await createFriends(server);
+    const sessionToken = await createSession(server.context.db, owner.id);
+    owner.api.auth(sessionToken, { type: 'bearer' });
 
     expect(await getUndelivered(owner, await registerToken(owner))).toEqual([]);
   });

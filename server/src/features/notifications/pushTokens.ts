@@ -40,17 +40,20 @@ export async function deletePushToken(
   );
 }
 
-/** The unread notifications since the token's registration that it has not acknowledged. */
+/**
+ * The unread notifications that the token has not acknowledged. They count from
+ * its session's start, so that a late registration misses none.
+ */
 export async function listUndelivered(
   db: Database,
   userId: string,
   token: string,
 ): Promise<Notification[]> {
-  const registeredAt = await getRegistrationTime(db, userId, token);
+  const signedInAt = await getSignInTime(db, userId, token);
   return findNotifications(
     db,
     userId,
-    sql`not item.read and item.created_at >= ${registeredAt}
+    sql`not item.read and item.created_at >= ${signedInAt}
         and not exists (select from push_deliveries where token = ${token} and notification_id = item.id)`,
   );
 }
@@ -61,7 +64,7 @@ export async function recordDeliveries(
   token: string,
   ids: string[],
 ): Promise<void> {
-  await getRegistrationTime(db, userId, token);
+  await getSignInTime(db, userId, token);
   await queryRows(
     db,
     sql`insert into push_deliveries (token, notification_id)
@@ -69,14 +72,15 @@ export async function recordDeliveries(
   );
 }
 
-async function getRegistrationTime(
+async function getSignInTime(
   db: Database,
   userId: string,
   token: string,
 ): Promise<string> {
   const [registration] = await queryRows<{ createdAt: string }>(
     db,
-    sql`select created_at as "createdAt" from push_tokens where token = ${token} and user_id = ${userId}`,
+    sql`select sessions.created_at as "createdAt" from push_tokens join sessions on sessions.id = session_id
+        where token = ${token} and push_tokens.user_id = ${userId}`,
   );
   if (!registration) {
     throw new NotFoundError('Push token');
