@@ -225,7 +225,10 @@ test('offers to send an unsynced show once it has synced', async ({
   await expect(getButton(page, 'Write the text')).toBeVisible();
 });
 
-test('the landing page loads its typefaces from the server', async ({ createAccount, page }) => {
+test('the landing page loads its typefaces from the server', async ({
+  createAccount,
+  page,
+}) => {
   const { url } = await createInvite(await createAccount());
 
   await page.goto(url);

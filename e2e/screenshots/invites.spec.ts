@@ -5,6 +5,7 @@ import { captureScreen } from '../support/captureScreen';
 import { getButton, pressButton } from '../support/controls';
 import { openFriends } from '../support/friends';
 import {
+  chooseInviteShow,
   createInvite,
   expireInvite,
   pasteInviteLink,
@@ -101,4 +102,37 @@ test('pages and mail', async ({ createAccount, page, stack }) => {
   await page.goto('about:blank');
   await page.setContent(mail.html);
   await captureScreen(page, 'mail-code');
+});
+
+test('invite states', async ({ createAccount, openPhone }) => {
+  const { url } = await createInvite(
+    await createAccount({ handle: 'a_very_long_handle_x' }),
+  );
+  const account = await createAccount();
+  const phone = await openPhone(account);
+  const { page } = phone;
+  await openFriends(page);
+  await pressButton(page, 'Invite by text');
+  await captureScreen(page, 'invite-choose-empty');
+
+  await createShow(account);
+  const { promise: response, resolve: sendResponse } =
+    Promise.withResolvers<void>();
+  await page.route('**/claim', route => response.then(() => route.continue()));
+  await phone.restartApp(url);
+  await captureScreen(page, 'invite-claim-loading');
+
+  sendResponse();
+  await getButton(page, 'Open your ticket').waitFor();
+  await captureScreen(page, 'invite-already-logged');
+
+  await pressButton(page, 'Open your ticket');
+  await phone.goOffline();
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', { name: '3 stars' }).click();
+  await pressButton(page, 'Save ticket');
+  await pressButton(page, 'Back');
+  await openFriends(page);
+  await chooseInviteShow(page, 'Big Thief');
+  await captureScreen(page, 'invite-unsynced');
 });

@@ -71,9 +71,18 @@ export function ClaimResult({
       </ScrollContent>
       <Footer>
         {ownShowId ? (
-          <Button variant="filled" label="Open your ticket" onPress={openOwnShow} />
+          <Button
+            variant="filled"
+            label="Open your ticket"
+            onPress={openOwnShow}
+          />
         ) : (
-          <Button variant="filled" icon="plus" label="Add to my archive" onPress={openEditor} />
+          <Button
+            variant="filled"
+            icon="plus"
+            label="Add to my archive"
+            onPress={openEditor}
+          />
         )}
         <Button
           variant="link"

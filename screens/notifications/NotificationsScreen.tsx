@@ -51,7 +51,8 @@ export function NotificationsScreen({
                 message="When a friend was at the same show, tags you or follows you, you’ll hear about it here."
               >
                 <Button
-                  variant="filled" icon="account-multiple-plus-outline"
+                  variant="filled"
+                  icon="account-multiple-plus-outline"
                   label="Find friends"
                   onPress={() => navigation.navigate('Friends')}
                 />

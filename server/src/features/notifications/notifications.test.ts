@@ -117,7 +117,9 @@ describe('a push token', () => {
   it('receives what arrived between the sign-in and its registration', async () => {
     const { owner } = await createFriends(server);
 
-    expect(await getUndelivered(owner, await registerToken(owner))).toHaveLength(1);
+    expect(
+      await getUndelivered(owner, await registerToken(owner)),
+    ).toHaveLength(1);
   });
 
   it('receives nothing from before the sign-in', async () => {
