@@ -6,8 +6,16 @@ import { StackHeader } from '../../primitives/headers';
 import { Screen, ScrollContent } from '../../primitives/Screen';
 import { TicketOutline } from '../ticket/illustrations';
 
-/** The whole screen for a show that was deleted, perhaps on another phone. */
-export function MissingShow(): ReactElement {
+interface MissingShowProps {
+  title?: string;
+  message?: string;
+}
+
+/** The whole screen for a show that cannot be opened. The default text is for a deleted own show. */
+export function MissingShow({
+  title = 'This ticket is gone',
+  message = 'It’s no longer in your archive.',
+}: MissingShowProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
@@ -15,8 +23,8 @@ export function MissingShow(): ReactElement {
       <ScrollContent>
         <EmptyState
           illustration={<TicketOutline />}
-          title="This ticket is gone"
-          message="It’s no longer in your archive."
+          title={title}
+          message={message}
         >
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>

@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FeedItem } from '../../api/generated';
-import { SavedCopyBanner } from '../../components/festivals/SavedCopyBanner';
+import { SavedCopyBanner } from '../../components/states/SavedCopyBanner';
 import { LoadMore } from '../../components/friends/LoadMore';
 import { NotificationBell } from '../../components/friends/NotificationBell';
 import { ErrorState } from '../../components/states/ErrorState';
@@ -40,7 +40,7 @@ export function FeedScreen({
       {items ? (
         <Fill $gap="xs">
           <SavedCopyBanner
-            query={{ data: items, isLoading: false, error, refetch: refresh }}
+            query={{ error, refetch: refresh }}
             message="Showing your saved feed."
           />
           <FeedList feed={feed} items={items} />

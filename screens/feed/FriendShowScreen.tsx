@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
   useGetShowQuery,
@@ -10,13 +9,11 @@ import { MateList } from '../../components/friends/MateList';
 import { UserMenu } from '../../components/friends/UserMenu';
 import { TicketAndPhoto } from '../../components/photos/TicketAndPhoto';
 import { SetlistSongs } from '../../components/setlist/SetlistSongs';
+import { MissingShow } from '../../components/states/MissingShow';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { TicketOutline } from '../../components/ticket/illustrations';
 import { formatElapsedTime } from '../../formatters/elapsedTime';
 import { formatNameList } from '../../formatters/names';
 import { isNotFound } from '../../model/friends/isNotFound';
-import { Button } from '../../primitives/Button';
-import { EmptyState } from '../../primitives/EmptyState';
 import { StackHeader } from '../../primitives/headers';
 import { Icon } from '../../primitives/Icon';
 import { Row } from '../../primitives/layout';
@@ -40,7 +37,12 @@ export function FriendShowScreen({
   const show = query.currentData ?? route.params.show;
 
   if (isNotFound(query.error)) {
-    return <UnavailableShow />;
+    return (
+      <MissingShow
+        title="This ticket isn’t available"
+        message="It may have been deleted, or is no longer shared with you."
+      />
+    );
   }
   return (
     <Screen>
@@ -103,23 +105,5 @@ function FriendShowMates({ show }: { show: Show }): ReactElement {
       canRemoveTag={({ user }) => user.id === ownUserId}
       onRemoveTag={() => dispatch(removeTagBetween(show.id, show.userId))}
     />
-  );
-}
-
-function UnavailableShow(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Screen>
-      <StackHeader />
-      <ScrollContent>
-        <EmptyState
-          illustration={<TicketOutline />}
-          title="This ticket isn’t available"
-          message="It may have been deleted, or is no longer shared with you."
-        >
-          <Button label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useListFestivalsQuery } from '../../api/generated';
 import { FESTIVAL_CARD_HEIGHT } from '../../components/festivals/FestivalCard';
-import { SavedCopyBanner } from '../../components/festivals/SavedCopyBanner';
+import { SavedCopyBanner } from '../../components/states/SavedCopyBanner';
 import { ErrorState } from '../../components/states/ErrorState';
 import { Button } from '../../primitives/Button';
 import { EmptyState } from '../../primitives/EmptyState';
@@ -15,10 +15,7 @@ import {
   useEditionSearch,
   type ListedEdition,
 } from '../../store/festivals/useEditionSearch';
-import {
-  REFRESH_OPTIONS,
-  useSavedQuery,
-} from '../../store/festivals/useSavedQuery';
+import { REFRESH_OPTIONS, useSavedQuery } from '../../store/useSavedQuery';
 import { radius } from '../../theme/tokens';
 import type { TabScreenProps } from '../routeParams';
 import { EditionList } from './EditionList';

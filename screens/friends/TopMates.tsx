@@ -10,7 +10,7 @@ import { Button } from '../../primitives/Button';
 import { SectionHeader } from '../../primitives/headers';
 import { Column, Panel } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
-import { useSavedQuery } from '../../store/festivals/useSavedQuery';
+import { useSavedQuery } from '../../store/useSavedQuery';
 import { useRefetchOnFocus } from '../../store/friends/useRefetchOnFocus';
 
 const COLLAPSED_MATE_COUNT = 5;

@@ -1,25 +1,20 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSearchUsersQuery } from '../../api/generated';
 import { FollowButton } from '../../components/friends/FollowButton';
 import { UserRowsSkeleton } from '../../components/friends/UserRow';
 import { ErrorState } from '../../components/states/ErrorState';
 import { EmptyState } from '../../primitives/EmptyState';
+import { useDebouncedValue } from '../../store/useDebouncedValue';
 import { describeIncomingFollow, PersonRow } from './PersonRow';
-
-const DEBOUNCE_MS = 250;
 
 export function UserSearchResults({
   handle,
 }: {
   handle: string;
 }): ReactElement {
-  const [debouncedHandle, setDebouncedHandle] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedHandle(handle), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [handle]);
+  const debouncedHandle = useDebouncedValue(handle, '');
   const search = useSearchUsersQuery(
     debouncedHandle ? { handle: debouncedHandle } : skipToken,
     { refetchOnMountOrArgChange: true },

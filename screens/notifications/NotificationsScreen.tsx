@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { Notification } from '../../api/generated';
-import { SavedCopyBanner } from '../../components/festivals/SavedCopyBanner';
+import { SavedCopyBanner } from '../../components/states/SavedCopyBanner';
 import { LoadMore } from '../../components/friends/LoadMore';
 import { NotificationPrompt } from '../../components/notifications/NotificationPrompt';
 import { ErrorState } from '../../components/states/ErrorState';

@@ -8,12 +8,12 @@ import { searchEditions } from '../../model/festivals/editions';
 import { normalizeName } from '../../model/names';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { selectIsOnline } from '../network';
+import { useDebouncedValue } from '../useDebouncedValue';
 import { loadOfflineCopy } from '../useOfflineCopy';
 import { getArtistsCacheKey } from './useSchedule';
 
 export type ListedEdition = ListFestivalsApiResponse['editions'][number];
 
-const TYPING_DELAY_MS = 250;
 const MAX_MATCHED_ARTIST_COUNT = 3;
 
 /** Festival names match on the phone at once. Artists come from the server or, without it, from saved schedules. */
@@ -21,11 +21,7 @@ export function useEditionSearch(
   editions: ListedEdition[],
   query: string,
 ): { results: ListedEdition[]; isSearching: boolean } {
-  const [settledQuery, setSettledQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledQuery(query), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const settledQuery = useDebouncedValue(query);
   const isOnline = useAppSelector(selectIsOnline);
   const search = useListFestivalsQuery(
     settledQuery ? { query: settledQuery } : skipToken,

@@ -15,7 +15,7 @@ import {
   REFRESH_OPTIONS,
   useSavedQuery,
   type SavedQuery,
-} from './useSavedQuery';
+} from '../useSavedQuery';
 
 export function getArtistsCacheKey(editionId: string): string {
   return `festivals/${editionId}/artists`;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FestivalSchedule } from '../../../api/generated';
-import { SavedCopyBanner } from '../../../components/festivals/SavedCopyBanner';
+import { SavedCopyBanner } from '../../../components/states/SavedCopyBanner';
 import { useIsLargeText } from '../../../components/festivals/useIsLargeText';
 import { listStages } from '../../../model/festivals/scheduleItems';
 import { formatFestivalTitle } from '../../../model/ticket/ticketFacts';
@@ -9,7 +9,7 @@ import { StackHeader } from '../../../primitives/headers';
 import { IconButton } from '../../../primitives/IconButton';
 import { Column } from '../../../primitives/layout';
 import { Screen, ScrollContent } from '../../../primitives/Screen';
-import type { SavedQuery } from '../../../store/festivals/useSavedQuery';
+import type { SavedQuery } from '../../../store/useSavedQuery';
 import {
   useFriendsBySetId,
   useScheduleSets,

@@ -1,6 +1,6 @@
-import { useOfflineCopyState } from '../useOfflineCopy';
+import { useOfflineCopyState } from './useOfflineCopy';
 
-/** An open festival screen shows what it has at once, and refreshes what is older than this. */
+/** Makes a screen show cached data at once, and refresh it when it is older than 30 seconds. */
 export const REFRESH_OPTIONS = { refetchOnMountOrArgChange: 30 };
 
 export interface SavedQuery<Value> {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../primitives/Banner';
 import { Inset } from '../../primitives/layout';
-import type { SavedQuery } from '../../store/festivals/useSavedQuery';
+import type { SavedQuery } from '../../store/useSavedQuery';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/network';
-import { OfflineBanner } from '../states/OfflineBanner';
+import { OfflineBanner } from './OfflineBanner';
 
 interface SavedCopyBannerProps {
-  query: SavedQuery<unknown>;
+  query: Pick<SavedQuery<unknown>, 'error' | 'refetch'>;
   /** Such as "Showing the saved schedule." */
   message: string;
 }
