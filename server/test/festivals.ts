@@ -19,6 +19,7 @@ export function importRows(
   server: TestServer,
   name: string,
   rows: string[],
+  editionId?: string,
 ): Promise<ImportResult> {
   const { timeZone, startDate, endDate, sets } = parseScheduleFile(
     {
@@ -29,7 +30,7 @@ export function importRows(
   );
   const edition = { name, city: 'Portland', timeZone, startDate, endDate };
   return runInTransaction(server.context.pool, db =>
-    importSchedule(db, { edition, sets }),
+    importSchedule(db, { editionId, edition, sets }),
   );
 }
 

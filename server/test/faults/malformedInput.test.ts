@@ -45,6 +45,11 @@ const operationsWithFields = operations.filter(
 const listOperationsOfType = (contentType: string) =>
   operations.filter(operation => operation.contentType === contentType);
 
+const listDateNames = (operation: Operation) =>
+  listFields(operation)
+    .filter(({ schema }) => schema.format === 'date')
+    .map(({ path }) => path.at(-1));
+
 async function connectAccount(operation: Operation) {
   const account = await createAccount(server, operation);
   return { ...account, user: instance.connectUser(account.user) };
@@ -91,6 +96,28 @@ describe.each(operationsWithFields)('$method $path', operation => {
     }
   });
 });
+
+it.each(
+  operations.filter(operation => listDateNames(operation).length > 0),
+)(
+  '$method $path answers without a server error when all dates are extreme',
+  async operation => {
+    const account = await connectAccount(operation);
+    const dateNames = listDateNames(operation);
+
+    for (const date of ['1000-01-01', '2999-12-31', '9999-12-31']) {
+      const findExample = (name: string) =>
+        dateNames.includes(name) ? date : account.findExample(name);
+
+      const { status } = await sendRequest(
+        { ...account, findExample },
+        operation,
+      );
+
+      expect.soft(status, date).toBeLessThan(500);
+    }
+  },
+);
 
 describe.each(listOperationsOfType(JSON_TYPE))('$method $path', operation => {
   it('refuses a body that is not a JSON object', async () => {

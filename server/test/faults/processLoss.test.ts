@@ -86,6 +86,6 @@ it('sends the mail that a killed process was sending', async () => {
 async function expireActiveJobs() {
   await server.context.pool.query(`
     update pgboss.job set started_on = started_on - interval '1 hour' where state = 'active';
-    update pgboss.queue set monitor_on = null`);
+    update pgboss.queue set monitor_on = null, monitor_claim_on = null`);
   await server.context.boss.supervise();
 }
