@@ -12,6 +12,21 @@ export type Database = Omit<NodePgDatabase, 'transaction'> & {
 };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 4;
+const SESSION_SETTINGS = [
+  // Compiling takes longer than any of the server's queries.
+  'jit=off',
+  // The type parsers expect these, whatever the cluster's defaults are.
+  'timezone=UTC',
+  'datestyle=ISO',
+  // Frees the locks of an instance that vanished without closing its connections.
+  'idle_in_transaction_session_timeout=2min',
+];
+
+const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
+
 const casing = 'snake_case';
 const dialect = new PgDialect({ casing });
 
@@ -20,8 +35,7 @@ export function createPool(config: DatabaseConfig, logger: Logger): pg.Pool {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Compiling takes longer than any of the server's queries.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
   });
   // A lost connection emits "error", which ends the process when unhandled.
@@ -45,8 +59,27 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
   return drizzle({ client, casing });
 }
 
-/** Commits when `work` resolves, and rolls back when it rejects. */
+/**
+ * Commits when `work` resolves, and rolls back when it rejects. Runs it again
+ * after a conflict with another transaction, so it must be safe to repeat.
+ */
 export async function runInTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; attempt < MAX_TRANSACTION_ATTEMPT_COUNT; attempt++) {
+    try {
+      return await attemptTransaction(pool, work);
+    } catch (error) {
+      if (!isConflict(error)) {
+        throw error;
+      }
+    }
+  }
+  return attemptTransaction(pool, work);
+}
+
+async function attemptTransaction<Result>(
   pool: pg.Pool,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
@@ -55,13 +88,22 @@ export async function runInTransaction<Result>(
     await client.query('begin');
     const result = await work(createDatabase(client));
     await client.query('commit');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('rollback');
+    // A connection that cannot roll back is discarded, and `error` stays the reported cause.
+    await client.query('rollback').then(
+      () => client.release(),
+      () => client.release(true),
+    );
     throw error;
-  } finally {
-    client.release();
   }
+}
+
+/** Writers read a row before they refer to it, so a foreign key fails only when another one deleted the row meanwhile. */
+function isConflict(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === DEADLOCK_DETECTED || code === FOREIGN_KEY_VIOLATION;
 }
 
 /**
@@ -102,6 +144,10 @@ export function anyOf(ids: string[]): SQL {
 }
 
 export function isUniqueViolation(error: unknown): boolean {
+  return getErrorCode(error) === UNIQUE_VIOLATION;
+}
+
+function getErrorCode(error: unknown): string | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof pg.DatabaseError && cause.code === '23505';
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }

@@ -7,7 +7,7 @@ import {
 } from 'zod-openapi';
 import { errorResponseSchema } from './errors.ts';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from './idempotency.ts';
-import { getSuccessStatus, isTransactional, type Route } from './route.ts';
+import { getBodyContentType, getSuccessStatus, isTransactional, type Route } from './route.ts';
 
 const writeHeadersSchema = z.object({
   'Idempotency-Key': z.string().max(MAX_IDEMPOTENCY_KEY_LENGTH).optional(),
@@ -68,11 +68,8 @@ function createOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
-function getRequestContent({
-  upload,
-  body,
-  isForm,
-}: Route): ZodOpenApiContentObject | undefined {
+function getRequestContent(route: Route): ZodOpenApiContentObject | undefined {
+  const { upload, body } = route;
   if (upload) {
     const fields = body instanceof z.ZodObject ? body.shape : {};
     return {
@@ -81,10 +78,7 @@ function getRequestContent({
       },
     };
   }
-  const contentType = isForm
-    ? 'application/x-www-form-urlencoded'
-    : 'application/json';
-  return body && { [contentType]: { schema: body } };
+  return body && { [getBodyContentType(route)]: { schema: body } };
 }
 
 function getResponseContent({

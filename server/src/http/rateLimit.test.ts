@@ -28,6 +28,15 @@ it('limits code requests by the address that the trusted proxy reports', async (
   await signUp('fan5@example.com', '192.0.2.2').expect(202);
 });
 
+it('counts the addresses of one IPv6 /64 network together', async () => {
+  for (const index of [1, 2, 3, 4]) {
+    await signUp(`six${index}@example.com`, `2001:db8::${index}`).expect(202);
+  }
+
+  await signUp('six5@example.com', '2001:db8::5').expect(429);
+  await signUp('six5@example.com', '2001:db8:0:1::5').expect(202);
+});
+
 it('limits attempts by email address across IP addresses', async () => {
   const statuses = [];
   for (const index of [1, 2, 3]) {

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { AppContext } from '../context.ts';
 import { ApiError } from './errors.ts';
@@ -52,7 +53,14 @@ export async function consumeRateLimit(
   }
 }
 
-export function getClientAddress(request: Request): string {
-  // `ip` is undefined only after the client has disconnected.
-  return request.ip ?? 'disconnected';
+/** For IPv6 this is the /64 network, because one device can use any address in it. */
+export function getClientAddress({ ip }: Request): string {
+  // `ip` is undefined after a disconnect, and a proxy can report any text.
+  if (!ip || !ipaddr.isValid(ip)) {
+    return ip ?? 'disconnected';
+  }
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6
+    ? address.parts.slice(0, 4).join(':')
+    : address.toString();
 }

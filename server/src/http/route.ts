@@ -104,3 +104,8 @@ export function getSuccessStatus(route: Route): number {
 export function isTransactional(route: Route): boolean {
   return route.isTransactional ?? route.method !== 'get';
 }
+
+/** For a route with `body` and without `upload`. */
+export function getBodyContentType({ isForm }: Route): string {
+  return isForm ? 'application/x-www-form-urlencoded' : 'application/json';
+}

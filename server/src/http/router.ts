@@ -4,10 +4,10 @@ import type { z } from 'zod';
 import type { AppContext } from '../context.ts';
 import { type Database, runInTransaction } from '../db/database.ts';
 import { authenticateRequest } from '../features/auth/sessions.ts';
-import { ValidationError } from './errors.ts';
+import { ApiError, ValidationError } from './errors.ts';
 import { runIdempotently } from './idempotency.ts';
 import { consumeRateLimit, getClientAddress } from './rateLimit.ts';
-import { getSuccessStatus, isTransactional, type Route } from './route.ts';
+import { getBodyContentType, getSuccessStatus, isTransactional, type Route } from './route.ts';
 import { readUpload } from './upload.ts';
 
 const readJson = promisify(express.json({ limit: '1mb' }));
@@ -49,7 +49,7 @@ async function handleRequest(
       ? await readUpload(request, response, route.upload)
       : undefined;
   if (route.body && !route.upload) {
-    await (route.isForm ? readForm : readJson)(request, response);
+    await readBody(route, request, response);
   }
   const input = {
     userId: session?.userId,
@@ -78,6 +78,24 @@ async function handleRequest(
   } else if (!route.contentType) {
     response.status(getSuccessStatus(route)).end();
   }
+}
+
+async function readBody(
+  route: Route,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const contentType = getBodyContentType(route);
+  // The parsers skip any other type, and the route would then run with its defaults.
+  if (request.get('Content-Type') && request.is(contentType) === false) {
+    throw new ApiError(
+      415,
+      'invalid_request',
+      `Content-Type must be ${contentType}`,
+      { field: 'Content-Type' },
+    );
+  }
+  await (route.isForm ? readForm : readJson)(request, response);
 }
 
 function parseInput(

@@ -26,6 +26,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const dateSchema = z.iso
   .date()
-  .refine(date => date >= '1000', 'must be in the year 1000 or later');
+  .refine(
+    date => date >= '1000' && date < '3000',
+    'must be in a year from 1000 to 2999',
+  );
 
 export const instantSchema = z.iso.datetime({ offset: true });

@@ -31,12 +31,7 @@ export async function readUpload(
       error instanceof multer.MulterError &&
       error.code === 'LIMIT_FILE_SIZE'
     ) {
-      throw new ApiError(
-        413,
-        'file_too_large',
-        `file must be at most ${maxBytes / 2 ** 20} MB`,
-        { maxBytes },
-      );
+      throw createFileSizeError(maxBytes);
     }
     throw new ValidationError('file', `malformed upload (${String(error)})`);
   }
@@ -44,4 +39,13 @@ export async function readUpload(
     throw new ValidationError('file', 'is required, as multipart/form-data');
   }
   return { name: request.file.originalname, buffer: request.file.buffer };
+}
+
+export function createFileSizeError(maxBytes: number): ApiError {
+  return new ApiError(
+    413,
+    'file_too_large',
+    `file must be at most ${maxBytes / 2 ** 20} MB`,
+    { maxBytes },
+  );
 }

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 import type { Config } from '../config.ts';
 
 export interface Mail {
@@ -22,10 +23,21 @@ export function createMailer(config: Config): Mailer {
       try {
         await transport.sendMail(mail);
       } catch (error) {
-        // An SMTP refusal quotes the recipient, who must stay out of the log.
-        const reason = String(error).replaceAll(mail.to, '[recipient]');
-        throw new Error(`SMTP delivery failed: ${reason}`);
+        throw new Error(`SMTP delivery failed: ${describeFailure(error)}`);
       }
     },
   };
+}
+
+const refusalSchema = z.object({
+  command: z.string(),
+  responseCode: z.number(),
+});
+
+/** Omits the text of a refusal, which can quote the recipient and the subject with its code. */
+function describeFailure(error: unknown): string {
+  const refusal = refusalSchema.safeParse(error).data;
+  return refusal
+    ? `${refusal.command} was answered with ${refusal.responseCode}`
+    : String(error);
 }

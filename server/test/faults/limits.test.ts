@@ -61,17 +61,20 @@ it('refuses a history of over 20,000 rows', async () => {
 });
 
 it('refuses a schedule of over 10,000 sets', async () => {
-  const content = fillFile('Artist,Start\n', 'a,2024-07-17 21:00\n');
+  const rows = Array.from(
+    { length: 10_001 },
+    (_row, index) => `Artist ${index},2024-07-17 21:00`,
+  );
+  const content = ['Artist,Start', ...rows].join('\n');
 
-  const { body } = await uploadSchedule(await createUser(), content);
-
-  expect(body.error.message).toMatch(/[12]0000/);
+  await uploadSchedule(await createUser(), content).expect(422, /10000/);
 });
 
 it.each([
   ['history', 'columns', uploadFile, ','],
   ['history', 'empty lines', uploadFile, '\n'],
   ['history', 'one cell', uploadFile, 'a'],
+  ['schedule', 'rows', uploadSchedule, 'a,2024-07-17\n'],
   ['schedule', 'columns', uploadSchedule, ','],
   ['schedule', 'empty lines', uploadSchedule, '\n'],
   ['schedule', 'one cell', uploadSchedule, 'a'],

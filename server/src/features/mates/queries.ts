@@ -66,6 +66,7 @@ export async function listShowMates(
     : listMatesOfFriendShow(db, viewerId, showId);
 }
 
+/** A dismissed tag reads like any other, so that the dismissal stays silent. */
 function listMatesOfOwnShow(
   db: Database,
   viewerId: string,
@@ -74,8 +75,8 @@ function listMatesOfOwnShow(
   return queryRows<ShowMate>(
     db,
     sql`select ${selectUserSummary(viewerId, 'users')} as user,
-          case when together.is_tagged then 'accepted'
-            when tag.mate_id is null then 'shared' else 'suggested' end as state
+          case when together.mate_id is null then 'suggested'
+            when together.is_tagged or tag.mate_id is not null then 'accepted' else 'shared' end as state
         from (select * from ${selectShowsTogether(viewerId)} all_shows where show_id = ${showId}) together
         full join (
           select mate_user_id as mate_id from show_mates where show_id = ${showId} and not is_removed

@@ -10,7 +10,7 @@ const showMateSchema = z
     state: z
       .enum(['suggested', 'accepted', 'shared'])
       .describe(
-        '"shared": both have the show, without a tag. A dismissed tag reads "suggested".',
+        '"shared": both have the show, without a tag. A dismissal changes no state.',
       ),
   })
   .meta({ id: 'ShowMate' });

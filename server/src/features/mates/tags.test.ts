@@ -130,6 +130,15 @@ it('keeps a dismissal from the sender', async () => {
   expect(await getTagStates()).toEqual(['suggested']);
 });
 
+it('keeps a dismissal from the sender when the mate logs the show anyway', async () => {
+  const { mate, show, getTagStates } = await createTaggedShow();
+  await mate.api.delete(`/suggestions/${show.id}`).expect(204);
+
+  await createShow(mate, { artistName: show.artistName });
+
+  expect(await getTagStates()).toEqual(['accepted']);
+});
+
 it('keeps a dismissal when the sender tags again', async () => {
   const { owner, mate, show } = await createTaggedShow();
   await mate.api.delete(`/suggestions/${show.id}`).expect(204);

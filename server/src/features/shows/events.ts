@@ -54,7 +54,10 @@ export function truncateDate({ date, datePrecision }: ShowEvent): string {
   }[datePrecision];
 }
 
-/** The schedule decides a set's edition and date, because it may have moved while the phone was offline. */
+/**
+ * The schedule decides a set's edition and date, because it may have moved
+ * while the phone was offline. The lock waits for a re-import that is moving it.
+ */
 async function getFestivalFields(
   db: Database,
   userId: string,
@@ -68,7 +71,8 @@ async function getFestivalFields(
     event.festivalSetId
       ? sql`select edition.id as "festivalEditionId", festival_sets.date, 'day' as "datePrecision"
             from festival_sets join festival_editions edition on edition.id = edition_id
-            where festival_sets.id = ${event.festivalSetId} and ${canViewEdition(userId, 'edition')}`
+            where festival_sets.id = ${event.festivalSetId} and ${canViewEdition(userId, 'edition')}
+            for share of festival_sets`
       : sql`select id as "festivalEditionId" from festival_editions edition
             where id = ${event.festivalEditionId} and ${canViewEdition(userId, 'edition')}`,
   );

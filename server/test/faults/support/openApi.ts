@@ -1,11 +1,11 @@
-import document from '../../../openapi.json' with { type: 'json' };
+import { readFileSync } from 'node:fs';
 import type { Route } from '../../../src/http/route.ts';
 
 /** The part of JSON Schema that openapi.json uses for requests. */
 export interface Schema {
   $ref?: string;
   anyOf?: Schema[];
-  type?: string;
+  type?: string | string[];
   format?: string;
   pattern?: string;
   enum?: unknown[];
@@ -50,15 +50,23 @@ interface DocumentedOperation {
   requestBody?: { content: Record<string, { schema: Schema }> };
 }
 
-const paths = document.paths as Record<string, Record<string, object>>;
-const components = document.components.schemas as Record<string, Schema>;
+interface OpenApiDocument {
+  paths: Record<string, Record<string, DocumentedOperation>>;
+  components: { schemas: Record<string, Schema> };
+}
+
+const { paths, components }: OpenApiDocument = JSON.parse(
+  readFileSync(new URL('../../../openapi.json', import.meta.url), 'utf8'),
+);
 
 /** Follows references, and takes the first alternative of a union. */
 export function resolveSchema(schema: Schema): Schema {
   const target = schema.$ref
-    ? components[schema.$ref.replace('#/components/schemas/', '')]
+    ? components.schemas[schema.$ref.replace('#/components/schemas/', '')]
     : schema.anyOf?.[0];
-  return target ? resolveSchema(target) : schema;
+  return target
+    ? resolveSchema(target)
+    : { ...schema, type: [schema.type].flat()[0] };
 }
 
 export function listOperations(): Operation[] {
