@@ -1511,7 +1511,7 @@ export type SharedShowPage = {
 };
 export type ShowMate = {
   user: UserSummary;
-  /** "shared": both have the show, without a tag. A dismissed tag reads "suggested". */
+  /** "shared": both have the show, without a tag. A dismissal changes no state. */
   state: "suggested" | "accepted" | "shared";
 };
 export type ShowMateList = {

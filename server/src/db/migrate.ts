@@ -6,7 +6,10 @@ import { PgBoss } from 'pg-boss';
 import { createQueues } from '../jobs/job.ts';
 import { jobs } from '../registry.ts';
 
-export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../../migrations',
+);
 
 /** Applies pending migrations and installs the job queues. Safe to run concurrently. */
 export async function migrateDatabase(connectionString: string): Promise<void> {

@@ -7,7 +7,12 @@ import {
 } from 'zod-openapi';
 import { errorResponseSchema } from './errors.ts';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from './idempotency.ts';
-import { getBodyContentType, getSuccessStatus, isTransactional, type Route } from './route.ts';
+import {
+  getBodyContentType,
+  getSuccessStatus,
+  isTransactional,
+  type Route,
+} from './route.ts';
 
 const writeHeadersSchema = z.object({
   'Idempotency-Key': z.string().max(MAX_IDEMPOTENCY_KEY_LENGTH).optional(),

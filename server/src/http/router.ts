@@ -7,7 +7,12 @@ import { authenticateRequest } from '../features/auth/sessions.ts';
 import { ApiError, ValidationError } from './errors.ts';
 import { runIdempotently } from './idempotency.ts';
 import { consumeRateLimit, getClientAddress } from './rateLimit.ts';
-import { getBodyContentType, getSuccessStatus, isTransactional, type Route } from './route.ts';
+import {
+  getBodyContentType,
+  getSuccessStatus,
+  isTransactional,
+  type Route,
+} from './route.ts';
 import { readUpload } from './upload.ts';
 
 const readJson = promisify(express.json({ limit: '1mb' }));

@@ -97,9 +97,7 @@ describe.each(operationsWithFields)('$method $path', operation => {
   });
 });
 
-it.each(
-  operations.filter(operation => listDateNames(operation).length > 0),
-)(
+it.each(operations.filter(operation => listDateNames(operation).length > 0))(
   '$method $path answers without a server error when all dates are extreme',
   async operation => {
     const account = await connectAccount(operation);

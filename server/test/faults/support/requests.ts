@@ -29,9 +29,8 @@ export async function createAccount(
     festivals: () => addEdition(owner, 2024),
     imports: async () => (await uploadFile(owner, CSV)).body.importId,
   };
-  const resourceId = await createResource[
-    operation.path.split('/')[1] ?? ''
-  ]?.();
+  const resourceId =
+    await createResource[operation.path.split('/')[1] ?? '']?.();
 
   const findExample: FindExample = name =>
     ({
