@@ -1,7 +1,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { App } from './App';
+import { getNotificationLink } from './model/notifications/notificationTarget';
 import { getTicketContent } from './model/ticket/ticketFacts';
+import { buildNotification } from './test/support/buildNotification';
 import { buildShow } from './test/support/buildShow';
 import {
   createSignedInPlatform,
@@ -16,6 +18,9 @@ jest.mock('./model/ticket/ticketFacts', () => {
 
 // The app's client inherits this adapter, so no test opens a socket.
 axios.defaults.adapter = () => Promise.reject(new AxiosError('Network Error'));
+
+// RTK Query keeps an unused result for 60 seconds, on a timer that would keep Jest running.
+jest.useFakeTimers();
 
 const shows = ['Wilco', 'Mitski', 'Pulp'].map((artistName, index) =>
   buildShow({ artistName, date: `2022-09-1${index}` }),
@@ -61,6 +66,19 @@ it('renders only the edited ticket after a save', async () => {
 
   const artistNames = new Set(getRenderedShows().map(show => show.artistName));
   expect(artistNames).toEqual(new Set(['Wilco']));
+});
+
+it('opens the screen of the notification that launched the app', async () => {
+  const platform = await createOfflinePlatform();
+  const url = getNotificationLink(buildNotification({ refId: shows[0].id }));
+  platform.localNotifications.subscribeToPresses = listener => {
+    listener(url);
+    return () => {};
+  };
+
+  await render(<App platform={platform} config={TEST_CONFIG} />);
+
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
 describe('after an error', () => {

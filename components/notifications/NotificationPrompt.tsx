@@ -32,7 +32,7 @@ export function NotificationPrompt({
     return (
       <Banner
         icon="bell-off-outline"
-        message="Your phone blocks alerts, so they only appear in the app."
+        message="Alerts are off on this phone."
         action={{
           label: 'Settings',
           onPress: () => permissions.openSettings(),

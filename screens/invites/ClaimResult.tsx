@@ -60,12 +60,12 @@ export function ClaimResult({
         </Hero>
         <InviterPanel $gap="md">
           <Avatar user={inviter} size={44} />
-          <Fill>
+          <InviterLabels>
             <Text variant="button" numberOfLines={1}>
               @{inviter.handle}
             </Text>
             <Text variant="caption">See their shows in your feed</Text>
-          </Fill>
+          </InviterLabels>
           <FollowButton user={inviter} />
         </InviterPanel>
       </ScrollContent>
@@ -101,6 +101,13 @@ const Hero = styled(Column)`
 
 const InviterPanel = styled(Panel)`
   flex-direction: row;
+  flex-wrap: wrap;
+  justify-content: flex-end;
   align-items: center;
   padding: ${spacing.md}px;
+`;
+
+/** Below this width the button moves to the next line. */
+const InviterLabels = styled(Fill)`
+  min-width: 45%;
 `;

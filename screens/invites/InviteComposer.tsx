@@ -49,6 +49,7 @@ function SendableInvite({ show }: { show: DiaryShow }): ReactElement {
   return (
     <>
       <ScrollContent>
+        <OfflineBanner message="An invite needs a connection." />
         <EmptyState
           illustration={<InviteTicket show={show} />}
           title={hasComposed ? 'Who else was there?' : 'Save a friend a ticket'}
@@ -58,12 +59,11 @@ function SendableInvite({ show }: { show: DiaryShow }): ReactElement {
               : 'They get this show, ready to log, without your stars, review or photo.'
           }
         />
-      </ScrollContent>
-      <Footer>
-        <OfflineBanner message="An invite needs a connection." />
         {hasComposed && (
           <NotificationPrompt reason="Get an alert when they accept." />
         )}
+      </ScrollContent>
+      <Footer>
         {send.error !== null && (
           <ErrorMessage message={formatError(send.error, MESSAGES_BY_CODE)} />
         )}

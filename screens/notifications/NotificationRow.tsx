@@ -18,7 +18,7 @@ import { Icon, type IconName } from '../../primitives/Icon';
 import { Column, Fill, Row } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
-import { spacing } from '../../theme/tokens';
+import { fonts, spacing } from '../../theme/tokens';
 
 const AVATAR_SIZE = 44;
 const TICKET_WIDTH = 40;
@@ -60,7 +60,7 @@ export function NotificationRow({
         </View>
         <Fill $gap="xs">
           <Text variant="detail" numberOfLines={5}>
-            <Text variant="detailBold">{subject}</Text> {predicate}
+            <Subject>{subject}</Subject> {predicate}
           </Text>
           <Row $gap="sm">
             {!read && <UnreadDot />}
@@ -98,6 +98,10 @@ const Summary = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.lg}px;
+`;
+
+const Subject = styled.Text`
+  font-family: ${fonts.semiBold};
 `;
 
 const TypeDisc = styled.View`
