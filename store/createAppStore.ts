@@ -7,7 +7,7 @@ import { createTaskQueue } from '../services/taskQueue';
 import { selectToken } from './account';
 import { createHttpClient } from './httpClient';
 import { rootReducer } from './rootReducer';
-import { expireSession } from './session';
+import { expireSession, isAccountDeleted, removeDeletedAccount } from './session';
 import { createDiaryState } from './shows/diaryReducer';
 import type { AppStore, StoreDependencies } from './types';
 
@@ -42,8 +42,12 @@ export async function createAppStore({
       apiUrl: config.apiUrl,
       getCurrentTime,
       getToken: () => selectToken(store.getState()),
-      onUnauthorized: refusedToken =>
-        store.dispatch(expireSession(refusedToken)),
+      onUnauthorized: (refusedToken, error) =>
+        store.dispatch(
+          isAccountDeleted(error)
+            ? removeDeletedAccount(refusedToken)
+            : expireSession(refusedToken),
+        ),
     }),
   };
   const listeners = createListenerMiddleware({ extra: dependencies });

@@ -3,7 +3,7 @@ import axios, {
   type AxiosInstance,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import type { ApiError } from '../api/errors';
+import { toApiError, type ApiError } from '../api/errors';
 import { getAuthorization } from './account';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -13,7 +13,7 @@ interface HttpClientOptions {
   apiUrl: string;
   getToken(): string | null;
   getCurrentTime(): number;
-  onUnauthorized(token: string): Promise<void>;
+  onUnauthorized(token: string, error: ApiError): Promise<void>;
 }
 
 export function createHttpClient({
@@ -66,7 +66,7 @@ export function createHttpClient({
         error.response?.status === 401 &&
         hasToken(error.config, token)
       ) {
-        await onUnauthorized(token);
+        await onUnauthorized(token, toApiError(error));
       }
       throw error;
     },

@@ -5,7 +5,7 @@ import {
 } from '../api/generated';
 import { getUploadRequest } from '../api/uploadRequest';
 import { requireAccount, sendAsAccount } from './account';
-import { clearAccount, setUser } from './session';
+import { isAccountDeleted, removeDeletedAccount, setUser } from './session';
 import type { AppThunk } from './types';
 
 /** Needs the network. Rejects with an ApiError, such as handle_taken. */
@@ -43,12 +43,18 @@ export function updateAvatar(uri: string | null): AppThunk {
 
 /** Deletes the account on the server and only then on this phone, so that a failure loses nothing. */
 export function deleteAccount(): AppThunk {
-  return async (dispatch, getState, { platform }) => {
+  return async (dispatch, getState) => {
     const account = requireAccount(getState());
-    await dispatch(
-      sendAsAccount(account, { method: 'DELETE', url: '/account' }),
-    );
-    await dispatch(clearAccount(account.userId));
-    await platform.localNotifications.cancelAll();
+    try {
+      await dispatch(
+        sendAsAccount(account, { method: 'DELETE', url: '/account' }),
+      );
+    } catch (error) {
+      // An earlier attempt may have succeeded although its response was lost.
+      if (!isAccountDeleted(error)) {
+        throw error;
+      }
+    }
+    await dispatch(removeDeletedAccount(account.token));
   };
 }

@@ -1,4 +1,5 @@
 import { baseApi } from '../api/baseApi';
+import { isApiError } from '../api/errors';
 import { sendRequest } from '../api/sendRequest';
 import type { Account as User, ConfirmCodeApiResponse } from '../api/generated';
 import { getLocalPhotoNames } from '../model/showRecord';
@@ -125,13 +126,17 @@ function removeAccount(userId: string): AppThunk {
   };
 }
 
-/**
- * Removes an account from this phone, unsynced work included. After deleting
- * the account on the server, pass its id: a 401 may have ended the session first.
- */
-export function clearAccount(userId?: string): AppThunk {
-  return async (dispatch, getState) =>
-    dispatch(removeAccount(userId ?? requireAccount(getState()).userId));
+export function isAccountDeleted(error: unknown): boolean {
+  return isApiError(error) && error.code === 'account_deleted';
+}
+
+/** Removes the account of token from this phone, unsynced work included. */
+export function removeDeletedAccount(token: string): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectToken(getState()) === token) {
+      await dispatch(removeAccount(requireAccount(getState()).userId));
+    }
+  };
 }
 
 /** Runs task at each sign-out, while the token is valid. Returns the function that removes it. */

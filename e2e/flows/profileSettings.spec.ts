@@ -87,6 +87,42 @@ test('deletes the account after the phrase is typed, and frees the address', asy
   expect(await listShows(await signIn(stack, account.user.email))).toEqual([]);
 });
 
+test('leaves the deleted account when the response to its deletion is lost', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAccount());
+  const { page } = phone;
+  await page.route('**/api/account', async route => {
+    if (route.request().method() !== 'DELETE') {
+      return route.continue();
+    }
+    await route.fetch();
+    await route.abort();
+  });
+  await openSettings(page);
+  await pressButton(page, 'Delete account');
+  await page.getByRole('textbox').fill('Delete my account');
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByText('Can’t reach Houselights')).toBeVisible();
+
+  await phone.restartApp();
+
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  await expect(page.getByText('your shows will be waiting')).toBeHidden();
+});
+
+for (const title of ['Blocked people', 'Export', 'Font licenses']) {
+  test(`opens ${title} from Settings`, async ({ createAccount, openPhone }) => {
+    const { page } = await openPhone(await createAccount());
+    await openSettings(page);
+    await page.getByRole('button', { name: title }).click();
+    await expect(
+      page.getByRole('heading', { name: title, exact: true }),
+    ).toBeVisible();
+  });
+}
+
 test('deletes the account on the web page', async ({
   createAccount,
   page,

@@ -59,10 +59,18 @@ it('keeps a festival that the user added, without an author', async () => {
   ).toMatchObject([{ authorId: null }]);
 });
 
-it('revokes the token', async () => {
+it("refuses the account's token with account_deleted", async () => {
   const user = await server.createUser();
   await deleteAccount(user);
-  await user.api.get('/account').expect(401);
+  const { body } = await user.api.get('/account').expect(401);
+  expect(body.error.code).toBe('account_deleted');
+});
+
+it('does not report a signed-out token as a deleted account', async () => {
+  const user = await server.createUser();
+  await user.api.post('/auth/logout').expect(204);
+  const { body } = await user.api.get('/account').expect(401);
+  expect(body.error.code).toBe('unauthorized');
 });
 
 it('lets the address sign up again as a new user', async () => {

@@ -1,8 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
+import { z } from 'zod';
 import { type Database, queryRows } from '../../db/database.ts';
-import { sessions } from '../../db/schema/users.ts';
+import { sessions, users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 
 interface Session {
@@ -14,12 +15,15 @@ export function hashToken(token: string): string {
   return hash('sha256', token);
 }
 
-/** Returns the bearer token. Only its hash is stored. */
+/**
+ * Returns the bearer token. Only its hash is stored. It starts with userId, so
+ * that it can be recognized after the account and its sessions are deleted.
+ */
 export async function createSession(
   db: Database,
   userId: string,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = `${userId}.${randomBytes(32).toString('base64url')}`;
   await db.insert(sessions).values({ userId, tokenHash: hashToken(token) });
   return token;
 }
@@ -34,14 +38,33 @@ export async function authenticateRequest(
 ): Promise<Session> {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const session = token && (await findSession(db, token));
-  if (!session) {
+  if (session) {
+    return session;
+  }
+  if (token && (await belongsToDeletedAccount(db, token))) {
     throw new ApiError(
       401,
-      'unauthorized',
-      'Authorization must hold a valid bearer token',
+      'account_deleted',
+      "the bearer token's account has been deleted",
     );
   }
-  return session;
+  throw new ApiError(
+    401,
+    'unauthorized',
+    'Authorization must hold a valid bearer token',
+  );
+}
+
+async function belongsToDeletedAccount(
+  db: Database,
+  token: string,
+): Promise<boolean> {
+  const { data: userId } = z.uuid().safeParse(token.split('.')[0]);
+  if (userId === undefined) {
+    return false;
+  }
+  const isDeletedUser = and(eq(users.id, userId), eq(users.status, 'deleted'));
+  return (await db.$count(users, isDeletedUser)) > 0;
 }
 
 async function findSession(
