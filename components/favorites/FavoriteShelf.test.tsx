@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { FavoriteShelf } from './FavoriteShelf';
@@ -69,4 +70,15 @@ it('keeps the order and says so when storage refuses a move', async () => {
   expect(
     screen.getByRole('button', { name: /^Favorite 1: Alvvays/ }),
   ).toBeOnTheScreen();
+});
+
+it('moves each gesture detector with its slot, so that Android delivers touches to it', async () => {
+  await renderShelf();
+  const detectors = screen.container.queryAll(
+    ({ props }) => 'handlerTags' in props,
+  );
+  expect(detectors).toHaveLength(4);
+  for (const { parent } of detectors) {
+    expect(StyleSheet.flatten(parent.props.style)).toHaveProperty('transform');
+  }
 });

@@ -8,7 +8,7 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { FAVORITE_SLOT_COUNT } from '../../model/favorites';
-import { clearSlot, getSlotKeys, moveSlot } from '../../model/favoriteSlots';
+import { getSlotKeys, moveSlot } from '../../model/favoriteSlots';
 import { usePlatform } from '../../platform/PlatformContext';
 import { SectionHeader } from '../../primitives/headers';
 import { Icon } from '../../primitives/Icon';
@@ -38,7 +38,7 @@ function ignoreHold(): void {}
 export function FavoriteShelf(): ReactElement {
   const navigation = useNavigation();
   const { haptics } = usePlatform();
-  const { favoriteIds, saveFavorites } = useFavorites();
+  const { favoriteIds, saveFavorites, unpinShow } = useFavorites();
   const slotWidth = useSlotWidth();
   const slotSize = { width: slotWidth, height: getTicketHeight(slotWidth) };
   const slotKeys = useMemo(() => getSlotKeys(favoriteIds), [favoriteIds]);
@@ -67,10 +67,7 @@ export function FavoriteShelf(): ReactElement {
     showId: string,
   ): void {
     if (actionName === 'unpin') {
-      saveFavorites(
-        clearSlot(favoriteIds, showId),
-        'Removed from your favorite four.',
-      );
+      unpinShow(showId);
     } else {
       moveFavorite(slotIndex, slotIndex + (actionName === 'moveLeft' ? -1 : 1));
     }

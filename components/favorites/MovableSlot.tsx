@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -92,12 +92,14 @@ export function MovableSlot({
     };
   });
 
+  // The detector is inside the moving view: on Android it receives touches only
+  // within the bounds that it had at layout, which a transform does not update.
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <Animated.View style={[styles.slot, positionStyle]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[styles.slot, positionStyle]}>
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View>{children}</View>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 

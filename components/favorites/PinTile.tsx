@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { clearSlot, fillSlot } from '../../model/favoriteSlots';
+import { fillSlot } from '../../model/favoriteSlots';
 import { ActionTile } from '../../primitives/ActionTile';
 import { useDisclosure } from '../../primitives/useDisclosure';
 import { ReplaceSlotSheet } from './ReplaceSlotSheet';
@@ -7,7 +7,7 @@ import { useFavorites } from './useFavorites';
 
 /** Pins a show to the first empty slot, asks which to replace when there is none, or unpins it. */
 export function PinTile({ showId }: { showId: string }): ReactElement {
-  const { favoriteIds, saveFavorites } = useFavorites();
+  const { favoriteIds, saveFavorites, unpinShow } = useFavorites();
   const replaceSheet = useDisclosure();
   const isPinned = favoriteIds.includes(showId);
 
@@ -21,10 +21,7 @@ export function PinTile({ showId }: { showId: string }): ReactElement {
 
   function togglePin(): void {
     if (isPinned) {
-      saveFavorites(
-        clearSlot(favoriteIds, showId),
-        'Removed from your favorite four.',
-      );
+      unpinShow(showId);
     } else if (favoriteIds.includes(null)) {
       pinToSlot(favoriteIds.indexOf(null));
     } else {
