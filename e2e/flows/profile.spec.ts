@@ -201,3 +201,37 @@ test('counts a new follower and opens the list', async ({
     page.getByText(`@${follower.user.handle}`, { exact: true }),
   ).toBeVisible();
 });
+
+for (const [rowTitle, title] of [
+  ['Stats', 'Stats'],
+  ['Friends', 'Friends'],
+  ['Share archive', 'Share archive'],
+  ['Import shows', 'Import'],
+]) {
+  test(`opens ${title} from Profile`, async ({ createAccount, openPhone }) => {
+    const { page } = await openPhone(await createAccount());
+    await openTab(page, 'Profile');
+    await pressButton(page, rowTitle);
+    await expect(
+      page.getByRole('heading', { name: title, exact: true }),
+    ).toBeVisible();
+  });
+}
+
+test('drags a favorite again from the slot that it was moved to', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  await createFavorites(account, FOUR_ARTISTS);
+  const { page } = await openPhone(account);
+  await openTab(page, 'Profile');
+  await dragFavorite(page, 1, 3);
+  await page.mouse.up();
+  await expect(getFavorite(page, 4, 'Alvvays')).toBeVisible();
+
+  await dragFavorite(page, 4, -2);
+  await page.mouse.up();
+
+  await expect(getFavorite(page, 2, 'Alvvays')).toBeVisible();
+});

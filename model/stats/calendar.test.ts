@@ -2,6 +2,7 @@ import { buildShow } from '../../test/support/buildShow';
 import {
   buildTimeline,
   findBiggestYear,
+  findDefaultYear,
   groupByMonth,
   groupByYear,
 } from './calendar';
@@ -42,4 +43,15 @@ it.each([
   [[2026], null],
 ])('finds the biggest year of %j', (years, expectedYear) => {
   expect(findBiggestYear(groupYears(...years))).toBe(expectedYear);
+});
+
+it.each([
+  ['last year in January', '2027-01-10', [2027, 2026, 2026], 2026],
+  ['this year from March', '2027-03-01', [2027, 2026, 2026], 2027],
+  ['this year once it has as many shows', '2027-01-10', [2027, 2026], 2027],
+  ['this year after an empty year', '2027-01-10', [2027, 2025, 2025], 2027],
+  ['the latest year with shows', '2027-01-10', [2025, 2024, 2024], 2025],
+])('findDefaultYear returns %s', (_title, today, years, expectedYear) => {
+  const now = new Date(`${today}T12:00`);
+  expect(findDefaultYear(groupYears(...years), now)?.year).toBe(expectedYear);
 });

@@ -14,6 +14,7 @@ export interface MonthGroups {
 
 const MIN_TIMELINE_YEARS = 5;
 const MAX_TIMELINE_GAP_YEARS = 10;
+const EARLY_MONTH_COUNT = 2;
 
 // Dates are read as text, so no time zone can move a show into another month or year.
 
@@ -75,4 +76,18 @@ export function findBiggestYear(years: readonly YearGroup[]): number | null {
   return first && second && first.shows.length > second.shows.length
     ? first.year
     : null;
+}
+
+/** Returns the latest year, or in January and February last year while it has more shows. */
+export function findDefaultYear(
+  years: readonly YearGroup[],
+  now: Date,
+): YearGroup | undefined {
+  const [latest, previous] = years;
+  const isEarlyInYear = now.getMonth() < EARLY_MONTH_COUNT;
+  return isEarlyInYear &&
+    previous?.year === now.getFullYear() - 1 &&
+    previous.shows.length > (latest?.shows.length ?? 0)
+    ? previous
+    : latest;
 }

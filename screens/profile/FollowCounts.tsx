@@ -45,10 +45,10 @@ function CountButton({ list, noun, count }: CountButtonProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Target onPress={() => navigation.navigate('FollowList', { list })}>
+      <Text variant="detailBold">
+        {count === undefined ? '–' : formatNumber(count)}
+      </Text>
       <Text variant="detail" color="textSecondary">
-        <Text variant="detailBold">
-          {count === undefined ? '–' : formatNumber(count)}
-        </Text>{' '}
         {noun}
       </Text>
     </Target>
@@ -60,6 +60,8 @@ const Counts = styled(WrappingRow)`
 `;
 
 const Target = styled(Touchable)`
+  flex-direction: row;
+  gap: ${spacing.xs}px;
   min-height: ${MIN_TARGET_SIZE}px;
-  padding-top: ${spacing.xs}px;
+  padding: ${spacing.xs}px 0px ${spacing.sm}px;
 `;

@@ -29,7 +29,7 @@ export function ProfileIdentity({
           accessibilityHint="Changes your handle"
           onPress={handleSheet.onOpen}
         >
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
+          <Text variant="title" maxFontSizeMultiplier={1.2} numberOfLines={1} adjustsFontSizeToFit>
             @{user.handle}
           </Text>
           <Text variant="caption">

@@ -1,40 +1,27 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import type { ReactElement } from 'react';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
-import type { NotificationPermission } from '../../platform/localNotifications';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Icon } from '../../primitives/Icon';
 import { ListRow } from '../../primitives/ListRow';
 import { SwitchRow } from '../../primitives/SwitchRow';
 import { useToast } from '../../primitives/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useNotificationPermission } from '../../store/push/useNotificationPermission';
 import { selectSettings, updateSettings } from '../../store/settings';
 
 export function NotificationSwitch(): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { localNotifications, permissions } = usePlatform();
+  const { permissions } = usePlatform();
   const { areNotificationsEnabled } = useAppSelector(selectSettings);
-  const [permission, setPermission] = useState<NotificationPermission | null>(
-    null,
-  );
-
-  // The user may come back from the system's settings with another answer.
-  useEffect(() => {
-    const readPermission = (): void => {
-      localNotifications.getPermission().then(setPermission);
-    };
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [localNotifications]);
+  const { permission, requestPermission } = useNotificationPermission();
 
   async function changeSetting(isOn: boolean): Promise<void> {
     dispatch(updateSettings({ areNotificationsEnabled: isOn })).catch(() =>
       showToast(STORAGE_ERROR_MESSAGE),
     );
     if (isOn) {
-      setPermission(await localNotifications.requestPermission());
+      await requestPermission();
     }
   }
 

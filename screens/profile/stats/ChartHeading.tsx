@@ -21,7 +21,7 @@ export function ChartHeading({
   children,
 }: PropsWithChildren<ChartHeadingProps>): ReactElement {
   return (
-    <Container>
+    <Container $gap="sm">
       <Summary>
         <SectionHeader title={title} />
         <Sentence accessible>

@@ -21,19 +21,19 @@ import { useOpenShows } from './useOpenShows';
 
 interface MonthPanelProps {
   years: YearGroup[];
-  latestYear: YearGroup;
+  defaultYear: YearGroup;
 }
 
 export function MonthPanel({
   years,
-  latestYear,
+  defaultYear,
 }: MonthPanelProps): ReactElement {
   const navigation = useNavigation();
   const openShows = useOpenShows();
   const yearSheet = useDisclosure();
-  const [chosenYear, setChosenYear] = useState(latestYear.year);
+  const [chosenYear, setChosenYear] = useState(defaultYear.year);
   const { year, shows } =
-    years.find(group => group.year === chosenYear) ?? latestYear;
+    years.find(group => group.year === chosenYear) ?? defaultYear;
   const { months, withoutMonth } = groupByMonth(shows);
 
   const columns = months.map((monthShows, monthIndex): ChartColumn => {

@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from '../../../formatters/counts';
 import { joinParts } from '../../../formatters/names';
 import type { Ranking } from '../../../model/stats/rankings';
 import { SectionHeader } from '../../../primitives/headers';
-import { Fill, Panel, Row } from '../../../primitives/layout';
+import { Fill, Panel, Row, WrappingRow } from '../../../primitives/layout';
 import { Text } from '../../../primitives/Text';
 import { Touchable } from '../../../primitives/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
@@ -56,12 +56,10 @@ export function RankingPanel({
           </Rank>
           <Fill $gap="xs">
             <Row $gap="md">
-              <Fill>
-                <Text numberOfLines={4}>
-                  {name}
-                  {city !== '' && <Text variant="caption">{`  ${city}`}</Text>}
-                </Text>
-              </Fill>
+              <Names>
+                <Text numberOfLines={4}>{name}</Text>
+                {city !== '' && <Text variant="caption">{city}</Text>}
+              </Names>
               <Text variant="detailBold">{formatNumber(shows.length)}</Text>
             </Row>
             <HorizontalBar
@@ -81,6 +79,13 @@ const EntryRow = styled(Touchable)`
   align-items: center;
   gap: ${spacing.xs}px;
   min-height: ${MIN_TARGET_SIZE}px;
+  padding: ${spacing.xs}px 0px;
+`;
+
+const Names = styled(WrappingRow)`
+  flex: 1;
+  align-items: baseline;
+  column-gap: ${spacing.sm}px;
 `;
 
 const Rank = styled(Text)`

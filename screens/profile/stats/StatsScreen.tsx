@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { TicketOutline } from '../../../components/ticket/illustrations';
+import { findDefaultYear } from '../../../model/stats/calendar';
 import { Button } from '../../../primitives/Button';
 import { EmptyState } from '../../../primitives/EmptyState';
 import { StackHeader } from '../../../primitives/headers';
@@ -16,14 +17,14 @@ export function StatsScreen({
   navigation,
 }: StackScreenProps<'Stats'>): ReactElement {
   const stats = useStats();
-  const [latestYear] = stats.years;
+  const defaultYear = findDefaultYear(stats.years, new Date());
   return (
     <Screen>
       <StackHeader title="Stats" />
       <ScrollContent>
-        {latestYear ? (
+        {defaultYear ? (
           <>
-            <MonthPanel years={stats.years} latestYear={latestYear} />
+            <MonthPanel years={stats.years} defaultYear={defaultYear} />
             <RankingPanel
               title="Most-seen artists"
               noun="show"
