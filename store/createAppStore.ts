@@ -7,7 +7,11 @@ import { createTaskQueue } from '../services/taskQueue';
 import { selectToken } from './account';
 import { createHttpClient } from './httpClient';
 import { rootReducer } from './rootReducer';
-import { expireSession, isAccountDeleted, removeDeletedAccount } from './session';
+import {
+  expireSession,
+  isAccountDeleted,
+  removeDeletedAccount,
+} from './session';
 import { createDiaryState } from './shows/diaryReducer';
 import type { AppStore, StoreDependencies } from './types';
 

@@ -29,7 +29,12 @@ export function ProfileIdentity({
           accessibilityHint="Changes your handle"
           onPress={handleSheet.onOpen}
         >
-          <Text variant="title" maxFontSizeMultiplier={1.2} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             @{user.handle}
           </Text>
           <Text variant="caption">
