@@ -76,6 +76,30 @@ it('notifies when a late match creates the overlap', async () => {
   expect(await getNotifications(owner, 'shared_show')).toHaveLength(1);
 });
 
+it('withdraws both notifications when an edit ends the overlap', async () => {
+  const { owner, follower } = await createFriends(server);
+  const { id, artistName } = await createShow(owner);
+  await createShow(follower, { artistName });
+
+  await patchShow(owner, id, { date: '2024-02-12' }).expect(200);
+
+  expect(await getNotifications(owner, 'shared_show')).toEqual([]);
+  expect(await getNotifications(follower, 'shared_show')).toEqual([]);
+});
+
+it('keeps the notification when an edit leaves the overlap', async () => {
+  const { owner, follower } = await createFriends(server);
+  const { id, artistName } = await createShow(owner);
+  await createShow(follower, { artistName });
+  const notifications = await getNotifications(follower, 'shared_show');
+
+  await patchShow(owner, id, { city: 'Nashville, TN' }).expect(200);
+
+  expect(await getNotifications(follower, 'shared_show')).toEqual(
+    notifications,
+  );
+});
+
 it('reveals nothing of a private show', async () => {
   const { owner, follower } = await createFriends(server);
   await createShow(owner, { setlistId: 'private', visibility: 'private' });

@@ -37,3 +37,18 @@ export async function notifySharedShows(
         on conflict do nothing`,
   );
 }
+
+/** After an edit of the show's event, withdraws both sides' notifications about an overlap that has ended. */
+export async function withdrawSharedShows(
+  db: Database,
+  showId: string,
+): Promise<void> {
+  await queryRows(
+    db,
+    sql`delete from notifications
+        where type = 'shared_show' and (show_id = ${showId} or actor_show_id = ${showId})
+          and not exists (
+            select from shows own cross join lateral ${selectMatchingShows('own')} other
+            where own.id = show_id and other.user_id = actor_id and other.id = actor_show_id)`,
+  );
+}

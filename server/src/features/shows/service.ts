@@ -1,7 +1,10 @@
 import type { Database } from '../../db/database.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { addUnlistedSet } from '../festivals/unlistedSet.ts';
-import { notifySharedShows } from '../mates/sharedShows.ts';
+import {
+  notifySharedShows,
+  withdrawSharedShows,
+} from '../mates/sharedShows.ts';
 import { notifyTaggedUsers, replaceTags } from '../mates/tags.ts';
 import { assertOwnsPhoto } from '../media/queries.ts';
 import { deleteShows } from './deletion.ts';
@@ -115,6 +118,9 @@ export async function editShow(
   if (show.taggedUserIds !== stored.taggedUserIds) {
     updated.taggedUserIds = await replaceTags(db, write, show.taggedUserIds);
     await notifyTaggedUsers(db, [showId]);
+  }
+  if (isEventChanged) {
+    await withdrawSharedShows(db, showId);
   }
   const isPublicationChanged =
     updated.visibility !== stored.visibility ||
