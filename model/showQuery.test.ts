@@ -14,6 +14,12 @@ const parseDates = (text: string) => [
 describe('names', () => {
   const wilcoAtVic = { artistName: 'Wilco', venueName: 'Vic' };
 
+  it('does not end the artist before a tour name with a connector', () => {
+    expect(parseLine('Bowling for Soup farewell tour')).not.toContainEqual({
+      artistName: 'Bowling for',
+    });
+  });
+
   it.each([
     'Wilco at Vic',
     'Wilco @ Vic',
@@ -73,6 +79,12 @@ describe('names', () => {
     ],
     ['Wilco at 9:30 Club', { artistName: 'Wilco', venueName: '9:30 Club' }],
     ['The 1975 at Paradiso', { artistName: 'The 1975', venueName: 'Paradiso' }],
+    ['Wilco, Vic, NYE 2019', { ...wilcoAtVic, date: '2019-12-31' }],
+    [
+      'Phish on New Year’s Eve ’95',
+      { artistName: 'Phish', date: '1995-12-31' },
+    ],
+    ['phish halloween 1994', { artistName: 'phish', date: '1994-10-31' }],
     ['Fontaines D.C.', { artistName: 'Fontaines D.C.' }],
     ['Bruno Mars 2018', { artistName: 'Bruno Mars', year: 2018 }],
     [

@@ -156,12 +156,23 @@ describe('layouts', () => {
     'U2',
     'blink-182',
     'Ticket to Ride',
+    '311',
+    '!!!',
+    'Level 42',
+    'Thursday',
+    'AC/DC',
   ])('does not take %s for noise', artistName => {
     expect(
       parseColumn(`^${artistName} // Riviera Theatre // 14 Dec 2019`).queries[0]
         ?.artistName,
     ).toBe(artistName);
   });
+});
+
+it('takes no seat number for the artist when the ticket names one', () => {
+  expect(
+    parseColumn('^104 // Wilco // Riviera Theatre // 14 Dec 2019').queries[0],
+  ).toEqual(WILCO);
 });
 
 describe('misread characters', () => {
@@ -203,8 +214,23 @@ describe('privacy', () => {
     '^Hi Erika Example, // Wilco // Riviera Theatre // Dec 14, 2019 // Ordered by Erika Example',
     '^Erika Example sent you 2 tickets // Wilco // Riviera Theatre // Dec 14, 2019',
     '^Wilco // Riviera Theatre // Dec 14, 2019 // SEC 104 // Erika Example // 2233 4455 6677',
+    'Erika Example // ^Wilco // Riviera Theatre // Dec 14, 2019',
+    '^Wilco // Order #1234 // ^Erika Example // Riviera Theatre // Dec 14, 2019',
+    '^EXAMPLE/ERIKA // Wilco // Riviera Theatre // Dec 14, 2019',
+    '^Hi Erika // Wilco // Riviera Theatre // Dec 14, 2019',
+    'Ticket for Erika Example // ^Wilco // Riviera Theatre // Dec 14, 2019',
   ])('leaves the buyer out of %j', text => {
     expect(JSON.stringify(parseColumn(text))).not.toMatch(/erika|2233/i);
+  });
+
+  it('searches by the place and the date for an artist who could be the buyer', () => {
+    const { queries } = parseColumn(
+      '^WINTERLUDE // ^Jeff Tweedy // Riviera Theatre // Dec 14, 2019',
+    );
+    expect(queries).toContainEqual({
+      venueName: WILCO.venueName,
+      date: WILCO.date,
+    });
   });
 });
 

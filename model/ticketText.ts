@@ -38,9 +38,16 @@ export function parseTicketText(
     orderLines(cleanLines(recognizedLines), isLabel),
     today,
   );
-  const { artistNames, place } = findTicketNames(classifyLines(lines, today));
+  const { artistNames, hasOmittedName, place } = findTicketNames(
+    classifyLines(lines, today),
+  );
   const dates = findTicketDates(lines, today);
-  const artists = artistNames.length > 0 ? artistNames : [undefined];
+  // A query without an artist finds the omitted one by the place and the date.
+  const canSearchByPlace = hasOmittedName && dates[0]?.date !== undefined;
+  const artists =
+    artistNames.length === 0 || canSearchByPlace
+      ? [...artistNames, undefined]
+      : artistNames;
   const queries = limitQueries(
     artists.flatMap(artistName =>
       (dates.length > 0 ? dates : [{}]).map(date => ({

@@ -42,6 +42,7 @@ const SEASON_START_MONTHS: Record<string, number> = {
   autumn: 9,
   fall: 9,
 };
+const NEW_YEARS_EVE = "nye|new year['’]?s eve";
 const COUNT_WORDS = ['a', 'two', 'three', 'four', 'five', 'six'];
 
 function createFormat(
@@ -169,6 +170,14 @@ export const DATE_FORMATS: DateFormat[] = [
     resolveDay,
   ),
   ...createDayFormats('full', `${DAY}${GAP}${MONTH}${GAP}${YEAR}`, resolveDay),
+  createFormat(
+    'full',
+    `(?:${NEW_YEARS_EVE})${REQUIRED_GAP}${YEAR}`,
+    ({ year }, today) => resolveDay({ day: '31', month: '12', year }, today),
+  ),
+  createFormat('full', `halloween${REQUIRED_GAP}${YEAR}`, ({ year }, today) =>
+    resolveDay({ day: '31', month: '10', year }, today),
+  ),
   createFormat(
     'month',
     `${LEADING_MONTH}${GAP}(?:['’]|(?=\\d{4}))(?<year>\\d{4}|\\d{2})`,

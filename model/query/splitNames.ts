@@ -6,7 +6,12 @@ import {
 } from './splitPlace';
 import { splitWords } from './splitWords';
 import type { NameFilter } from './types';
-import { hasVenueWord, isKnownCity } from './vocabulary';
+import {
+  hasVenueWord,
+  isArticle,
+  isConnector,
+  isKnownCity,
+} from './vocabulary';
 
 type SeparatorKind = 'at' | 'dash' | 'comma' | 'in';
 
@@ -133,7 +138,11 @@ function splitAtTour(text: string): NameFilter[] {
   }
   const words = title.split(' ');
   const [placeFilter] = place ? splitPlace(place) : [];
-  return TOUR_ARTIST_WORD_COUNTS.map(count => ({
+  const canEndName = (word = ''): boolean =>
+    !isArticle(word) && !isConnector(word);
+  return TOUR_ARTIST_WORD_COUNTS.filter(count =>
+    canEndName(words[count - 1]),
+  ).map(count => ({
     artistName: trimPunctuation(words.slice(0, count).join(' ')),
     ...placeFilter,
   }));

@@ -28,6 +28,7 @@ export interface TicketLine {
 }
 
 const MAX_NAME_WORD_COUNT = 12;
+const MIN_ARTIST_HEIGHT_RATIO = 0.9;
 /** A month in its own box, or before an unreadable day. */
 const DATE_FRAGMENT = new RegExp(
   `^(?:${MONTH_PATTERN})\\.?(?: .{1,4} \\d{4})?$`,
@@ -42,6 +43,14 @@ const LABELS: [RegExp, LineRole][] = [
   [patterns.ARTIST_LABEL, 'artist'],
   [patterns.SUPPORT_LABEL, 'support'],
 ];
+
+export function getHeight({ frame }: TicketLine): number {
+  return frame?.height ?? 1;
+}
+
+export function isNameRole(role: LineRole): boolean {
+  return role === 'name' || role === 'artist' || role === 'venue';
+}
 
 function getLabelledRole(text: string): LineRole | undefined {
   const key = normalizeName(repairWords(text));
@@ -153,16 +162,43 @@ function classifyLine(
   };
 }
 
+/** When the venue is the only name, the line above it is the artist even if it looks like noise. */
+function restoreArtist(lines: TicketLine[]): TicketLine[] {
+  const [venue, ...otherNames] = lines.filter(({ role }) => isNameRole(role));
+  if (
+    !venue ||
+    otherNames.length > 0 ||
+    !(venue.role === 'venue' || hasVenueWord(venue.text))
+  ) {
+    return lines;
+  }
+  const artist = lines
+    .slice(0, lines.indexOf(venue))
+    .filter(
+      ({ role, text }) =>
+        role === 'noise' && patterns.NAME_LIKE_NOISE.test(normalizeName(text)),
+    )
+    .at(-1);
+  return lines.map(line =>
+    line === artist &&
+    getHeight(line) >= getHeight(venue) * MIN_ARTIST_HEIGHT_RATIO
+      ? { ...line, role: 'artist' }
+      : line,
+  );
+}
+
 export function classifyLines(
   lines: RecognizedLine[],
   today: string,
 ): TicketLine[] {
-  return lines.map((line, index) =>
-    classifyLine(
-      line,
-      lines[index - 1]?.text ?? '',
-      lines[index + 1]?.text ?? '',
-      today,
+  return restoreArtist(
+    lines.map((line, index) =>
+      classifyLine(
+        line,
+        lines[index - 1]?.text ?? '',
+        lines[index + 1]?.text ?? '',
+        today,
+      ),
     ),
   );
 }

@@ -4,7 +4,12 @@ import {
   isConnector,
   isKnownCity,
 } from '../query/vocabulary';
-import type { LineRole, TicketLine } from './classifyLines';
+import {
+  getHeight,
+  isNameRole,
+  type LineRole,
+  type TicketLine,
+} from './classifyLines';
 
 /** One line, or the consecutive lines over which a name wraps. */
 export interface Phrase {
@@ -22,14 +27,6 @@ export const PLACE_SEPARATOR = /, | [-–—|·] /;
 const MAX_WRAPPED_LINE_COUNT = 3;
 const MIN_HEIGHT_RATIO = 0.72;
 const MAX_GAP_RATIO = 0.75;
-
-function getHeight({ frame }: TicketLine): number {
-  return frame?.height ?? 1;
-}
-
-function isNameRole(role: LineRole): boolean {
-  return role === 'name' || role === 'artist' || role === 'venue';
-}
 
 function continuesLine(line: TicketLine, next: TicketLine): boolean {
   if (!isNameRole(line.role) || next.role !== 'name') {

@@ -3,7 +3,7 @@ import type { RecognizedLine } from '../recognizedLine';
 import { repairDateText, repairWords } from './repairText';
 
 const EVENT_INTRODUCTION =
-  /^.*(?:order details for|order confirmation for|booking confirmation for|tickets? for(?! sale)|your tickets?:|you['’]?re (?:seeing|going to see|going to)|\spresents?:?(?= \S)|präsentiert:?(?= \S)|an? (?:\w+ )?evening with)\s(?=\S)/i;
+  /^.*(?:order details for|order confirmation for|booking confirmation for|tickets for(?! sale)|(?<!^)ticket for(?! sale)|ticket for(?=.* at )|your tickets?:|you['’]?re (?:seeing|going to see|going to)|\spresents?:?(?= \S)|präsentiert:?(?= \S)|an? (?:\w+ )?evening with)\s(?=\S)/i;
 const CONFIRMATION_SUFFIX = /\s[-–]\sticket order confirmation.*/i;
 const TICKET_TYPE_SUFFIX =
   /\s[-–]\s(?:[\w&' ]{0,30}(?:presale|package|admissions?|vip)|(?:mon|tues|wednes|thurs|fri|satur|sun)day)(?=$|\sat\s|\sscheduled)|\s\((?:official )?(?:after ?party|sold out|\d\d\+|all ages|rescheduled)\)/gi;

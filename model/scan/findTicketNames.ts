@@ -1,7 +1,12 @@
 import { normalizeName } from '../names';
 import { createCityFilter, removeRegion } from '../query/splitPlace';
 import type { NameFilter } from '../query/types';
-import { hasVenueWord, isKnownCity } from '../query/vocabulary';
+import {
+  hasVenueWord,
+  isArticle,
+  isConnector,
+  isKnownCity,
+} from '../query/vocabulary';
 import type { TicketLine } from './classifyLines';
 import { createPhrases, PLACE_SEPARATOR, type Phrase } from './createPhrases';
 import { repairWords } from './repairText';
@@ -13,6 +18,8 @@ interface RankedPhrase {
 
 export interface TicketNames {
   artistNames: string[];
+  /** True when a possible artist is left out of artistNames because it can be the buyer. */
+  hasOmittedName: boolean;
   place: NameFilter;
 }
 
@@ -20,6 +27,7 @@ const MAX_ARTIST_COUNT = 3;
 /** An alternative that scores lower is more likely a person or a sponsor, and must not leave the device. */
 const MAX_ALTERNATIVE_SCORE_GAP = 3;
 const MIN_ALTERNATIVE_SIZE = 0.6;
+const MAX_BUYER_SIZE = 0.85;
 const MIN_HEADLINE_SIZE = 0.7;
 const MIN_VENUE_SCORE = 1.5;
 
@@ -42,6 +50,33 @@ function getPlaceEvidence({ text, role, next }: Phrase): number {
   );
 }
 
+const PERSON_NAME = /^\p{Lu}[\p{L}'’-]+,?(?: \p{Lu}[\p{L}'’.-]*){1,2}$/u;
+
+/** Two or three capitalized words that no label or promoter introduces. */
+function canBeBuyer({ text, role, previousRole }: Phrase): boolean {
+  return (
+    role === 'name' &&
+    previousRole !== 'presenter' &&
+    PERSON_NAME.test(text) &&
+    !hasVenueWord(text) &&
+    !text.split(' ').some(word => isArticle(word) || isConnector(word))
+  );
+}
+
+/** The first name is usually the artist, unless it can be the buyer and the next name is in larger type. */
+function findLeadingPhrase(phrases: Phrase[]): Phrase | undefined {
+  const [first, second] = phrases.filter(
+    phrase => getPlaceEvidence(phrase) < 4,
+  );
+  const isBuyerFirst =
+    first &&
+    second &&
+    canBeBuyer(first) &&
+    getPlaceEvidence(second) === 0 &&
+    first.size < second.size * MAX_BUYER_SIZE;
+  return isBuyerFirst ? second : first;
+}
+
 function scoreArtist(phrase: Phrase, phrases: Phrase[]): number {
   const key = normalizeName(phrase.text);
   return (
@@ -54,7 +89,7 @@ function scoreArtist(phrase: Phrase, phrases: Phrase[]): number {
         phrase.previousRole === 'presenter',
         phrase.size >= MIN_HEADLINE_SIZE ? 3 : 0.5,
       ],
-      [phrase === phrases.find(other => getPlaceEvidence(other) < 4), 1],
+      [phrase === findLeadingPhrase(phrases), 1],
       [phrase.next?.role === 'tour' || phrase.next?.role === 'support', 1.5],
       [phrase.next?.role === 'date' || phrase.next?.role === 'venue', 0.5],
       [
@@ -155,10 +190,14 @@ export function findTicketNames(lines: TicketLine[]): TicketNames {
     candidate =>
       best && isAlternative(candidate, best) && !isBelowEvent(candidate.phrase),
   );
+  const sendable = alternatives.filter(
+    candidate => candidate === best || !canBeBuyer(candidate.phrase),
+  );
   return {
+    hasOmittedName: sendable.length < alternatives.length,
     artistNames: [
       ...new Set(
-        alternatives
+        sendable
           .slice(0, MAX_ARTIST_COUNT)
           .flatMap(({ phrase }) => listSpellings(phrase)),
       ),

@@ -34,6 +34,10 @@ export const PERSONAL = new RegExp(
     `^(?:${PERSON_LABELS}) ?:`,
     '^(?:(?:purchased|ordered|booked|sent) by|(?:billed|issued|transferred) (?:to|from)|gekauft von) ',
     '^(?:hi|hello|hey|dear|hallo|thanks|thank you),? .*[,!]$',
+    '^(?:hi|hallo) [a-z]+(?: [a-z]+)?$',
+    '^ticket (?:for|fur) ',
+    // SURNAME/FORENAME, which "AC/DC" is too short for.
+    "^[a-z'-]{3,}/[a-z]{3,}(?: [a-z]+)?$",
     '^(?:mr|mrs|ms|herr|frau)\\.? \\S+ \\S',
     '(?:sent|transferred) (?:you|\\d|a ticket|tickets)',
     '\\S@\\S+\\.\\S',
@@ -233,3 +237,6 @@ export const NOISE = [
     'ticketnummer',
   ),
 ];
+
+/** Noise that is also an artist's name: "311", "!!!", "+44", "Level 42", "Thursday". */
+export const NAME_LIKE_NOISE = /^(?:\+?\d{2,4}|!{3}|level \d+|[a-z]+day)$/;
