@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Account } from '../../dev/client/accounts';
+import {
+  circleSet,
+  getSchedule,
+  importFestival,
+} from '../../dev/client/festivals';
 import { createShow, listShows } from '../../dev/client/shows';
 import {
   getButton,
@@ -306,6 +311,38 @@ test.describe('a logged show', () => {
           venueName: 'Red Rocks Amphitheatre',
           ...personal,
         },
+      ]);
+  });
+
+  test('stays in its festival when it is a circled set that is matched', async ({
+    stack,
+    account,
+    openPhone,
+  }) => {
+    const editionId = await importFestival(stack, {
+      name: 'High Plains Fest',
+      city: 'Morrison',
+      venueName: 'High Plains Park',
+      timeZone: 'America/Denver',
+      rows: [['Phoebe Bridgers', 'Main Stage', '2022-09-14', '21:00']],
+    });
+    const schedule = await getSchedule(account, editionId);
+    const { festivalSetId } = await circleSet(
+      account,
+      schedule,
+      schedule.sets[0],
+    );
+    const { page } = await openPhone(account);
+    await page.getByRole('button', { name: 'High Plains Fest 2022' }).click();
+    await getTicket(page, 'Phoebe Bridgers').click();
+    await page.getByRole('button', { name: 'Find a match' }).click();
+    await getCandidate(page, '14 September 2022').click();
+    await pressButton(page, 'Use this match');
+
+    await expect
+      .poll(() => listShows(account))
+      .toMatchObject([
+        { matchState: 'matched', venueName: 'High Plains Park', festivalSetId },
       ]);
   });
 

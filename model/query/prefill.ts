@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { SetlistCandidate } from '../../api/generated';
 import { normalizeName } from '../names';
-import type { ShowEvent } from '../show';
+import type { Show, ShowEvent } from '../show';
 import { getShowDate } from './formatQuery';
 import type { ShowQuery } from './types';
 import { isConnector } from './vocabulary';
@@ -94,4 +94,16 @@ export function getCandidateEvent(candidate: SetlistCandidate): ShowEvent {
     setlistId,
     setlistUrl,
   };
+}
+
+/** Returns the event of show once it is matched. A circled set keeps the place and the date of its schedule. */
+export function getMatchedEvent(
+  show: Show,
+  candidate: SetlistCandidate,
+): ShowEvent {
+  const event = getCandidateEvent(candidate);
+  const { venueName, city, date } = show;
+  return show.festivalSetId === null
+    ? event
+    : { ...event, venueName, city, date };
 }

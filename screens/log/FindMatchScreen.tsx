@@ -7,7 +7,7 @@ import { TicketCard } from '../../components/ticket/TicketCard';
 import { formatShowDate } from '../../formatters/dates';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
 import { joinParts } from '../../formatters/names';
-import { getCandidateEvent, getEventQuery } from '../../model/query/prefill';
+import { getEventQuery, getMatchedEvent } from '../../model/query/prefill';
 import type { DiaryShow } from '../../model/show';
 import { Button } from '../../primitives/Button';
 import { ErrorMessage } from '../../primitives/ErrorMessage';
@@ -59,7 +59,7 @@ function FindMatch({
 
   const match = useAsyncAction(async (candidate: SetlistCandidate) => {
     await dispatch(
-      updateShow({ id: show.id, changes: getCandidateEvent(candidate) }),
+      updateShow({ id: show.id, changes: getMatchedEvent(show, candidate) }),
     );
     setSelection(null);
     showToast('Matched with setlist.fm.');
@@ -104,7 +104,7 @@ function FindMatch({
             <TicketCard show={show} width={PREVIEW_WIDTH} />
             <Icon name="arrow-right" color="textSecondary" />
             <TicketCard
-              show={{ ...show, ...getCandidateEvent(selection) }}
+              show={{ ...show, ...getMatchedEvent(show, selection) }}
               width={PREVIEW_WIDTH}
             />
           </Comparison>
