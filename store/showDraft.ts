@@ -1,6 +1,5 @@
 import { normalizeName } from '../model/names';
 import {
-  getShowEvent,
   getShowFields,
   MAX_STARS,
   type ShowEvent,
@@ -12,8 +11,6 @@ export interface ShowDraft {
   original: ShowFields;
   /** The current values, as typed. */
   fields: ShowFields;
-  /** The event that carries the match, so that undoing an edit restores it. */
-  matchedEvent: ShowEvent;
   /** undefined while the photo is unchanged; null when it is removed. */
   photoUri?: string | null;
 }
@@ -25,12 +22,11 @@ export type EditableFields = Omit<
 
 export type ShowDraftAction =
   | { type: 'edit'; changes: Partial<EditableFields> }
-  | { type: 'match'; event: ShowEvent }
   | { type: 'setPhoto'; photoUri: string | null };
 
 export function createShowDraft(fields: ShowFields): ShowDraft {
   const original = getShowFields(fields);
-  return { original, fields: original, matchedEvent: getShowEvent(fields) };
+  return { original, fields: original };
 }
 
 function isValidStars(stars: number | null): boolean {
@@ -65,44 +61,41 @@ export function showDraftReducer(
     case 'edit': {
       const fields = { ...draft.fields, ...action.changes };
       return isValidStars(fields.stars)
-        ? { ...draft, fields: applyMatch(fields, draft.matchedEvent) }
+        ? { ...draft, fields: applyMatch(fields, draft.original) }
         : draft;
-    }
-    case 'match': {
-      const matchedEvent = getShowEvent(action.event);
-      return {
-        ...draft,
-        matchedEvent,
-        fields: { ...draft.fields, ...matchedEvent },
-      };
     }
     case 'setPhoto':
       return { ...draft, photoUri: action.photoUri };
   }
 }
 
-function trimFields(fields: ShowFields): ShowFields {
+/** Pasted text can hold NUL or an unpaired surrogate, which the server refuses. */
+function cleanText(text: string): string {
+  return text.replace(/[\0\p{Surrogate}]/gu, '').trim();
+}
+
+function cleanFields(fields: ShowFields): ShowFields {
   return {
     ...fields,
-    artistName: fields.artistName.trim(),
-    venueName: fields.venueName.trim(),
-    city: fields.city.trim(),
+    artistName: cleanText(fields.artistName),
+    venueName: cleanText(fields.venueName),
+    city: cleanText(fields.city),
     supportingArtists: fields.supportingArtists
-      .map(name => name.trim())
+      .map(cleanText)
       .filter(name => name !== ''),
-    review: fields.review?.trim() || null,
+    review: cleanText(fields.review ?? '') || null,
   };
 }
 
 /** Returns the values to save: trimmed, and with a blank review as null. */
 export function getDraftFields(draft: ShowDraft): ShowFields {
-  return trimFields(draft.fields);
+  return cleanFields(draft.fields);
 }
 
 /** Returns only what the user changed. A change to any part of the event includes all of it. */
 export function getDraftChanges(draft: ShowDraft): Partial<ShowFields> {
   const edits = getFieldEdits(
-    trimFields(draft.original),
+    cleanFields(draft.original),
     getDraftFields(draft),
   );
   return Object.assign({}, ...edits.map(edit => edit.changes));

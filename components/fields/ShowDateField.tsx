@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatCalendarDate } from '../../formatters/dates';
 import { truncateDate } from '../../model/datePrecision';
 import type { DatePrecision, ShowEvent } from '../../model/show';
@@ -58,7 +58,11 @@ export function ShowDateField({
   const yesterday = formatCalendarDate(now.subtract(1, 'day').toDate());
   const [year = now.format('YYYY'), month = '01'] = date ? date.split('-') : [];
 
+  // The date before truncation, so that going back to "Exact day" restores the day.
+  const [enteredDate, setEnteredDate] = useState(date);
+
   function changeDate(newDate: string, precision = datePrecision): void {
+    setEnteredDate(newDate);
     onChange({
       date: truncateDate(newDate, precision),
       datePrecision: precision,
@@ -72,7 +76,7 @@ export function ShowDateField({
         label="How well you know the date"
         options={PRECISION_OPTIONS}
         value={datePrecision}
-        onChange={precision => changeDate(date, precision)}
+        onChange={precision => changeDate(enteredDate, precision)}
       />
       {datePrecision === 'day' ? (
         <DateField

@@ -244,3 +244,32 @@ test('merges a show that another phone logged first', async ({
     .poll(() => listShows(account))
     .toMatchObject([{ stars: 4, review: 'That solo.' }]);
 });
+
+test('restores the day when the precision goes to the year and back', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  await createShow(account, { artistName: 'Wilco', date: '2023-03-04' });
+  const { page } = await openPhone(account);
+  await openEditor(page, 'Wilco');
+  await pressButton(page, 'Edit details');
+
+  await page.getByRole('radio', { name: 'Year only' }).click();
+  await page.getByRole('radio', { name: 'Exact day' }).click();
+
+  await expect(getButton(page, 'Date: 4 March 2023')).toBeVisible();
+});
+
+test('scrolls to the date when a save fails for the lack of one', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await createAccount());
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startManualEntry(page, 'Wilco');
+
+  await pressButton(page, 'Save ticket');
+
+  await expect(page.getByText('When was it?')).toBeInViewport();
+});

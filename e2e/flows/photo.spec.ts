@@ -80,3 +80,29 @@ test('removes a photo', async ({ createAccount, openPhone }) => {
     .poll(() => listShows(account))
     .toMatchObject([{ photoKey: null }]);
 });
+
+test('keeps the photo of a show that is deleted elsewhere while it is edited', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const photoKey = await uploadPhoto(account, await drawConcertPhoto(20, 2));
+  const { id } = await createShow(account, { artistName: 'Wilco', photoKey });
+  const phone = await openPhone(account);
+  const { page } = phone;
+  const download = page.waitForResponse(/size=full/);
+  await getTicket(page, 'Wilco').click();
+  await download;
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', { name: '3 stars' }).click();
+  await phone.goOffline();
+  await account.api.request('DELETE', `/shows/${id}`);
+  await phone.goOnline();
+  await expect(page.getByText('Log your first show')).toBeAttached();
+
+  await pressButton(page, 'Save ticket');
+
+  await expect
+    .poll(() => listShows(account))
+    .toMatchObject([{ stars: 3, photoKey: expect.any(String) }]);
+});

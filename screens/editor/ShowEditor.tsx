@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { DeleteShowSheet } from '../../components/archive/DeleteShowSheet';
 import { DuplicateShowSheet } from '../../components/archive/DuplicateShowSheet';
+import { useSectionScroll } from '../../components/fields/useSectionScroll';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
 import type { DiaryShow } from '../../model/show';
-import type { ShowProblem } from '../../model/showValidation';
+import {
+  MAX_SUPPORTING_ARTIST_COUNT,
+  MAX_TAG_COUNT,
+  type ShowProblem,
+} from '../../model/showValidation';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../../primitives/Button';
 import { ErrorMessage } from '../../primitives/ErrorMessage';
@@ -27,6 +33,8 @@ const PROBLEM_SUMMARIES: Record<ShowProblem, string> = {
   missingDate: 'The ticket needs a date.',
   futureDate: 'The date can’t be in the future.',
   longReview: 'Shorten the review to save it.',
+  tooManySupportingArtists: `A ticket holds up to ${MAX_SUPPORTING_ARTIST_COUNT} other artists.`,
+  tooManyTags: `You can tag up to ${MAX_TAG_COUNT} friends.`,
 };
 
 interface ShowEditorProps extends Partial<NewShowParams> {
@@ -46,6 +54,7 @@ export function ShowEditor({
   const form = useShowForm({ existingShow, prefill, suggestedShowId });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.hasChanges);
   const deleteSheet = useDisclosure();
+  const eventScroll = useSectionScroll({ isPinned: false });
   const [isEventOpen, setIsEventOpen] = useState(
     isManual || form.problems.length > 0,
   );
@@ -53,9 +62,18 @@ export function ShowEditor({
   const problems = hasTriedSaving ? form.problems : [];
   const isFestivalSet = Boolean((existingShow ?? prefill)?.festivalSetId);
 
+  function scrollToProblem(problem: ShowProblem): void {
+    if (problem === 'missingArtist') {
+      eventScroll.scrollToStart();
+    } else if (problem === 'missingDate' || problem === 'futureDate') {
+      eventScroll.scrollToEnd();
+    }
+  }
+
   const save = useAsyncAction(async (nextTab: 'Archive' | 'Log') => {
     setHasTriedSaving(true);
-    if (form.problems.length > 0) {
+    if (form.problems[0]) {
+      scrollToProblem(form.problems[0]);
       return;
     }
     const showId = await form.saveShow();
@@ -94,7 +112,7 @@ export function ShowEditor({
           />
         )}
       </StackHeader>
-      <ScrollContent>
+      <ScrollContent {...eventScroll.scrollViewProps}>
         <EditorSummary
           fields={form.fields}
           designSeed={form.designSeed}
@@ -102,12 +120,14 @@ export function ShowEditor({
           onChangeStars={stars => form.editFields({ stars })}
         />
         {isEventOpen && (
-          <EventFields
-            event={form.fields}
-            problems={problems}
-            isFestivalSet={isFestivalSet}
-            onChange={form.editFields}
-          />
+          <View onLayout={eventScroll.measureSection}>
+            <EventFields
+              event={form.fields}
+              problems={problems}
+              isFestivalSet={isFestivalSet}
+              onChange={form.editFields}
+            />
+          </View>
         )}
         <PersonalFields form={form} isFestivalSet={isFestivalSet} />
       </ScrollContent>

@@ -18,7 +18,7 @@ import {
 import { ShowNotFoundError } from '../../store/shows/errors';
 import { selectDefaultKind } from '../../store/shows/selectors';
 import { createShow, updateShow } from '../../store/shows/thunks';
-import { usePhotoUri } from '../../store/usePhotoUri';
+import { loadPhotoUri, usePhotoUri } from '../../store/usePhotoUri';
 import type { NewShowParams } from '../routeParams';
 
 const EMPTY_FIELDS: ShowFields = {
@@ -86,10 +86,16 @@ export function useShowForm({
     dispatchDraft({ type: 'edit', changes });
   }
 
-  function createFromDraft(): Promise<string> {
+  function createFromDraft(newPhotoUri = photoUri): Promise<string> {
     const newShow = { ...prefill, ...existingShow, ...getDraftFields(draft) };
     return dispatch(
-      createShow({ ...newShow, kind, designSeed, photoUri, suggestedShowId }),
+      createShow({
+        ...newShow,
+        kind,
+        designSeed,
+        photoUri: newPhotoUri,
+        suggestedShowId,
+      }),
     );
   }
 
@@ -106,7 +112,12 @@ export function useShowForm({
     } catch (error) {
       // Another phone deleted the show while it was being edited here.
       if (error instanceof ShowNotFoundError) {
-        return createFromDraft();
+        // The server deletes a photo with its show, so this phone's copy is uploaded again.
+        return createFromDraft(
+          photoUri === undefined
+            ? await dispatch(loadPhotoUri(existingShow, 'full'))
+            : photoUri,
+        );
       }
       throw error;
     }
