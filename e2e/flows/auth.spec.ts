@@ -101,3 +101,14 @@ test('returns to Welcome on a 401 and sends the unsynced edit after the next sig
 
   await expect.poll(() => listShows(account)).toMatchObject([{ stars: 3 }]);
 });
+
+test('keeps the code form in view in the space above a keyboard', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await submitEmail(phone, createEmail());
+
+  await phone.page.setViewportSize({ width: 320, height: 320 });
+
+  await expect(getButton(phone.page, 'Confirm')).toBeInViewport();
+});

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
+import { useSectionScroll } from '../../components/fields/useSectionScroll';
 import { PendingInviteCard } from '../../components/friends/PendingInviteCard';
 import { StackHeader } from '../../primitives/headers';
 import { Column } from '../../primitives/layout';
@@ -17,6 +18,7 @@ export function ConfirmScreen({
 }: StackScreenProps<'Confirm'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
+  const formScroll = useSectionScroll({ isPinned: true });
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -37,7 +39,7 @@ export function ConfirmScreen({
   return (
     <Screen>
       <StackHeader onBack={() => dispatch(cancelConfirmation())} />
-      <ScrollContent>
+      <ScrollContent {...formScroll.scrollViewProps}>
         <Column $gap="sm">
           <Text variant="screenTitle" role="heading">
             Check your email
@@ -48,11 +50,13 @@ export function ConfirmScreen({
             for 15 minutes.
           </Text>
         </Column>
-        <CodeForm
-          email={session.email}
-          sentAtMs={Date.parse(session.sentAt)}
-          linkCode={isOwnLink ? link.code : undefined}
-        />
+        <View onLayout={formScroll.measureSection}>
+          <CodeForm
+            email={session.email}
+            sentAtMs={Date.parse(session.sentAt)}
+            linkCode={isOwnLink ? link.code : undefined}
+          />
+        </View>
         <PendingInviteCard />
       </ScrollContent>
       {link.email && link.code && !isOwnLink ? (

@@ -1,5 +1,10 @@
-import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type ScrollViewInstance,
+} from 'react-native';
 import styled from 'styled-components/native';
 import { PasteInviteLink } from '../../components/friends/PasteInviteLink';
 import { PendingInviteCard } from '../../components/friends/PendingInviteCard';
@@ -27,9 +32,21 @@ export function WelcomeScreen({
   const heroRatio = useAppSelector(selectPendingInviteToken) ? 0.36 : 0.47;
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
 
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  // The form is last, and stays in view when the keyboard opens or an error appears.
+  const scrollToForm = (): void =>
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+
   return (
     <Screen>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      {' '}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={scrollToForm}
+        onContentSizeChange={scrollToForm}
+      >
         <Hero $gap="md">
           <WelcomeTickets width={Math.min(width, height * heroRatio)} />
           <Column>
@@ -39,20 +56,20 @@ export function WelcomeScreen({
             </Text>
           </Column>
         </Hero>
-        <Inset>
+        <InviteArea>
           <PendingInviteCard />
-        </Inset>
+        </InviteArea>
+        <Footer>
+          {hasExpired && (
+            <Banner
+              icon="lock-outline"
+              message="You were signed out. Sign in again and your shows will be waiting."
+            />
+          )}
+          <EmailForm />
+          <PasteInviteLink />
+        </Footer>
       </ScrollView>
-      <Footer>
-        {hasExpired && (
-          <Banner
-            icon="lock-outline"
-            message="You were signed out. Sign in again and your shows will be waiting."
-          />
-        )}
-        <EmailForm />
-        <PasteInviteLink />
-      </Footer>
       {route.params?.email && route.params.code ? (
         <LinkSignInSheet
           email={route.params.email}
@@ -69,3 +86,9 @@ const Hero = styled(Column)`
   overflow: hidden;
   padding: ${spacing.md}px 0px ${spacing.lg}px;
 `;
+
+const InviteArea = styled(Inset)`
+  flex-grow: 1;
+`;
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
