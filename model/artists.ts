@@ -1,13 +1,16 @@
 import type { DiaryShow } from './show';
 
-/** True when the artist headlined the show or supported it. */
-export function hasArtist(show: DiaryShow, artistKey: string): boolean {
-  const { supportingArtistKeys } = show;
+/** Returns the shows that the artist headlined or supported. */
+export function filterByArtist(
+  shows: readonly DiaryShow[],
+  artistKey: string,
+): DiaryShow[] {
   // Most shows have no support, and the length check saves a call for each of them.
-  return (
-    show.artistKey === artistKey ||
-    (supportingArtistKeys.length > 0 &&
-      supportingArtistKeys.includes(artistKey))
+  return shows.filter(
+    show =>
+      show.artistKey === artistKey ||
+      (show.supportingArtistKeys.length > 0 &&
+        show.supportingArtistKeys.includes(artistKey)),
   );
 }
 
@@ -16,6 +19,6 @@ export function getAttendanceNumber(
   shows: readonly DiaryShow[],
   show: DiaryShow,
 ): number {
-  const artistShows = shows.filter(other => hasArtist(other, show.artistKey));
+  const artistShows = filterByArtist(shows, show.artistKey);
   return artistShows.length - artistShows.findIndex(({ id }) => id === show.id);
 }

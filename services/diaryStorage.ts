@@ -1,4 +1,5 @@
 import { EMPTY_FAVORITES, type FavoritesRecord } from '../model/favorites';
+import type { DiaryShow } from '../model/show';
 import type { ShowRecord } from '../model/showRecord';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
 import { getAccountPrefix, getKeysWithPrefix } from './accountStorage';
@@ -11,7 +12,8 @@ export interface PullPosition {
 }
 
 export interface StoredDiary {
-  records: ShowRecord[];
+  syncedShows: DiaryShow[];
+  unsyncedRecords: ShowRecord[];
   favorites: FavoritesRecord;
   position: PullPosition;
 }
@@ -25,7 +27,8 @@ export interface DiaryUpdate {
 }
 
 export const EMPTY_DIARY: StoredDiary = {
-  records: [],
+  syncedShows: [],
+  unsyncedRecords: [],
   favorites: EMPTY_FAVORITES,
   position: { cursor: null, hasCompletedPull: false },
 };
@@ -37,13 +40,17 @@ function getDiaryPrefix(userId: string): string {
   return `${getAccountPrefix(userId)}diary/`;
 }
 
-function isShowRecord(value: Partial<ShowRecord> | undefined): boolean {
+function isShow(value: Partial<DiaryShow> | undefined): boolean {
   return (
-    typeof value?.base?.id === 'string' &&
-    typeof value.base.dateKey === 'number' &&
-    typeof value.base.artistKey === 'string' &&
-    Array.isArray(value.mutations)
+    typeof value?.id === 'string' &&
+    typeof value.dateKey === 'number' &&
+    typeof value.artistKey === 'string'
   );
+}
+
+/** A synced show is stored without its record, which start-up would otherwise parse for every show. */
+function serializeRecord(record: ShowRecord | null): string {
+  return JSON.stringify(record?.mutations.length === 0 ? record.base : record);
 }
 
 /**
@@ -77,18 +84,24 @@ export async function loadDiary(
   const keys = await getKeysWithPrefix(storage, prefix);
   const texts = await storage.getMany(keys);
 
-  const diary: StoredDiary = { ...EMPTY_DIARY, records: [] };
+  const diary: StoredDiary = {
+    ...EMPTY_DIARY,
+    syncedShows: [],
+    unsyncedRecords: [],
+  };
   const corruptValues: [string, string][] = [];
   for (const key of keys) {
     const text = texts[key] ?? REMOVED;
     if (text === REMOVED) {
       continue;
     }
-    const value = parseStoredJson<ShowRecord & FavoritesRecord & PullPosition>(
-      text,
-    );
-    if (value && isShowRecord(value)) {
-      diary.records.push(value);
+    const value = parseStoredJson<
+      DiaryShow & ShowRecord & FavoritesRecord & PullPosition
+    >(text);
+    if (value && isShow(value)) {
+      diary.syncedShows.push(value);
+    } else if (value && isShow(value.base) && Array.isArray(value.mutations)) {
+      diary.unsyncedRecords.push(value);
     } else if (key === favoritesKey && value?.mutation !== undefined) {
       diary.favorites = value;
     } else if (key === positionKey && value?.cursor !== undefined) {
@@ -124,7 +137,7 @@ export async function writeDiaryUpdate(
   const prefix = getDiaryPrefix(userId);
   const entries: Record<string, string> = {};
   for (const [id, record] of Object.entries(records)) {
-    entries[`${prefix}show/${id}`] = JSON.stringify(record);
+    entries[`${prefix}show/${id}`] = serializeRecord(record);
   }
   if (favorites) {
     entries[`${prefix}favorites`] = JSON.stringify(favorites);

@@ -117,9 +117,16 @@ export function expireSession(token: string): AppThunk {
 function removeAccount(userId: string): AppThunk {
   return async (dispatch, _, { enqueueWrite, platform }) => {
     await enqueueWrite(async () => {
-      const { records } = await loadDiary(platform.storage, userId);
+      const { syncedShows, unsyncedRecords } = await loadDiary(
+        platform.storage,
+        userId,
+      );
+      const photoNames = [
+        ...syncedShows.flatMap(show => show.localPhotoName ?? []),
+        ...unsyncedRecords.flatMap(getLocalPhotoNames),
+      ];
       await removeAccountData(platform.storage, userId);
-      await deletePhotos(platform.files, records.flatMap(getLocalPhotoNames));
+      await deletePhotos(platform.files, photoNames);
       await dispatch(endSession(SIGNED_OUT));
     });
     await dispatch(updateSettings({ hasSeenHandlePrompt: false }));

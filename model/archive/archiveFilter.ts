@@ -1,6 +1,7 @@
-import { hasArtist } from '../artists';
+import { filterByArtist } from '../artists';
 import { normalizeName } from '../names';
 import type { DiaryShow } from '../show';
+import { filterByYear } from './years';
 
 export interface ArchiveFilter {
   year?: string;
@@ -18,17 +19,21 @@ export function isFilterActive(filter: ArchiveFilter): boolean {
   return Object.values(filter).some(value => value !== undefined);
 }
 
+/** shows must be sorted newest first. */
 export function filterShows(
   shows: readonly DiaryShow[],
   { year, artistKey, festivalEditionId }: ArchiveFilter,
-): DiaryShow[] {
-  return shows.filter(
-    show =>
-      (year === undefined || show.date.startsWith(year)) &&
-      (artistKey === undefined || hasArtist(show, artistKey)) &&
-      (festivalEditionId === undefined ||
-        show.festivalEditionId === festivalEditionId),
-  );
+): readonly DiaryShow[] {
+  let result = year === undefined ? shows : filterByYear(shows, year);
+  if (artistKey !== undefined) {
+    result = filterByArtist(result, artistKey);
+  }
+  if (festivalEditionId !== undefined) {
+    result = result.filter(
+      show => show.festivalEditionId === festivalEditionId,
+    );
+  }
+  return result;
 }
 
 type OptionEntry = Omit<FilterOption, 'showCount'>;

@@ -1,4 +1,5 @@
 import type { DiaryShow } from '../show';
+import { groupByYear } from './years';
 
 export type FestivalSummary = NonNullable<DiaryShow['festival']>;
 
@@ -40,32 +41,23 @@ export function buildArchiveItems(
 ): ArchiveItem[] {
   const items: ArchiveItem[] = [];
   const festivalItems = new Map<string, FestivalItem>();
-  let yearItem: YearItem | undefined;
 
-  for (const { id, date, festival, festivalEditionId } of shows) {
-    if (!yearItem || date < yearItem.year) {
-      const year = date.slice(0, 4);
-      yearItem = { type: 'year', key: year, year, showCount: 0 };
-      items.push(yearItem);
+  for (const { year, yearShows } of groupByYear(shows)) {
+    items.push({ type: 'year', key: year, year, showCount: yearShows.length });
+    for (const show of yearShows) {
+      if (!stackFestivals || !show.festival || !show.festivalEditionId) {
+        items.push({ type: 'show', key: show.id });
+        continue;
+      }
+      const key = show.festivalEditionId;
+      let item = festivalItems.get(key);
+      if (!item) {
+        item = { type: 'festival', key, festival: show.festival, setCount: 0 };
+        festivalItems.set(key, item);
+        items.push(item);
+      }
+      item.setCount += 1;
     }
-    yearItem.showCount += 1;
-
-    if (!stackFestivals || !festival || !festivalEditionId) {
-      items.push({ type: 'show', key: id });
-      continue;
-    }
-    let item = festivalItems.get(festivalEditionId);
-    if (!item) {
-      item = {
-        type: 'festival',
-        key: festivalEditionId,
-        festival,
-        setCount: 0,
-      };
-      festivalItems.set(festivalEditionId, item);
-      items.push(item);
-    }
-    item.setCount += 1;
   }
   return items;
 }

@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { findPartitionIndex } from '../../model/findPartitionIndex';
 import { compareNewestFirst, type DiaryShow } from '../../model/show';
 import { isSameJson } from '../../model/showChanges';
 import { getVisibleShow, type ShowRecord } from '../../model/showRecord';
@@ -9,7 +10,10 @@ import {
 } from '../../services/diaryStorage';
 import { diaryUpdated, sessionEnded, signedIn } from '../actions';
 
-export interface DiaryState extends Omit<StoredDiary, 'records'> {
+export interface DiaryState extends Pick<
+  StoredDiary,
+  'favorites' | 'position'
+> {
   /** What the user sees, newest first. */
   shows: DiaryShow[];
   /** A Map, because copying one is several times faster than spreading an object. */
@@ -19,23 +23,27 @@ export interface DiaryState extends Omit<StoredDiary, 'records'> {
 }
 
 export function createDiaryState({
-  records,
+  syncedShows,
+  unsyncedRecords,
   favorites,
   position,
 }: StoredDiary): DiaryState {
+  const shows = syncedShows.concat(
+    unsyncedRecords.flatMap(record => getVisibleShow(record) ?? []),
+  );
   const showsById = new Map<string, DiaryShow>();
-  const unsyncedRecords = new Map<string, ShowRecord>();
-  for (const record of records) {
-    const show = getVisibleShow(record);
-    if (show !== null) {
-      showsById.set(show.id, show);
-    }
-    if (record.mutations.length > 0) {
-      unsyncedRecords.set(record.base.id, record);
-    }
+  for (const show of shows) {
+    showsById.set(show.id, show);
   }
-  const shows = Array.from(showsById.values()).sort(compareNewestFirst);
-  return { shows, showsById, unsyncedRecords, favorites, position };
+  return {
+    shows: shows.sort(compareNewestFirst),
+    showsById,
+    unsyncedRecords: new Map(
+      unsyncedRecords.map(record => [record.base.id, record]),
+    ),
+    favorites,
+    position,
+  };
 }
 
 export function getRecord(
@@ -46,20 +54,6 @@ export function getRecord(
   return (
     diary.unsyncedRecords.get(id) ?? (show && { base: show, mutations: [] })
   );
-}
-
-function findInsertionIndex(shows: DiaryShow[], show: DiaryShow): number {
-  let lowIndex = 0;
-  let highIndex = shows.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (compareNewestFirst(shows[middleIndex] as DiaryShow, show) < 0) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
 }
 
 type RecordEntry = [id: string, record: ShowRecord | null];
@@ -88,7 +82,11 @@ function updateShows(
       showsById.delete(id);
     }
     if (next !== null) {
-      shows.splice(findInsertionIndex(shows, next), 0, next);
+      const index = findPartitionIndex(
+        shows,
+        show => compareNewestFirst(show, next) < 0,
+      );
+      shows.splice(index, 0, next);
       showsById.set(id, next);
     }
   }
