@@ -18,7 +18,6 @@ export const diaryUpdated = createAction<DiaryUpdate>('diary/updated');
 /** The user made a change that needs to be sent. */
 export const diaryEdited = createAction('diary/edited');
 
-export const syncStarted = createAction('sync/started');
 export const syncSucceeded = createAction<{ sentCount: number }>(
   'sync/succeeded',
 );

@@ -1,7 +1,12 @@
+import { EMPTY_DIARY, writeDiaryUpdate } from '../services/diaryStorage';
 import storageVersion1 from '../test/fixtures/storageVersion1.json';
 import { buildShow } from '../test/support/buildShow';
 import { createFakePlatform } from '../test/support/createFakePlatform';
-import { createTestStore, TEST_CONFIG } from '../test/support/createTestStore';
+import {
+  createTestStore,
+  TEST_CONFIG,
+  TEST_USER,
+} from '../test/support/createTestStore';
 import { createAppStore } from './createAppStore';
 import { selectSession, selectUser } from './session';
 import { selectThemePreference, setThemePreference } from './settings';
@@ -12,6 +17,7 @@ import {
   selectShowSyncStatus,
   selectUnsyncedCount,
 } from './shows/selectors';
+import { syncNow } from './sync/syncNow';
 import { loadOfflineCopy } from './useOfflineCopy';
 
 it('starts signed out after a reinstall, although the keychain has a token', async () => {
@@ -36,6 +42,23 @@ it('asks for a new sign-in when the keychain cannot be read', async () => {
     status: 'signedOut',
     hasExpired: true,
   });
+});
+
+it('reports the first pull as failed while it is retried', async () => {
+  const { platform, restart } = await createTestStore();
+  await writeDiaryUpdate(platform.storage, TEST_USER.id, {
+    position: EMPTY_DIARY.position,
+  });
+  const store = await restart();
+  await store.dispatch(syncNow());
+  const statuses = new Set();
+  store.subscribe(() =>
+    statuses.add(selectInitialSyncStatus(store.getState())),
+  );
+
+  await store.dispatch(syncNow());
+
+  expect([...statuses]).toEqual(['failed']);
 });
 
 it('preloads the theme', async () => {

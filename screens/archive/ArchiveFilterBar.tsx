@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../formatters/counts';
 import {
   filterShows,
@@ -8,7 +8,7 @@ import {
 } from '../../model/archive/archiveFilter';
 import type { DiaryShow } from '../../model/show';
 import { Chip, ChipBar } from '../../primitives/Chip';
-import { OptionSheet } from '../../primitives/OptionSheet';
+import { OptionSheet, type SheetOption } from '../../primitives/OptionSheet';
 import { useDisclosure } from '../../primitives/useDisclosure';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
@@ -47,26 +47,21 @@ function FilterChip({
   title,
 }: FilterChipProps): ReactElement {
   const sheet = useDisclosure();
-  const [selectedLabel, setSelectedLabel] = useState(title);
+  // Listed on opening and kept afterwards, because iOS renders a sheet while it fades out.
+  const [options, setOptions] = useState<SheetOption<string>[]>([]);
   const isSelected = filter[field] !== undefined;
+  const selectedLabel =
+    options.find(({ value }) => value === filter[field])?.label ?? title;
 
-  // Only the values that the other filters leave, and only once the sheet is open.
-  const options = useMemo(
-    () =>
-      sheet.isOpen
-        ? listFilterOptions(filterShows(shows, filter), field).map(option => ({
-            ...option,
-            detail: formatCount(option.showCount, 'show'),
-          }))
-        : [],
-    [sheet.isOpen, shows, filter, field],
-  );
-
-  function selectValue(value: string): void {
-    setSelectedLabel(
-      options.find(option => option.value === value)?.label ?? title,
+  /** Offers only the values that the other filters leave. */
+  function openSheet(): void {
+    setOptions(
+      listFilterOptions(filterShows(shows, filter), field).map(option => ({
+        ...option,
+        detail: formatCount(option.showCount, 'show'),
+      })),
     );
-    onChange({ ...filter, [field]: value });
+    sheet.onOpen();
   }
 
   return (
@@ -80,11 +75,7 @@ function FilterChip({
           onPress={() => onChange({ ...filter, [field]: undefined })}
         />
       ) : (
-        <Chip
-          label={title}
-          trailingIcon="chevron-down"
-          onPress={sheet.onOpen}
-        />
+        <Chip label={title} trailingIcon="chevron-down" onPress={openSheet} />
       )}
       <OptionSheet
         {...sheet}
@@ -101,7 +92,7 @@ function FilterChip({
             ? 'Search your artists'
             : undefined
         }
-        onSelect={selectValue}
+        onSelect={value => onChange({ ...filter, [field]: value })}
       />
     </>
   );

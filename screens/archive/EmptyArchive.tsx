@@ -7,6 +7,7 @@ import { FirstShowTicket } from '../../components/ticket/illustrations';
 import { Button } from '../../primitives/Button';
 import { EmptyState } from '../../primitives/EmptyState';
 import { ScrollContent } from '../../primitives/Screen';
+import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectInitialSyncStatus } from '../../store/shows/selectors';
 import { syncNow } from '../../store/sync/syncNow';
@@ -18,16 +19,15 @@ export function EmptyArchive(): ReactElement {
   const { height } = useWindowDimensions();
   const initialSyncStatus = useAppSelector(selectInitialSyncStatus);
 
-  if (initialSyncStatus === 'loading') {
+  const retry = useAsyncAction(() => dispatch(syncNow()));
+
+  if (initialSyncStatus === 'loading' || retry.isRunning) {
     return <TicketGridSkeleton />;
   }
   if (initialSyncStatus === 'failed') {
     return (
       <ScrollContent>
-        <ErrorState
-          title="Couldn’t load your tickets"
-          onRetry={() => dispatch(syncNow())}
-        />
+        <ErrorState title="Couldn’t load your tickets" onRetry={retry.run} />
       </ScrollContent>
     );
   }

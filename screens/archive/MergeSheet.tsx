@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatCount } from '../../formatters/counts';
 import { formatError } from '../../formatters/errors';
 import { KIND_LABELS } from '../../formatters/shows';
@@ -19,6 +20,8 @@ import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { mergeDuplicate } from '../../store/shows/resolutions';
 import { selectShowById } from '../../store/shows/selectors';
+import { usePhotoUri } from '../../store/usePhotoUri';
+import { radius } from '../../theme/tokens';
 
 const SOURCE_LABELS: Record<MergeSource, string> = {
   existing: 'From your other ticket',
@@ -96,7 +99,11 @@ export function MergeSheet({
                 icon={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
                 title={CONFLICT_FORMATS[field].formatValue(shows[source])}
                 subtitle={SOURCE_LABELS[source]}
-                trailing={null}
+                trailing={
+                  field === 'photo' ? (
+                    <PhotoThumbnail show={shows[source]} />
+                  ) : null
+                }
                 hasDivider={false}
                 onPress={() => setChoices({ ...choices, [field]: source })}
               />
@@ -114,3 +121,14 @@ export function MergeSheet({
     </Sheet>
   );
 }
+
+function PhotoThumbnail({ show }: { show: DiaryShow }): ReactElement | null {
+  const { uri } = usePhotoUri(show, 'thumbnail');
+  return uri ? <Thumbnail source={{ uri }} resizeMethod="resize" /> : null;
+}
+
+const Thumbnail = styled.Image`
+  width: 56px;
+  height: 56px;
+  border-radius: ${radius.control}px;
+`;

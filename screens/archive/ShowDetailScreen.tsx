@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { DeleteShowSheet } from '../../components/archive/DeleteShowSheet';
 import { useLastKnownShow } from '../../components/archive/useLastKnownShow';
 import { PinTile } from '../../components/favorites/PinTile';
 import { ShowMates } from '../../components/friends/ShowMates';
 import { SuggestTile } from '../../components/friends/SuggestTile';
+import { TicketAndPhoto } from '../../components/photos/TicketAndPhoto';
 import { SetlistSongs } from '../../components/setlist/SetlistSongs';
 import { MissingShow } from '../../components/states/MissingShow';
-import { TicketWithPhoto } from '../../components/ticket/TicketWithPhoto';
 import { isUpcoming, type DiaryShow } from '../../model/show';
 import { ActionTile } from '../../primitives/ActionTile';
 import { SectionHeader, StackHeader } from '../../primitives/headers';
@@ -19,8 +18,6 @@ import { MenuSheet } from '../../primitives/MenuSheet';
 import { Screen, ScrollContent } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
 import { useDisclosure } from '../../primitives/useDisclosure';
-import { usePhotoUri } from '../../store/usePhotoUri';
-import { spacing } from '../../theme/tokens';
 import type { StackScreenProps } from '../routeParams';
 import { ShowFacts } from './ShowFacts';
 import { SyncNotice } from './SyncNotice';
@@ -87,25 +84,6 @@ export function ShowDetailScreen({
         onDeleted={() => navigation.goBack()}
       />
     </Screen>
-  );
-}
-
-function TicketAndPhoto({ show }: { show: DiaryShow }): ReactElement {
-  const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const fullPhoto = usePhotoUri(show, 'full');
-  const thumbnail = usePhotoUri(show, 'thumbnail');
-  const { photoKey, localPhotoName } = show;
-  return (
-    <TicketWithPhoto
-      show={show}
-      photoUri={fullPhoto.uri ?? thumbnail.uri}
-      width={width - 2 * spacing.lg}
-      isUpcoming={isUpcoming(show, new Date())}
-      onPressPhoto={() =>
-        navigation.navigate('Photo', { photoKey, localPhotoName })
-      }
-    />
   );
 }
 

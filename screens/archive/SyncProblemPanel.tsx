@@ -11,12 +11,13 @@ import { Column, Panel, Row } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import { useAsyncAction } from '../../primitives/useAsyncAction';
 import { useDisclosure } from '../../primitives/useDisclosure';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   discardUnsyncedChanges,
   retryUnsyncedChanges,
   saveAsNewShow,
 } from '../../store/shows/resolutions';
+import { selectIsOnlyOnPhone } from '../../store/shows/selectors';
 import { MergeSheet } from './MergeSheet';
 
 const REFUSAL_MESSAGES: Record<string, string> = {
@@ -24,6 +25,21 @@ const REFUSAL_MESSAGES: Record<string, string> = {
     'Its date is in the future. Edit the date, or check this phone’s clock.',
   show_limit_reached: 'Your archive is full: it holds up to 20,000 shows.',
   festival_not_found: 'Its festival is no longer available.',
+  invalid_photo:
+    'Its photo couldn’t be read. Edit the ticket and choose another.',
+  photo_too_large:
+    'Its photo is too large: the limit is 15 MB. Edit the ticket and choose another.',
+};
+
+const DISCARD_TICKET_TEXTS = {
+  label: 'Discard this ticket',
+  message:
+    'It’s only on this phone, so its rating, review and photo go with it. This can’t be undone.',
+};
+
+const DISCARD_CHANGES_TEXTS = {
+  label: 'Discard unsynced changes',
+  message: 'The ticket goes back to how it was when it last synced.',
 };
 
 interface ProblemTexts {
@@ -81,6 +97,12 @@ export function SyncProblemPanel({
   const discardSheet = useDisclosure();
   const { title, message, actionLabel } = getProblemTexts(problem);
 
+  const isOnlyOnPhone = useAppSelector(state =>
+    selectIsOnlyOnPhone(state, show.id),
+  );
+  const discardTexts = isOnlyOnPhone
+    ? DISCARD_TICKET_TEXTS
+    : DISCARD_CHANGES_TEXTS;
   const switchToShow = (showId: string): void =>
     navigation.navigate('ShowDetail', { showId });
 
@@ -122,7 +144,7 @@ export function SyncProblemPanel({
         />
         <Button
           variant="link"
-          label="Discard unsynced changes"
+          label={discardTexts.label}
           onPress={discardSheet.onOpen}
         />
       </Column>
@@ -136,8 +158,8 @@ export function SyncProblemPanel({
       )}
       <ConfirmSheet
         {...discardSheet}
-        title="Discard unsynced changes?"
-        message="What couldn’t sync will be removed from this phone."
+        title={`${discardTexts.label}?`}
+        message={discardTexts.message}
         confirmLabel="Discard"
         onConfirm={discard.run}
       />

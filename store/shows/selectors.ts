@@ -9,6 +9,7 @@ import { getFavoriteIds, type FavoriteIds } from '../../model/favorites';
 import { normalizeName } from '../../model/names';
 import type { DiaryShow, ShowKind } from '../../model/show';
 import {
+  discardRefusedMutations,
   getSyncProblem,
   getUpdates,
   type SyncProblem,
@@ -67,6 +68,12 @@ export function selectSyncProblem(
   return record ? getSyncProblem(record) : null;
 }
 
+/** True when the server has no version of the show, so that discarding its refused work removes it. */
+export function selectIsOnlyOnPhone(state: RootState, id: string): boolean {
+  const record = state.diary.unsyncedRecords.get(id);
+  return record !== undefined && discardRefusedMutations(record) === null;
+}
+
 /** 'uploading' means that a photo is waiting, also while the phone is offline. */
 export function selectShowSyncStatus(
   state: RootState,
@@ -93,7 +100,8 @@ export function selectInitialSyncStatus(state: RootState): InitialSyncStatus {
   if (state.diary.position.hasCompletedPull) {
     return 'done';
   }
-  return state.sync.status === 'failed' ? 'failed' : 'loading';
+  // Stays 'failed' during the automatic retries, so that the screen does not flicker.
+  return state.sync.failureCount > 0 ? 'failed' : 'loading';
 }
 
 /** Always four entries. The slot of a deleted show is null. */

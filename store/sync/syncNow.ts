@@ -1,5 +1,5 @@
 import { requireAccount, selectToken, type Account } from '../account';
-import { syncFailed, syncStarted, syncSucceeded } from '../actions';
+import { syncFailed, syncSucceeded } from '../actions';
 import { selectIsOnline } from '../network';
 import type { AppThunk } from '../types';
 import { pullChanges } from './pullChanges';
@@ -43,7 +43,7 @@ export function syncNow(): AppThunk<Promise<boolean>> {
         return false;
       }
       const account = requireAccount(getState());
-      dispatch(syncStarted());
+
       const sentCount = selectIsOnline(getState())
         ? await dispatch(runSync(account)).catch(() => null)
         : null;
