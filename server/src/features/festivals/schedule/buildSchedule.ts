@@ -18,6 +18,7 @@ import type {
 
 export const MAX_SET_COUNT = 10_000;
 export const MAX_EDITION_DAY_COUNT = 92;
+const CANCELLED_MARK = /[([]cancell?ed[)\]]|^cancell?ed ?[:–-]|[–-] cancell?ed$/i;
 
 /** Turns the rows of any format into sets, in the source's order, and lists the rows that it leaves out. */
 export function buildSchedule(
@@ -87,6 +88,9 @@ function buildSet(
   const stage = cleanName(resolvedRow.row.stage);
   if (artistName === '') {
     return 'missing_artist';
+  }
+  if (resolvedRow.row.isCancelled || CANCELLED_MARK.test(artistName)) {
+    return 'cancelled';
   }
   if ('skipReason' in resolvedRow) {
     return resolvedRow.skipReason;

@@ -12,20 +12,22 @@ interface ClockTime {
 
 const MERIDIEM = String.raw`[ap]\.?m\.?`;
 const CLOCK_TIME = new RegExp(
-  String.raw`^(\d{1,2})(?:[:.h]?(\d{2})(?::\d{2}(?:\.\d+)?)?)?\s*(?:(${MERIDIEM})|h|uhr)?$`,
+  String.raw`^(\d{1,2})(?:[:.h]?(\d{2})(?::\d{2}(?:\.\d+)?)?)?\s*(?:(${MERIDIEM}|[ap])|h|hrs?|uhr|uur)?$`,
 );
-const RANGE_SEPARATOR = String.raw`\s*(?:[-–—~]|\bto\b)\s*`;
+const RANGE_SEPARATOR = String.raw`(?:\s*[-–—~]\s*|\s+(?:to|till?|until|bis|tot|à)\s+)`;
 const OPEN_END = /^(|late|close|end|\?+)$/;
 const NAMED_TIMES = new Map([
   ['noon', '12:00 pm'],
   ['midnight', '12:00 am'],
 ]);
 
-const MARKED_TIME = String.raw`\d{1,2}(?:[:.h]\d{2}(?::\d{2})?(?:\s*${MERIDIEM})?|\s*${MERIDIEM})`;
+const TIME_UNIT = String.raw`(?:\s*${MERIDIEM}|\s*uhr|\s*uur|h)`;
+const MARKED_TIME = String.raw`\d{1,2}(?:[:.h]\d{2}(?::\d{2})?(?:${TIME_UNIT}|[ap]|\s*hrs|\sh(?=\s|$))?|${TIME_UNIT})`;
+const RANGE_END = String.raw`(?:${RANGE_SEPARATOR}${MARKED_TIME}|[-–](?:midnight|noon|late|close)|${RANGE_SEPARATOR}(?:midnight|noon|late|close)(?=$|[):]| [-–—|]))`;
 /** A time or range that is recognizable after a name, unlike "1975" or the "5 - 9pm" of "Maroon 5 - 9pm". */
-export const MARKED_RANGE_PATTERN = String.raw`(?:${MARKED_TIME}${RANGE_SEPARATOR}|\d{1,2}[-–])?${MARKED_TIME}`;
-/** Also admits a bare hour before a spaced dash, as in "6 - 7pm". */
-export const CLOCK_RANGE_PATTERN = String.raw`(?:(?:${MARKED_TIME}|\d{1,2})${RANGE_SEPARATOR})?${MARKED_TIME}`;
+export const MARKED_RANGE_PATTERN = String.raw`(?:\d{1,2}[-–])?${MARKED_TIME}${RANGE_END}?`;
+/** Also admits a bare hour before a spaced dash, as in "6 - 7pm", and "1900-2000". */
+export const CLOCK_RANGE_PATTERN = String.raw`(?:(?:\d{1,2}${RANGE_SEPARATOR})?${MARKED_TIME}${RANGE_END}?|[0-2]\d[0-5][05][-–][0-2]\d[0-5][05])`;
 
 export function isUnknownValue(text: string): boolean {
   return /^(|tb[acd]|n\/a|all day|[-–—?]+)$/i.test(text);
@@ -47,14 +49,25 @@ export function parseClockRange(text: string): ClockRange | null {
   return (
     end && {
       startMinutes: getMinutes(inheritMeridiem(start, end)),
-      endMinutes: getMinutes(end),
+      endMinutes: getEndMinutes(start, end),
     }
   );
 }
 
-/** True when `text` can only be read one way: "20:30", "08:30" or "8:30 pm", but not "8:30". */
-export function hasExplicitHalfDay(text: string): boolean {
-  return /[ap]\.?m|noon|midnight|(^|[-–—~\s])(0|1[3-9]|2\d)/i.test(text);
+/** True for "8:30" and "11:00", but not for "20:30", "08:30", "12:30" or "8:30 pm". */
+export function isHalfDayAmbiguous(text: string): boolean {
+  return (
+    /^([1-9]|1[01])\b/.test(text) &&
+    !/\d\s*([ap]|h|u[hu]r)|noon|midnight/i.test(text)
+  );
+}
+
+/** True when `text` has an hour that only the 24-hour clock writes. */
+export function isTwentyFourHourClock(text: string): boolean {
+  return (
+    /(^|[-–—~\s])(0|1[3-9]|2\d)|\d\s*(h|u[hu]r)/i.test(text) &&
+    !/\d\s*[ap]/i.test(text)
+  );
 }
 
 function parseClockTime(text: string): ClockTime | null {
@@ -78,6 +91,17 @@ function inheritMeridiem(start: ClockTime, end: ClockTime): ClockTime {
   return getMinutes(sameHalf) <= getMinutes(end)
     ? sameHalf
     : { ...start, meridiem: end.meridiem === 'a' ? 'p' : 'a' };
+}
+
+/** "8 pm - 9" ends at 9 pm, and "11 pm - 1" at 1 am. */
+function getEndMinutes(start: ClockTime, end: ClockTime): number {
+  if (end.meridiem || !start.meridiem || end.hour > 12) {
+    return getMinutes(end);
+  }
+  const sameHalf = getMinutes({ ...end, meridiem: start.meridiem });
+  return sameHalf > getMinutes(start)
+    ? sameHalf
+    : getMinutes({ ...end, meridiem: start.meridiem === 'a' ? 'p' : 'a' });
 }
 
 function getMinutes({ hour, minute, meridiem }: ClockTime): number {

@@ -8,19 +8,22 @@ export type DayLabel =
   | { type: 'dayNumber'; dayNumber: number };
 
 // English comes last, so that its abbreviations win ("mar" is Tuesday in Spanish).
-const LOCALES = ['nl', 'pt', 'it', 'es', 'de', 'fr', 'en'];
+const LOCALES = ['da', 'nb', 'sv', 'nl', 'pt', 'it', 'es', 'de', 'fr', 'en'];
 const MONTHS = indexNames([
   ...LOCALES.map(locale => Info.months('short', { locale })),
   ...LOCALES.map(locale => Info.months('long', { locale })),
 ]).set('sept', 9);
 const WEEKDAYS = indexNames([
-  Info.weekdays('short', { locale: 'en' }),
+  ...LOCALES.map(locale => Info.weekdays('short', { locale })),
   ...LOCALES.map(locale => Info.weekdays('long', { locale })),
 ])
   .set('tues', 2)
   .set('weds', 3)
   .set('thur', 4)
   .set('thurs', 4);
+const FILLER_WORD = /^(st|nd|rd|th|er|of|the|de|feira|line|up|lineup|schedule)$/;
+const DAY_WORD = /^(day|jour|d[ií]a|tag|dag|giorno)$/;
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
 
 /** Days between a spreadsheet's serial number 0 and 1970-01-01. */
 const SPREADSHEET_EPOCH_DAYS = 25569;
@@ -28,21 +31,32 @@ const SPREADSHEET_EPOCH_DAYS = 25569;
 /** Reads "2026-07-17", "17/07/26", "Fri 17 July", "Friday" or "Day 2". Returns null for anything else. */
 export function parseDayLabel(text: string): DayLabel | null {
   const tokens = (text.toLowerCase().match(/\p{L}+|\d+/gu) ?? []).filter(
-    token => !/^(st|nd|rd|th|er|of|the|de)$/.test(token),
+    token => !FILLER_WORD.test(token),
   );
-  const weekday = tokens.map(token => WEEKDAYS.get(token)).find(Boolean);
-  const rest = tokens.filter(token => !WEEKDAYS.has(token));
+  const weekdayToken = tokens.find(
+    token => WEEKDAYS.has(token) && !MONTHS.has(token),
+  );
+  const weekday = WEEKDAYS.get(weekdayToken ?? '');
+  const rest = tokens.filter(token => token !== weekdayToken);
 
-  if (rest[0] === 'day' && /^\d{1,2}$/.test(rest[1] ?? '')) {
+  const dayNumber = parseDayNumber(rest[1] ?? '');
+  if (DAY_WORD.test(rest[0] ?? '') && dayNumber > 0) {
     return rest.length === 2
-      ? { type: 'dayNumber', dayNumber: Number(rest[1]) }
+      ? { type: 'dayNumber', dayNumber }
       : parseDateTokens(rest.slice(2));
   }
-  if (weekday && /^\d{0,2}$/.test(rest.join(' '))) {
+  if (weekday && /^(0?[1-9]|[12]\d|3[01])?$/.test(rest.join(' '))) {
     const dayOfMonth = rest[0] ? Number(rest[0]) : null;
     return { type: 'weekday', weekday, dayOfMonth };
   }
   return parseDateTokens(rest);
+}
+
+/** Returns 0 for a token that is no day number. */
+function parseDayNumber(token: string): number {
+  return /^\d{1,2}$/.test(token)
+    ? Number(token)
+    : NUMBER_WORDS.indexOf(token) + 1;
 }
 
 function parseDateTokens(tokens: string[]): DayLabel | null {
@@ -106,7 +120,7 @@ function indexNames(nameLists: string[][]): Map<string, number> {
   return new Map(
     nameLists.flatMap(names =>
       names.map((name, index): [string, number] => [
-        name.toLowerCase().replace('.', ''),
+        name.toLowerCase().replace(/\.|-feira/, ''),
         index + 1,
       ]),
     ),

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 import ical, {
   type DateWithTimeZone,
   type ParameterValue,
@@ -20,6 +20,9 @@ const MAX_TIME_ZONE_LENGTH = 2000;
 const FLOATING_TIME =
   /^(DT(?:START|END))(?:;VALUE=DATE-TIME)?:(\d{8}T\d{6})$/gm;
 
+const TIME_ZONE_PARAMETER = /;TZID=("[^"\n]*"|[^:;\n]*)/g;
+const WINDOWS_OR_OFFSET_ZONE = /Standard Time|UTC|GMT/;
+
 /**
  * Events are parsed one at a time: node-ical reports no line numbers, and it
  * merges events that share a UID, which some festival sites give to all.
@@ -38,6 +41,7 @@ export function readICalendar(
   const timeZoneTexts = indexTimeZones(components);
   const source: ScheduleSource = {
     name: /^X-WR-CALNAME[^:]*:(.+)$/m.exec(text)?.[1],
+    timeZone: findCalendarTimeZone(text),
     rows: [],
     skippedRows: [],
   };
@@ -45,7 +49,11 @@ export function readICalendar(
     if (type !== 'VEVENT') {
       continue;
     }
-    const eventText = lines.join('\n');
+    const eventText = lines
+      .join('\n')
+      .replace(TIME_ZONE_PARAMETER, (_parameter, id: string) =>
+        resolveTimeZoneParameter(id.replaceAll('"', ''), timeZoneTexts),
+      );
     const isFloating = eventText.search(FLOATING_TIME) >= 0;
     const timeZoneId = /;TZID=(?:"([^"\n]*)"|([^:;\n]*))/.exec(eventText);
     const timeZoneText =
@@ -61,6 +69,38 @@ export function readICalendar(
     }
   }
   return source;
+}
+
+/** The zone of the events, or else of the calendar. UTC says nothing about where the festival is. */
+function findCalendarTimeZone(text: string): string | undefined {
+  const ids = [
+    /^DTSTART[^:\n]*;TZID="?([^:;"\n]+)/m.exec(text)?.[1],
+    /^X-WR-TIMEZONE[^:]*:(.+)$/m.exec(text)?.[1],
+  ];
+  return ids
+    .map(id => findIanaZone(id?.trim() ?? ''))
+    .find(zone => zone && !zone.startsWith('Etc/'));
+}
+
+/** Some calendars prefix the name, as in "/mozilla.org/20050126_1/Europe/Berlin". */
+function findIanaZone(id: string): string | undefined {
+  const parts = id.split('/');
+  return [parts.slice(-3).join('/'), parts.slice(-2).join('/')].find(
+    zone => zone.includes('/') && IANAZone.isValidZone(zone),
+  );
+}
+
+/** node-ical reads an unknown zone as the server's. Without its parameter the time floats in the festival's. */
+function resolveTimeZoneParameter(
+  id: string,
+  timeZoneTexts: Map<string, string>,
+): string {
+  const ianaZone = findIanaZone(id);
+  if (ianaZone) {
+    return `;TZID=${ianaZone}`;
+  }
+  const isKnown = timeZoneTexts.has(id) || WINDOWS_OR_OFFSET_ZONE.test(id);
+  return isKnown ? `;TZID="${id}"` : '';
 }
 
 function splitComponents(text: string): Component[] {

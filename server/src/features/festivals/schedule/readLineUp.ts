@@ -1,85 +1,82 @@
-import { CLOCK_RANGE_PATTERN, MARKED_RANGE_PATTERN } from './clockTimes.ts';
-import { parseDayLabel } from './dayLabels.ts';
+import { getLineType, joinSetLines } from './joinSetLines.ts';
+import { type LineUpLine, parseLineUpLine } from './lineUpLines.ts';
+import { splitActs } from './splitActs.ts';
 import type { ScheduleRow, ScheduleSource } from './types.ts';
 
-const SEPARATOR = String.raw`[\s\-–—|:,@]`;
-const LEADING_TIME = new RegExp(
-  String.raw`^(${CLOCK_RANGE_PATTERN})(?:${SEPARATOR}+(.*))?$`,
-  'i',
-);
-const TRAILING_TIME = new RegExp(
-  String.raw`^(.*?[^\s\-–—|:,@])${SEPARATOR}+(?:at )?\(?(${MARKED_RANGE_PATTERN})\)?$`,
-  'i',
-);
-const BULLET = /^(?:[-–*•·▪#]+|\d{1,2}[.)])\s+/;
-const STAGE_HEADING = /^(.+):$|^(.*\b(?:stage|tent|arena)|stage \w+)$/i;
-const NAME_SEPARATOR = /\s*[•·▪★]\s*|\s+\|\s+/;
-/** "Crosby, Stills, Nash & Young" has two commas; a list of acts has more. */
-const MIN_LIST_COMMA_COUNT = 3;
-/** Longer lines are lists of names, which the time patterns need not scan. */
-const MAX_TIMED_LINE_LENGTH = 600;
+const BILLING_HEADING =
+  /^(headliners?|line-? ?up|support|with|plus|also|featuring|special guests?)$/i;
+/** What posters and running orders list beside their acts: more to come, doors, links and date ranges. */
+const NON_ACT =
+  /^((\+|&|and|plus) ?(many |much |lots )?more\b|(many )?more (tba|tbc|to be announced)|(doors|gates)( open| close)?$|curfew$|changeover$|https?:\/\/|www\.|\d\d? ?[-–] ?\d\d? \p{L}+ \d{4}$|\p{L}+ \d\d? ?[-–] ?\d\d?,? \d{4}$)/iu;
 
 /** Reads a line-up as people paste it: acts, with optional times, under day and stage headings. */
 export function readLineUp(text: string): ScheduleSource {
-  const rows: ScheduleRow[] = [];
+  const lines = joinSetLines(
+    markStageHeadings(
+      text
+        .split(/\r\n?|\n/)
+        .flatMap((rawText, index) => parseLineUpLine(rawText, index + 1) ?? []),
+    ),
+  );
+  // Days are usually divided into stages. A text that opens the other way keeps its stage across days.
+  const [firstHeading, secondHeading] = lines.filter(line => !line.actText);
+  const isStageOutermost =
+    firstHeading?.date === '' &&
+    Boolean(secondHeading?.date) &&
+    !lines[lines.indexOf(firstHeading) + 1]?.actText;
+
+  const source: ScheduleSource = { rows: [], skippedRows: [] };
   let date: string | null = null;
   let stage = '';
-  for (const [index, rawLine] of text.split(/\r\n?|\n/).entries()) {
-    const line = rawLine
-      .trim()
-      .replace(/\t+/g, ' | ')
-      .replace(/\s+/g, ' ')
-      .replace(BULLET, '');
-    const stageHeading = STAGE_HEADING.exec(line);
-    const timedSet = parseTimedSet(line);
-    const position = { line: index + 1, date, end: '' };
-    if (!/[\p{L}\p{N}!]/u.test(line)) {
-      continue;
-    } else if (isDayHeading(line)) {
-      date = line;
-      stage = '';
-    } else if (timedSet) {
-      rows.push({ ...position, ...timedSet, stage: timedSet.stage || stage });
-    } else if (stageHeading) {
-      stage = stageHeading[1] ?? line;
+  for (const line of lines) {
+    if (line.hasLeadingLabel && line.date && line.date !== date) {
+      date = line.date;
+      stage = isStageOutermost ? stage : '';
+    }
+    const lineStage = BILLING_HEADING.test(line.stage) ? '' : line.stage;
+    if (line.hasLeadingLabel && lineStage && !line.start) {
+      stage = lineStage;
+    }
+    addActs(source, line, {
+      date: line.date || date,
+      stage: lineStage || stage,
+    });
+  }
+  return source;
+}
+
+/** In a running order, a name without a time that opens a block of timed sets is their stage. */
+function markStageHeadings(lines: LineUpLine[]): LineUpLine[] {
+  return lines.map((line, index) => {
+    const previous = lines[index - 1];
+    const next = lines[index + 1];
+    const isBlockStart =
+      previous !== undefined &&
+      (getLineType(previous) === 'day' ||
+        (getLineType(previous) === 'set' && previous.line < line.line - 1));
+    const isHeading =
+      isBlockStart &&
+      next !== undefined &&
+      getLineType(next) === 'set' &&
+      getLineType(line) === 'act' &&
+      line.date + line.stage === '' &&
+      splitActs(line.actText, false).length === 1;
+    return isHeading
+      ? { ...line, stage: line.actText, actText: '', hasLeadingLabel: true }
+      : line;
+  });
+}
+
+function addActs(
+  source: ScheduleSource,
+  { line, start, actText, hasLeadingLabel }: LineUpLine,
+  labels: Pick<ScheduleRow, 'date' | 'stage'>,
+): void {
+  for (const name of start ? [actText] : splitActs(actText, hasLeadingLabel)) {
+    if (NON_ACT.test(name)) {
+      source.skippedRows.push({ line, reason: 'missing_artist', text: name });
     } else {
-      for (const artistName of splitNames(line)) {
-        rows.push({ ...position, artistName, stage, start: '' });
-      }
+      source.rows.push({ line, artistName: name, start, end: '', ...labels });
     }
   }
-  return { rows, skippedRows: [] };
-}
-
-/** Digits alone are a heading only as a full date, because "5" and "10.000" are names too. */
-function isDayHeading(line: string): boolean {
-  return (
-    /\p{L}|\d\/\d|\d+[-.]\d+[-.]\d+/u.test(line) && parseDayLabel(line) !== null
-  );
-}
-
-function parseTimedSet(
-  line: string,
-): Pick<ScheduleRow, 'artistName' | 'stage' | 'start'> | null {
-  if (line.length > MAX_TIMED_LINE_LENGTH) {
-    return null;
-  }
-  const leading = LEADING_TIME.exec(line);
-  const trailing = TRAILING_TIME.exec(line);
-  const start = leading?.[1] ?? trailing?.[2];
-  if (!start) {
-    return null;
-  }
-  const name = (leading ? leading[2] : trailing?.[1]) ?? '';
-  const [artistName = '', stage = ''] = name.split(/ [@|] /);
-  return { artistName, stage, start };
-}
-
-function splitNames(line: string): string[] {
-  const commaParts = line.split(', ');
-  const names =
-    commaParts.length > MIN_LIST_COMMA_COUNT && !NAME_SEPARATOR.test(line)
-      ? commaParts
-      : line.split(NAME_SEPARATOR);
-  return names.filter(Boolean);
 }

@@ -1,36 +1,12 @@
 import type { TableRow } from '../../../files/table.ts';
-import { normalizeName } from '../../shows/names.ts';
-import type { ScheduleSource } from './types.ts';
+import { type Columns, findColumns, getCell, getColumnKey, isHeader } from './tableColumns.ts';
+import type { ScheduleRow, ScheduleSource } from './types.ts';
 
-/** Header names without case, accents or punctuation, the preferred one first. */
-// prettier-ignore
-const COLUMN_NAMES = {
-  artist: [
-    'artist', 'artistname', 'artists', 'act', 'actname', 'band', 'bandname', 'performer', 'artiste', 'artista',
-    'kunstler', 'artiest', 'groupe', 'name', 'title', 'subject', 'summary', 'event', 'eventname',
-  ],
-  stage: [
-    'stage', 'stagename', 'scene', 'escenario', 'buhne', 'palco', 'podium', 'location', 'venue', 'tent', 'room', 'area',
-  ],
-  date: [
-    'date', 'startdate', 'setdate', 'festivaldate', 'datum', 'fecha', 'data', 'festivalday', 'day', 'weekday', 'jour',
-    'dia', 'tag', 'dag',
-  ],
-  start: [
-    'timestampstart', 'starttimestamp', 'startdatetime', 'startsat', 'starttime', 'timestart', 'start', 'starts',
-    'begin', 'beginn', 'debut', 'inicio', 'datetime', 'settime', 'settimes', 'time', 'times', 'timeslot', 'slot',
-    'heure', 'hora', 'uhrzeit', 'zeit', 'tijd', 'from',
-  ],
-  end: [
-    'timestampend', 'endtimestamp', 'enddatetime', 'endsat', 'endtime', 'timeend', 'end', 'ends', 'finish',
-    'finishtime', 'stop', 'ende', 'fin', 'until', 'to',
-  ],
-};
 const MAX_HEADER_ROW_INDEX = 30;
 /** Clashfinder writes its metadata and its header as comments. */
 const COMMENT_PREFIX = /^\s*\/\/ ?/;
 
-type Column = keyof typeof COLUMN_NAMES;
+const CANCELLED_STATUS = /^(cancel|annul|abgesagt)/i;
 
 /** Reads a plain or Clashfinder table. Returns null when no row is a recognized header. */
 export function readTable(rows: TableRow[]): ScheduleSource | null {
@@ -48,51 +24,52 @@ export function readTable(rows: TableRow[]): ScheduleSource | null {
         values.filter(Boolean).join(', ').trim(),
       ]),
   );
-  const [artist, stage, date, start, end] = (
-    ['artist', 'stage', 'date', 'start', 'end'] as const
-  ).map(column => findColumn(header, column));
+  const bodyRows = rows
+    .slice(headerIndex + 1)
+    .filter(row => row.cells.join() !== header.cells.join());
+  const columns = findColumns(header, bodyRows);
 
   return {
     name: metadata.get('name'),
     timeZone: metadata.get('timezone'),
-    rows: rows
-      .slice(headerIndex + 1)
-      .filter(row => row.cells.join() !== header.cells.join())
-      .map(row => ({
-        line: row.lineNumber,
-        artistName: getCell(row, artist),
-        stage: getCell(row, stage),
-        date: date === undefined ? null : getCell(row, date),
-        start: getCell(row, start),
-        end: getCell(row, end),
-      })),
+    rows: bodyRows.flatMap(row => readRow(row, header, columns)),
     skippedRows: [],
   };
 }
 
-/** An artist column and one more, so that a title such as "Name, Harbor Lights" is no header. */
-function isHeader(row: TableRow, rowIndex: number): boolean {
-  const hasOtherColumn = (['stage', 'date', 'start'] as const).some(
-    column => findColumn(row, column) !== undefined,
-  );
-  const isOnlyColumn = rowIndex === 0 && row.cells.length === 1;
-  return (
-    findColumn(row, 'artist') !== undefined && (hasOtherColumn || isOnlyColumn)
-  );
+/** One set, or in a grid one for each stage that has an act. */
+  function readRow(row: TableRow, header: TableRow, columns: Columns): ScheduleRow[] {
+    const set = {
+      line: row.lineNumber,
+      artistName: getCell(row, columns.artist),
+      stage: getCell(row, columns.stage),
+      date: columns.date === undefined ? null : getCell(row, columns.date),
+      start: getTimeCell(header, row, columns.start),
+      end: getTimeCell(header, row, columns.end),
+      isCancelled: CANCELLED_STATUS.test(getCell(row, columns.status)),
+    };
+    if (columns.artist !== undefined) {
+      return [set];
+    }
+    return columns.otherIndexes
+      .filter(index => getCell(row, index) !== '')
+      .map(index => ({
+        ...set,
+        artistName: getCell(row, index),
+        stage: getCell(header, index),
+      }));
+  }
+
+/** Adds the zone that a header such as "Start (UTC)" gives to its timestamps. */
+function getTimeCell(
+  header: TableRow,
+  row: TableRow,
+  columnIndex: number | undefined,
+): string {
+  const cell = getCell(row, columnIndex);
+  const isUtc = /(\b|_)utc\b/i.test(getCell(header, columnIndex));
+  return isUtc && /:\d\d$/.test(cell) && !/[+-]\d\d:\d\d$/.test(cell)
+    ? `${cell} UTC`
+    : cell;
 }
 
-function findColumn(header: TableRow, column: Column): number | undefined {
-  const keys = header.cells.map(getColumnKey);
-  return COLUMN_NAMES[column]
-    .map(name => keys.indexOf(name))
-    .find(index => index >= 0);
-}
-
-function getColumnKey(cell: string): string {
-  return normalizeName(cell).replace(/\([^()]*\)|[^a-z]/g, '');
-}
-
-function getCell(row: TableRow, columnIndex: number | undefined): string {
-  const cell = columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
-  return cell.replace(/\s+/g, ' ').trim();
-}

@@ -4,7 +4,7 @@ import {
   getInstantOnFestivalDay,
   getNextInstant,
 } from '../festivalDay.ts';
-import { hasExplicitHalfDay } from './clockTimes.ts';
+import { isHalfDayAmbiguous, isTwentyFourHourClock } from './clockTimes.ts';
 import { type DatedTime, inferDateKind } from './inferDateKind.ts';
 import { type ResolvedDay, resolveDates } from './resolveDates.ts';
 import { parseRowTime, type RowTime } from './rowTimes.ts';
@@ -27,6 +27,9 @@ interface LocalRow {
   line: number;
   time: LocalTime;
 }
+
+/** A longer range has its end just before its start: a typo, or a start in the hour that daylight saving skips. */
+const MAX_CLOCK_RANGE_MS = 22 * 3_600_000;
 
 /** Gives each row its festival day and instants. What one row leaves open, the whole file decides. */
 export function resolveRows(
@@ -101,15 +104,15 @@ function listDatedTimes(
   });
 }
 
-/** A file that has "8:30" and never "20:30" or "pm" most likely means the evening. */
+/** "8:30" is the morning only in a file that shows the 24-hour clock; beside "9pm" it is more likely the evening. */
 function assertHalfDayIsKnown(rows: LocalRow[]): void {
   const clockRows = rows.filter(
     ({ time }) => time.startMinutes !== null && !time.isTimestamp,
   );
-  const ambiguous = clockRows.find(({ time }) => /^\d\b/.test(time.clockText));
+  const ambiguous = clockRows.find(({ time }) => isHalfDayAmbiguous(time.clockText));
   if (
     ambiguous &&
-    !clockRows.some(({ time }) => hasExplicitHalfDay(time.clockText))
+    !clockRows.some(({ time }) => isTwentyFourHourClock(time.clockText))
   ) {
     throw new ScheduleError(
       'meridiem_required',
@@ -154,9 +157,11 @@ function buildSetTime(
 ): SetTime {
   const endsAt =
     typeof end === 'number' ? getNextInstant(startsAt, end, timeZone) : end;
+  const durationMs = endsAt ? endsAt.getTime() - startsAt.getTime() : 0;
+  const maxDurationMs = typeof end === 'number' ? MAX_CLOCK_RANGE_MS : Infinity;
   return {
     date: getFestivalDate(startsAt, timeZone),
     startsAt,
-    endsAt: endsAt && endsAt > startsAt ? endsAt : null,
+    endsAt: durationMs > 0 && durationMs <= maxDurationMs ? endsAt : null,
   };
 }

@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import {
   CLOCK_RANGE_PATTERN,
-  type ClockRange,
   isUnknownValue,
   parseClockRange,
 } from './clockTimes.ts';
@@ -24,7 +23,7 @@ export type RowTime =
 /** No date or time is longer, and TIMESTAMP backtracks on long text. */
 const MAX_TIME_TEXT_LENGTH = 100;
 const TIMESTAMP = new RegExp(
-  String.raw`^(.*?\d.*?)(?:T|,?\s+(?:at\s+)?)(${CLOCK_RANGE_PATTERN})(?:\.\d+)?$`,
+  String.raw`^(.+?)(?:(?<=\d)T|,?\s+(?:at\s+)?)(${CLOCK_RANGE_PATTERN})(?:\.\d+)?$`,
   'i',
 );
 const ZONED_TIMESTAMP =
@@ -46,7 +45,7 @@ export function parseRowTime(row: ScheduleRow): RowTime | null {
 
   const startsAt = parseInstant(start);
   if (startsAt) {
-    return { type: 'instant', startsAt, end: parseEnd(row.end, null) };
+    return { type: 'instant', startsAt, end: parseEnd(row.end) };
   }
   const timestamp = splitTimestamp(start);
   const isDateOnly =
@@ -55,7 +54,8 @@ export function parseRowTime(row: ScheduleRow): RowTime | null {
     parseDayLabel(start) !== null;
   const dateText =
     timestamp?.dateText ?? (isDateOnly ? start : removeTime(row.date));
-  const clockText = timestamp?.clockText ?? (isDateOnly ? '' : start);
+  const clockText =
+    timestamp?.clockText ?? (isDateOnly ? '' : joinRange(start, row.end));
   const range = parseClockRange(clockText);
   if (!range && !isUnknownValue(clockText)) {
     return null;
@@ -66,20 +66,22 @@ export function parseRowTime(row: ScheduleRow): RowTime | null {
     isTimestamp: timestamp !== null,
     clockText,
     startMinutes: range?.startMinutes ?? null,
-    end: parseEnd(row.end, range),
+    end: range?.endMinutes ?? parseEnd(row.end),
   };
 }
 
+/** Two columns are read as one range, because "9:00" takes its half of the day from "10:00 PM". */
+function joinRange(start: string, end: string): string {
+  const range = `${start} - ${end}`;
+  return end && parseClockRange(range) ? range : start;
+}
+
 /** An unreadable end leaves the set without one; the start alone places it. */
-function parseEnd(
-  text: string,
-  range: ClockRange | null,
-): Date | number | null {
+function parseEnd(text: string): Date | number | null {
   const clockText = splitTimestamp(text)?.clockText ?? text;
   return (
     parseInstant(text) ??
     parseClockRange(clockText)?.startMinutes ??
-    range?.endMinutes ??
     null
   );
 }

@@ -40,6 +40,7 @@ export interface ScheduleRow {
   start: string;
   /** A clock time or a timestamp. */
   end: string;
+  isCancelled?: boolean;
 }
 
 export interface SkippedRow {
