@@ -213,3 +213,87 @@ test("setlist.fm supplies a past festival's line-up", async ({
   await page.getByRole('checkbox').first().click();
   await expect(page.getByText('1 set circled')).toBeVisible();
 });
+
+test('a set that two phones circle offline ends as one ticket', async ({
+  stack,
+  createAccount,
+  openPhone,
+}) => {
+  const { name } = await createFestival(stack);
+  const account = await createAccount();
+  const phones = [await openPhone(account), await openPhone(account)];
+  for (const phone of phones) {
+    await openFestival(phone.page, name);
+    await phone.goOffline();
+  }
+  await circleSets(phones[0].page, 'Low Tide');
+  await circleSets(phones[1].page, 'Low Tide', 'Moth Club');
+
+  await phones[0].goOnline();
+  await expect.poll(async () => (await listShows(account)).length).toBe(1);
+  await phones[1].goOnline();
+
+  await expect.poll(async () => (await listShows(account)).length).toBe(2);
+  await expect(phones[1].page.getByText('2 sets circled')).toBeVisible();
+  await expect(getSet(phones[1].page, 'Low Tide')).toBeChecked();
+});
+
+async function addOwnFestival(phone) {
+  const { page } = phone;
+  await openNewFestivalForm(phone, {
+    name: 'Bak Garden',
+    startDate: '2025-07-18',
+    endDate: '2025-07-18',
+  });
+  await page
+    .getByRole('textbox', { name: 'Line-up text' })
+    .fill('Poster Title\nLow Tide\nMoth Club');
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Remove Poster Title');
+  await pressButton(page, 'Add festival');
+  await circleSets(page, 'Low Tide');
+}
+
+test('an own festival can be corrected', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAccount());
+  const { page } = phone;
+  await addOwnFestival(phone);
+
+  await pressButton(page, 'Festival options');
+  await pressButton(page, 'Edit festival');
+  await page
+    .getByRole('textbox', { name: 'Festival', exact: true })
+    .fill('Back Garden');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Festival options');
+  await pressButton(page, 'Remove sets');
+  await pressButton(page, 'Remove Moth Club');
+  await pressButton(page, 'Remove set');
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+
+  await pressButton(page, 'See tickets');
+  await expect(
+    page.getByRole('button', { name: /Low Tide at Back Garden/ }),
+  ).toBeVisible();
+});
+
+test('removing an own festival deletes its tickets', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAccount());
+  const { page } = phone;
+  await addOwnFestival(phone);
+
+  await pressButton(page, 'Festival options');
+  await pressButton(page, 'Remove festival');
+  await expect(page.getByText(/your 1 ticket will be deleted/)).toBeVisible();
+  await page.getByRole('button', { name: 'Remove festival' }).last().click();
+
+  await openTab(page, 'Archive');
+  await expect(page.getByText('Log your first show').first()).toBeVisible();
+});

@@ -155,6 +155,12 @@ test('adding a festival', async ({ createAccount, openPhone }) => {
   await captureScreen(page, 'festival-my-sets-empty');
   await press(page, 'Festival options');
   await captureScreen(page, 'festival-options');
+  await press(page, 'Edit festival');
+  await captureScreen(page, 'festival-edit');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await press(page, 'Festival options');
+  await press(page, 'Remove sets');
+  await captureScreen(page, 'festival-remove-sets');
 });
 
 test('a festival without sets', async ({ createAccount, openPhone }) => {

@@ -9,6 +9,8 @@ export type FestivalRouteParams = {
   AddFestival:
     | { name?: string; edition?: FestivalEdition; source?: LineUpSource }
     | undefined;
+  EditFestival: { edition: FestivalEdition };
+  RemoveSets: { editionId: string };
   AddSet: {
     calendar: EditionCalendar;
     stages: string[];

@@ -79,7 +79,7 @@ export function createEdition(
     const { timeZone, startDate, endDate } = preview;
     const body = { name, city, venueName, timeZone, startDate, endDate };
     await dispatch(
-      generatedApi.endpoints.createFestival.initiate({ id, body }),
+      generatedApi.endpoints.saveFestival.initiate({ id, body }),
     ).unwrap();
   };
 }

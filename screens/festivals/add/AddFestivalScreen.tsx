@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollViewInstance } from 'react-native';
 import uuid from 'react-native-uuid';
-import type { FestivalPreview } from '../../../api/generated';
+import type { FestivalPreview, FestivalSetDraft } from '../../../api/generated';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
 import { formatCount } from '../../../formatters/counts';
 import {
@@ -30,7 +30,6 @@ import { LineUpPreview } from './LineUpPreview';
 import { formatPreviewError } from './previewMessages';
 
 interface PendingLineUp {
-  editionId: string;
   draft: FestivalDraft;
   preview: FestivalPreview;
 }
@@ -50,6 +49,8 @@ export function AddFestivalScreen({
     ...edition,
     source,
   });
+  // One id for the whole visit, so that saving again after a failure adds no second festival.
+  const [editionId] = useState(() => edition?.id ?? uuid.v4());
   const [draft, setDraft] = useState(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [pending, setPending] = useState<PendingLineUp | null>(null);
@@ -67,32 +68,29 @@ export function AddFestivalScreen({
     } else {
       const preview = await dispatch(previewLineUp(submittedDraft));
       setPending({
-        editionId: edition?.id ?? uuid.v4(),
         draft: submittedDraft,
         preview,
       });
     }
   });
 
-  const saving = useAsyncAction(
-    async ({ editionId, preview }: PendingLineUp) => {
-      if (!edition) {
-        await dispatch(createEdition(editionId, draft, preview));
-      }
-      const addedCount = await dispatch(addSets(editionId, preview));
-      guard.allowLeaving();
-      if (edition) {
-        showToast(
-          addedCount > 0
-            ? `${formatCount(addedCount, 'set')} added.`
-            : 'The schedule already has those sets.',
-        );
-        navigation.goBack();
-      } else {
-        navigation.replace('FestivalSchedule', { editionId });
-      }
-    },
-  );
+  const saving = useAsyncAction(async ({ preview }: PendingLineUp) => {
+    if (!edition) {
+      await dispatch(createEdition(editionId, draft, preview));
+    }
+    const addedCount = await dispatch(addSets(editionId, preview));
+    guard.allowLeaving();
+    if (edition) {
+      showToast(
+        addedCount > 0
+          ? `${formatCount(addedCount, 'set')} added.`
+          : 'The schedule already has those sets.',
+      );
+      navigation.goBack();
+    } else {
+      navigation.replace('FestivalSchedule', { editionId });
+    }
+  });
 
   function returnToForm(): void {
     saving.clearError();
@@ -112,7 +110,12 @@ export function AddFestivalScreen({
       {pending ? (
         <>
           <StackHeader title="Preview" onBack={returnToForm} />
-          <LineUpPreview {...pending} isNewEdition={!edition} />
+          <LineUpPreview
+            {...pending}
+            editionId={editionId}
+            isNewEdition={!edition}
+            onRemoveSet={set => setPending(removeSet(pending, set))}
+          />
         </>
       ) : (
         <>
@@ -168,4 +171,12 @@ export function AddFestivalScreen({
       {guard.discardSheet}
     </Screen>
   );
+}
+
+function removeSet(
+  pending: PendingLineUp,
+  removedSet: FestivalSetDraft,
+): PendingLineUp {
+  const sets = pending.preview.sets.filter(set => set !== removedSet);
+  return { ...pending, preview: { ...pending.preview, sets } };
 }

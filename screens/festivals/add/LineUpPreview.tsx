@@ -1,10 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
+import type { ReactElement } from 'react';
 import type { FestivalPreview, FestivalSetDraft } from '../../../api/generated';
 import { FestivalCard } from '../../../components/festivals/FestivalCard';
-import { ListHeading } from '../../../components/festivals/ListHeading';
-import { SetTime } from '../../../components/festivals/SetTime';
+import { RemovableSetList } from '../../../components/festivals/RemovableSetList';
 import { SetlistFmLink } from '../../../components/setlist/SetlistFmLink';
 import { formatCount } from '../../../formatters/counts';
 import {
@@ -13,39 +10,33 @@ import {
 } from '../../../formatters/festivals';
 import { joinParts } from '../../../formatters/names';
 import type { FestivalDraft } from '../../../model/festivals/festivalDraft';
-import { buildScheduleItems } from '../../../model/festivals/scheduleItems';
 import { Banner } from '../../../primitives/Banner';
-import { Column, Fill, Inset, Row } from '../../../primitives/layout';
+import { Column, Inset } from '../../../primitives/layout';
 import { Sheet } from '../../../primitives/Sheet';
 import { Text } from '../../../primitives/Text';
 import { useDisclosure } from '../../../primitives/useDisclosure';
-import { spacing } from '../../../theme/tokens';
 import { SKIP_REASON_TEXTS } from './previewMessages';
 
 const MAX_LISTED_SKIPPED_ROW_COUNT = 100;
 
-interface LineUpPreviewProps {
+interface PreviewSummaryProps {
   editionId: string;
   draft: FestivalDraft;
   preview: FestivalPreview;
   isNewEdition: boolean;
 }
 
-export function LineUpPreview(props: LineUpPreviewProps): ReactElement {
-  const { sets } = props.preview;
-  const items = useMemo(() => buildScheduleItems(sets, 'day'), [sets]);
+export function LineUpPreview({
+  onRemoveSet,
+  ...summaryProps
+}: PreviewSummaryProps & {
+  onRemoveSet: (set: FestivalSetDraft) => void;
+}): ReactElement {
   return (
-    <FlashList
-      data={items}
-      getItemType={item => item.type}
-      ListHeaderComponent={<PreviewSummary {...props} />}
-      renderItem={({ item }) =>
-        item.type === 'heading' ? (
-          <ListHeading title={item.title} />
-        ) : (
-          <DraftRow set={item.set} />
-        )
-      }
+    <RemovableSetList
+      header={<PreviewSummary {...summaryProps} />}
+      sets={summaryProps.preview.sets}
+      onRemove={onRemoveSet}
     />
   );
 }
@@ -55,7 +46,7 @@ function PreviewSummary({
   draft,
   preview,
   isNewEdition,
-}: LineUpPreviewProps): ReactElement {
+}: PreviewSummaryProps): ReactElement {
   const { startDate, endDate, sets, undatedSetCount, skippedRows } = preview;
   const skippedSheet = useDisclosure();
   const { name, city } = draft;
@@ -130,25 +121,3 @@ function PreviewSummary({
     </Inset>
   );
 }
-
-function DraftRow({ set }: { set: FestivalSetDraft }): ReactElement {
-  return (
-    <RowContainer $gap="md">
-      <SetTime startTime={set.startTime} />
-      <Fill>
-        <Text variant="bodyMedium" numberOfLines={3}>
-          {set.artistName}
-        </Text>
-        {set.stage !== null && <Text variant="caption">{set.stage}</Text>}
-      </Fill>
-    </RowContainer>
-  );
-}
-
-const RowContainer = styled(Row)`
-  min-height: 48px;
-  margin: 0px ${spacing.lg}px;
-  padding: ${spacing.sm}px 0px;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.colors.border};
-`;

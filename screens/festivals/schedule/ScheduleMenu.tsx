@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
-  useRemoveFestivalMutation,
   useShareFestivalMutation,
   type FestivalEdition,
 } from '../../../api/generated';
+import { formatCount } from '../../../formatters/counts';
 import { formatDateRange } from '../../../formatters/dates';
 import { formatError } from '../../../formatters/errors';
 import { formatTimeZoneNote } from '../../../formatters/festivals';
@@ -17,31 +17,33 @@ import { MenuSheet, type MenuAction } from '../../../primitives/MenuSheet';
 import { useToast } from '../../../primitives/Toast';
 import { useAsyncAction } from '../../../primitives/useAsyncAction';
 import { useDisclosure } from '../../../primitives/useDisclosure';
+import { removeEdition } from '../../../store/festivals/removeEdition';
+import { useAppDispatch } from '../../../store/hooks';
 
 interface ScheduleMenuProps {
   edition: FestivalEdition;
-  hasTickets: boolean;
+  ticketCount: number;
   onAddSet: () => void;
 }
 
 export function ScheduleMenu({
   edition,
-  hasTickets,
+  ticketCount,
   onAddSet,
 }: ScheduleMenuProps): ReactElement {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const menu = useDisclosure();
   const removalSheet = useDisclosure();
   const [shareFestival] = useShareFestivalMutation();
-  const [removeFestival] = useRemoveFestivalMutation();
   const { id, isOwn, isShared } = edition;
   const isPast = getEditionPhase(edition, Date.now()) === 'past';
 
   const removal = useAsyncAction(async () => {
-    await removeFestival({ id }).unwrap();
+    await dispatch(removeEdition(id));
     removalSheet.onClose();
-    navigation.goBack();
+    navigation.navigate('Tabs', { screen: 'Festivals' }, { pop: true });
   });
 
   async function toggleSharing(): Promise<void> {
@@ -78,13 +80,23 @@ export function ScheduleMenu({
           : 'account-multiple-outline',
         onPress: toggleSharing,
       },
+    isOwn && {
+      title: 'Edit festival',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('EditFestival', { edition }),
+    },
     isOwn &&
-      !hasTickets && {
-        title: 'Remove festival',
-        icon: 'delete-outline',
-        isDestructive: true,
-        onPress: removalSheet.onOpen,
+      edition.setCount > 0 && {
+        title: 'Remove sets',
+        icon: 'playlist-remove',
+        onPress: () => navigation.navigate('RemoveSets', { editionId: id }),
       },
+    isOwn && {
+      title: 'Remove festival',
+      icon: 'delete-outline',
+      isDestructive: true,
+      onPress: removalSheet.onOpen,
+    },
   ];
 
   const facts = joinParts([
@@ -108,7 +120,11 @@ export function ScheduleMenu({
       <ConfirmSheet
         {...removalSheet}
         title="Remove this festival?"
-        message="Its schedule will leave your list. Friends keep their tickets."
+        message={
+          ticketCount > 0
+            ? `Its schedule and your ${formatCount(ticketCount, 'ticket')} will be deleted, with any ratings, reviews and photos. Friends keep their tickets. This can’t be undone.`
+            : 'Its schedule will leave your list. Friends keep their tickets.'
+        }
         confirmLabel="Remove festival"
         isLoading={removal.isRunning}
         error={removal.error ? formatError(removal.error) : null}

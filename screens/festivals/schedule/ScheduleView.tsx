@@ -66,7 +66,7 @@ export function ScheduleView({
         />
         <ScheduleMenu
           edition={edition}
-          hasTickets={circledCount > 0}
+          ticketCount={circledCount}
           onAddSet={addSet}
         />
       </StackHeader>

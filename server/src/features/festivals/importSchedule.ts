@@ -1,9 +1,8 @@
 import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
-import { type Database, queryRows } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import { festivalEditions, festivalSets } from '../../db/schema/festivals.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { normalizeName } from '../shows/names.ts';
-import { incrementRevision } from '../shows/revision.ts';
 import { matchSets } from './matchSets.ts';
 import {
   buildEditionRow,
@@ -15,6 +14,7 @@ import {
 } from './rows.ts';
 import type { ScheduledSet } from './schedule/types.ts';
 import type { EditionInput } from './schemas.ts';
+import { updateTickets } from './tickets.ts';
 
 export interface ScheduleImport {
   /** The edition to update, where the name and dates no longer identify it. */
@@ -33,15 +33,6 @@ export interface ImportResult {
   updatedTicketCount: number;
 }
 
-/** The columns of an edition that its tickets print. */
-const TICKET_COLUMNS = [
-  'name',
-  'city',
-  'startDate',
-  'endDate',
-  'timeZone',
-] as const;
-
 /** Creates an edition that everyone sees, or updates it in place. `db` must be a transaction. */
 export async function importSchedule(
   db: Database,
@@ -52,7 +43,7 @@ export async function importSchedule(
     sql`select pg_advisory_xact_lock(hashtext('import-festival'))`,
   );
   const previous = await findImportedEdition(db, input);
-  const edition = await saveEdition(db, input.edition, previous);
+  const edition = await saveImportedEdition(db, input.edition, previous);
 
   const storedSets = await db
     .select()
@@ -87,20 +78,15 @@ export async function importSchedule(
   const changedIds = [...matches]
     .filter(([incoming, stored]) => hasChanged(stored, incoming))
     .map(([, stored]) => stored.id);
-  const hasEditionChanged = TICKET_COLUMNS.some(
-    column => previous?.[column] !== edition[column],
-  );
   return {
     editionId: edition.id,
     isNewEdition: !previous,
     addedCount: input.sets.length - matches.size,
     changedCount: changedIds.length,
     cancelledCount: cancelledIds.length,
-    updatedTicketCount: await updateTickets(
-      db,
-      edition.id,
-      hasEditionChanged ? null : changedIds,
-    ),
+    updatedTicketCount: previous
+      ? await updateTickets(db, previous, edition, new Set(changedIds))
+      : 0,
   };
 }
 
@@ -136,7 +122,7 @@ function getEditionKey({
   return `${normalizeName(name).replace(/ \d{4}$/, '')}\n${normalizeName(city)}`;
 }
 
-async function saveEdition(
+async function saveImportedEdition(
   db: Database,
   input: ScheduleImport['edition'],
   previous: EditionRow | undefined,
@@ -167,31 +153,4 @@ function hasChanged(stored: SetRow, incoming: ScheduledSet): boolean {
     stored.startsAt?.getTime() !== incoming.startsAt?.getTime() ||
     stored.endsAt?.getTime() !== incoming.endsAt?.getTime()
   );
-}
-
-/** Moves the tickets of `setIds` (null for all) with their sets, and makes their owners' phones pull them. */
-async function updateTickets(
-  db: Database,
-  editionId: string,
-  setIds: string[] | null,
-): Promise<number> {
-  const owners = await queryRows<{ userId: string; showIds: string[] }>(
-    db,
-    sql`select user_id as "userId", array_agg(id) as "showIds" from shows
-      where festival_edition_id = ${editionId}
-        and (${setIds === null} or festival_set_id = any(${sql.param(setIds ?? [])}::uuid[]))
-      group by user_id order by user_id`,
-  );
-  for (const { userId, showIds } of owners) {
-    const revision = await incrementRevision(db, userId);
-    // A set that moves into the future says again where its owner will be.
-    await queryRows(
-      db,
-      sql`update shows set date = s.date, revision = ${revision},
-          published_at = case when s.day_ends_at <= now() then published_at end
-        from festival_sets s
-        where s.id = shows.festival_set_id and shows.id = any(${sql.param(showIds)}::uuid[])`,
-    );
-  }
-  return owners.reduce((sum, owner) => sum + owner.showIds.length, 0);
 }

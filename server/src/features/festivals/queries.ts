@@ -3,20 +3,25 @@ import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
-import { formatClockTime } from './festivalDay.ts';
-import type { Edition, FestivalFriend, FestivalSet } from './schemas.ts';
+import { formatClockTime, getDayEnd, listDates } from './festivalDay.ts';
+import type {
+  Edition,
+  FestivalDay,
+  FestivalFriend,
+  FestivalSet,
+} from './schemas.ts';
 
 /** The list without a query holds the editions nearest to today; search finds the rest. */
 const MAX_LISTED_EDITION_COUNT = 300;
 
 /**
  * For the set `s` of a visible edition. A set that a visitor added says where
- * they were, so others see it through its published tickets. One that they
- * found on setlist.fm says nothing about them, and their followers see it.
+ * they were, so it is seen through its tickets, and leaves with the last one. One
+ * that they found on setlist.fm says nothing about them, and their followers see it.
  */
 function canViewSet(viewerId: string): SQL {
-  return sql`(s.is_listed or s.author_id = ${viewerId}
-    or (s.setlist_id is not null and ${isFollowing(viewerId, sql`s.author_id`)})
+  return sql`(s.is_listed
+    or (s.setlist_id is not null and (s.author_id = ${viewerId} or ${isFollowing(viewerId, sql`s.author_id`)}))
     or exists (select from shows ticket
       where ticket.festival_set_id = s.id and ${canViewShow(viewerId, 'ticket')}))`;
 }
@@ -108,6 +113,17 @@ export async function listSets(
     startTime: clockTimes.get(row.startsAt) ?? null,
     endTime: clockTimes.get(row.endsAt) ?? null,
   }));
+}
+
+export function listDays(edition: Edition, sets: FestivalSet[]): FestivalDay[] {
+  const editionDates = listDates(edition.startDate, edition.endDate);
+  // A cancelled set keeps its day when a corrected schedule drops that day.
+  return [...new Set([...editionDates, ...sets.map(set => set.date)])]
+    .sort()
+    .map(date => ({
+      date,
+      endsAt: getDayEnd(date, edition.timeZone).toISOString(),
+    }));
 }
 
 /** The people whom the viewer follows, with the sets for which they have a published ticket. */

@@ -204,6 +204,24 @@ describe('friends who saw a set', () => {
     ]);
   });
 
+  it.each([
+    ['Pacific/Kiritimati', '2099-07-17T16:00:00.000Z'],
+    ['Asia/Kathmandu', '2099-07-18T00:15:00.000Z'],
+    ['Pacific/Honolulu', '2099-07-18T16:00:00.000Z'],
+  ])('are held back until 06:00 in %s', async (timeZone, dayEndsAt) => {
+    const user = await server.createUser();
+    const id = await addEdition(user, FUTURE_YEAR);
+    await user.api
+      .put(`/festivals/${id}`)
+      .send(buildEdition(FUTURE_YEAR, { timeZone }))
+      .expect(200);
+    const [set] = await db
+      .select()
+      .from(festivalSets)
+      .where(eq(festivalSets.editionId, id));
+    expect(new Date(set.dayEndsAt).toISOString()).toBe(dayEndsAt);
+  });
+
   it('leave out a private ticket', async () => {
     const { user, follower } = await createFollowedUser();
     const id = await importEdition(PAST_YEAR);

@@ -1,8 +1,24 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { createTextSchema, idParamsSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+} from '../../http/schemas.ts';
+import {
+  removeEdition,
+  removeSet,
+  saveEdition,
+  shareEdition,
+} from './ownEditions.ts';
 import { previewRoutes } from './previewRoutes.ts';
-import { getEdition, listEditions, listFriends, listSets } from './queries.ts';
+import {
+  getEdition,
+  listDays,
+  listEditions,
+  listFriends,
+  listSets,
+} from './queries.ts';
 import {
   editionInputSchema,
   editionListSchema,
@@ -11,13 +27,7 @@ import {
   scheduleSchema,
   setDraftListSchema,
 } from './schemas.ts';
-import {
-  addSets,
-  createEdition,
-  listDays,
-  removeEdition,
-  shareEdition,
-} from './service.ts';
+import { addSets } from './userSets.ts';
 
 const common = { authorization: 'user' as const, tags: ['Festivals'] };
 const WRITE_RATE_LIMIT = {
@@ -72,14 +82,14 @@ export const festivalRoutes: Route[] = [
     ...common,
     method: 'put',
     path: '/festivals/{id}',
-    operationId: 'createFestival',
-    summary: 'Add an edition',
+    operationId: 'saveFestival',
+    summary: 'Add an edition, or correct an own one',
     rateLimit: WRITE_RATE_LIMIT,
     params: idParamsSchema,
     body: editionInputSchema,
     response: editionSchema,
     handle: ({ db, userId, params, body }) =>
-      createEdition(db, userId, params.id, body),
+      saveEdition(db, userId, params.id, body),
   }),
   defineRoute({
     ...common,
@@ -98,7 +108,8 @@ export const festivalRoutes: Route[] = [
     method: 'delete',
     path: '/festivals/{id}',
     operationId: 'removeFestival',
-    summary: 'Remove an own edition; it stays for those who have its tickets',
+    summary:
+      'Remove an own edition and the own tickets; it stays for others who have tickets',
     params: idParamsSchema,
     handle: ({ db, userId, params }) => removeEdition(db, userId, params.id),
   }),
@@ -115,6 +126,16 @@ export const festivalRoutes: Route[] = [
     handle: async ({ db, userId, params, body }) => ({
       addedCount: await addSets(db, userId, params.id, body.sets),
     }),
+  }),
+  defineRoute({
+    ...common,
+    method: 'delete',
+    path: '/festivals/{id}/sets/{setId}',
+    operationId: 'removeFestivalSet',
+    summary: 'Remove a set from an own edition, or cancel one that has tickets',
+    params: idParamsSchema.extend({ setId: idSchema }),
+    handle: ({ db, userId, params }) =>
+      removeSet(db, userId, params.id, params.setId),
   }),
   ...previewRoutes,
 ];

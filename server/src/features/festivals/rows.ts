@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { type Database, queryRows } from '../../db/database.ts';
 import { festivalEditions, festivalSets } from '../../db/schema/festivals.ts';
 import { normalizeName } from '../shows/names.ts';
@@ -61,10 +61,22 @@ export async function writeSets(
           endsAt: sql`excluded.ends_at`,
           dayEndsAt: sql`excluded.day_ends_at`,
           position: sql`excluded.position`,
-          isCancelled: false,
+          isCancelled: sql`excluded.is_cancelled`,
         },
       });
   }
+}
+
+export async function lockEdition(
+  db: Database,
+  editionId: string,
+): Promise<EditionRow | undefined> {
+  const [edition] = await db
+    .select()
+    .from(festivalEditions)
+    .where(eq(festivalEditions.id, editionId))
+    .for('update');
+  return edition;
 }
 
 /** Call after changing an edition's listed sets. The list of editions would otherwise count every schedule. */

@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { festivalSets } from '../../db/schema/festivals.ts';
 import type { NewShow } from '../shows/schemas.ts';
 import { findEdition } from './queries.ts';
-import { insertUserSets } from './service.ts';
+import { insertUserSets } from './userSets.ts';
 import { toScheduledSet } from './setDrafts.ts';
 
 /**

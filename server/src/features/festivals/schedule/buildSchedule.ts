@@ -18,7 +18,8 @@ import type {
 
 export const MAX_SET_COUNT = 10_000;
 export const MAX_EDITION_DAY_COUNT = 92;
-const CANCELLED_MARK = /[([]cancell?ed[)\]]|^cancell?ed ?[:–-]|[–-] cancell?ed$/i;
+const CANCELLED_MARK =
+  /[([]cancell?ed[)\]]|^cancell?ed ?[:–-]|[–-] cancell?ed$/i;
 
 /** Turns the rows of any format into sets, in the source's order, and lists the rows that it leaves out. */
 export function buildSchedule(

@@ -26,8 +26,8 @@ const MARKED_TIME = String.raw`\d{1,2}(?:[:.h]\d{2}(?::\d{2})?(?:${TIME_UNIT}|[a
 const RANGE_END = String.raw`(?:${RANGE_SEPARATOR}${MARKED_TIME}|[-–](?:midnight|noon|late|close)|${RANGE_SEPARATOR}(?:midnight|noon|late|close)(?=$|[):]| [-–—|]))`;
 /** A time or range that is recognizable after a name, unlike "1975" or the "5 - 9pm" of "Maroon 5 - 9pm". */
 export const MARKED_RANGE_PATTERN = String.raw`(?:\d{1,2}[-–])?${MARKED_TIME}${RANGE_END}?`;
-/** Also admits a bare hour before a spaced dash, as in "6 - 7pm", and "1900-2000". */
-export const CLOCK_RANGE_PATTERN = String.raw`(?:(?:\d{1,2}${RANGE_SEPARATOR})?${MARKED_TIME}${RANGE_END}?|[0-2]\d[0-5][05][-–][0-2]\d[0-5][05])`;
+/** Also admits a bare hour before a spaced dash, as in "6 - 7pm", and "Noon: ". */
+export const CLOCK_RANGE_PATTERN = String.raw`(?:(?:\d{1,2}${RANGE_SEPARATOR})?${MARKED_TIME}${RANGE_END}?|(?:midnight|noon)(?=: | [-–—|] ))`;
 
 export function isUnknownValue(text: string): boolean {
   return /^(|tb[acd]|n\/a|all day|[-–—?]+)$/i.test(text);
@@ -60,6 +60,11 @@ export function isHalfDayAmbiguous(text: string): boolean {
     /^([1-9]|1[01])\b/.test(text) &&
     !/\d\s*([ap]|h|u[hu]r)|noon|midnight/i.test(text)
   );
+}
+
+/** True when `text` has am, pm or an hour without a leading zero. */
+export function suggestsTwelveHourClock(text: string): boolean {
+  return /^\d\b|\d\s*[ap]/i.test(text);
 }
 
 /** True when `text` has an hour that only the 24-hour clock writes. */

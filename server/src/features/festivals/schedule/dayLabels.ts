@@ -21,8 +21,11 @@ const WEEKDAYS = indexNames([
   .set('weds', 3)
   .set('thur', 4)
   .set('thurs', 4);
-const FILLER_WORD = /^(st|nd|rd|th|er|of|the|de|feira|line|up|lineup|schedule)$/;
+const FILLER_WORD =
+  /^(st|nd|rd|th|er|of|the|de|feira|line|up|lineup|schedule|night)$/;
 const DAY_WORD = /^(day|jour|d[ií]a|tag|dag|giorno)$/;
+const EAST_ASIAN_DATE =
+  /^(?:(\d{4})年)?(\d\d?)月(\d\d?)日\s*(?:[(（].{1,3}[)）])?$/;
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
 
 /** Days between a spreadsheet's serial number 0 and 1970-01-01. */
@@ -30,6 +33,15 @@ const SPREADSHEET_EPOCH_DAYS = 25569;
 
 /** Reads "2026-07-17", "17/07/26", "Fri 17 July", "Friday" or "Day 2". Returns null for anything else. */
 export function parseDayLabel(text: string): DayLabel | null {
+  const [, year, month, day] = EAST_ASIAN_DATE.exec(text) ?? [];
+  if (month && day) {
+    return {
+      type: 'date',
+      year: year ? Number(year) : null,
+      month: Number(month),
+      day: Number(day),
+    };
+  }
   const tokens = (text.toLowerCase().match(/\p{L}+|\d+/gu) ?? []).filter(
     token => !FILLER_WORD.test(token),
   );

@@ -28,7 +28,8 @@ const INNER_TIME = new RegExp(
 /** Longer lines are lists of names, which the time patterns need not scan. */
 const MAX_TIMED_LINE_LENGTH = 600;
 
-const BULLET = /^(?:[-–—=*#>•·▪●★\s\p{Extended_Pictographic}\uFE0F]+|\d{1,2}[.)] )/u;
+const BULLET =
+  /^(?:[-–—=*#>•·▪●★\s\p{Extended_Pictographic}\uFE0F]+|\d{1,2}[.)] )/u;
 const TRAILING_DECORATION = /(?<= )[-–—=*#]+$/;
 const EDGE_SEPARATORS = /^[\s\-–—|:,@]+|(?<![\s\-–—|:,@])[\s\-–—|:,@]+$/g;
 const FIELD_SEPARATOR = /( [-–—|@] |: | \()/;

@@ -21,6 +21,8 @@ it.each([
   ['UTC', 'DTSTART:20260604T230000Z'],
   ['zoned', 'DTSTART;TZID=Europe/Lisbon:20260605T000000'],
   ['Windows-zoned', 'DTSTART;TZID=Romance Standard Time:20260605T010000'],
+  ['prefixed', 'DTSTART;TZID=/example.org/1/Europe/Lisbon:20260605T000000'],
+  ['unknown-zoned', 'DTSTART;TZID=Festival:20260605T010000'],
 ])('places a %s time in the festival zone', (_kind, start) => {
   const schedule = parseEvents([start, 'DURATION:PT45M', 'SUMMARY:Moth Club']);
   expect(describeSets(schedule)).toEqual([
@@ -48,6 +50,18 @@ END:VCALENDAR`;
     { timeZone: 'UTC' },
   );
   expect(sets[0].startsAt).toEqual(new Date('2026-06-05T11:00Z'));
+});
+
+it.each([
+  ['', 'DTSTART;TZID=America/Chicago:20260717T200000'],
+  ['X-WR-TIMEZONE:America/Chicago', 'DTSTART:20260718T010000Z'],
+])("prefers the calendar's zone to the phone's: %s %s", (property, start) => {
+  const text = `BEGIN:VCALENDAR\n${property}\nBEGIN:VEVENT\n${start}\nSUMMARY:A\nEND:VEVENT\nEND:VCALENDAR`;
+  const schedule = parseScheduleFile(
+    { name: 'a.ics', bytes: Buffer.from(text) },
+    { fallbackTimeZone: 'Europe/London' },
+  );
+  expect(describeSets(schedule)).toEqual(['2026-07-17 | 20:00 | A']);
 });
 
 it('reads an all-day event as a set without a time', () => {

@@ -59,6 +59,11 @@ it.each([
   'Blink-182',
   'AC/DC',
   '2 Chainz',
+  '1200 Micrograms',
+  'Florence + the Machine',
+  'Sam',
+  'The Doors',
+  'Low Tide (DJ set)',
   '宇多田ヒカル',
 ])('keeps the name %s', name => {
   expect(listArtists(parseLines(name))).toEqual([name]);
@@ -68,6 +73,81 @@ it('splits a poster line into acts', () => {
   expect(
     listArtists(parseLines('A • Tyler, the Creator · C', 'D, E, F, G')),
   ).toEqual(['A', 'Tyler, the Creator', 'C', 'D', 'E', 'F', 'G']);
+});
+
+it.each([
+  'SATURDAY 18 JULY – Pier Stage\n19:00 Low Tide',
+  'Pier Stage (Saturday)\n19:00 Low Tide',
+  'Pier Stage\nSaturday\n19:00 Low Tide',
+  '**Saturday**\n--- Pier Stage ---\n🎸 7pm Low Tide',
+  'Sat 19:00 Low Tide - Pier Stage',
+  'Saturday, 18 July, 19:00 - Low Tide (Pier Stage)',
+  'Low Tide, Pier Stage, Saturday 7pm',
+  'Day Two\nLow Tide - 19:00 - Pier Stage',
+  'Sa 18.07.\n19.00 Uhr | Pier Stage | Low Tide',
+  'Sam. 18 juil.\nPier Stage 19h Low Tide',
+  'Lørdag\nLow Tide\nPier Stage\n19:00',
+  '7月18日(土)\nPier Stage\n19:00\nLow Tide',
+])('finds the day, time, stage and act in %j', text => {
+  expect(describeSets(parseLines(text))).toEqual([
+    '2026-07-18 | 19:00 | Pier Stage | Low Tide',
+  ]);
+});
+
+it('gives each act the time and stage on the lines below it', () => {
+  const schedule = parseLines(
+    'A',
+    '18:00',
+    'Main Stage',
+    'B',
+    '19:00',
+    'Pier Stage',
+  );
+  expect(describeSets(schedule)).toEqual([
+    '2026-07-17 | 18:00 | Main Stage | A',
+    '2026-07-17 | 19:00 | Pier Stage | B',
+  ]);
+});
+
+it.each([
+  'Friday\nHedgerow\n18:00 Low Tide\n\nThe Barn\n19:00 Moth Club',
+  'Friday\nHedgerow\n1800 Low Tide\nThe Barn:\n1900 Moth Club',
+])('finds the stages of the running order %j', text => {
+  expect(describeSets(parseLines(text))).toEqual([
+    '2026-07-17 | 18:00 | Hedgerow | Low Tide',
+    '2026-07-17 | 19:00 | The Barn | Moth Club',
+  ]);
+});
+
+it.each([
+  'A / B / AC/DC',
+  'A ● B ● AC/DC',
+  'A; B; AC/DC',
+  'A - B - AC/DC',
+  'A, B, AC/DC',
+  'Friday: A, B, AC/DC',
+  'Headliners:\n•A\n-B\n**AC/DC**',
+])('finds three acts in %j', text => {
+  expect(listArtists(parseLines(text))).toEqual(['A', 'B', 'AC/DC']);
+});
+
+it('keeps an act that is named after a weekday when it has a time', () => {
+  expect(describeSets(parseLines('Friday', '21:15 Thursday'))).toEqual([
+    '2026-07-17 | 21:15 | Thursday',
+  ]);
+});
+
+it.each(['+ many more', 'Doors 17:00', '17-19 July 2026', 'www.example.com'])(
+  'reports "%s" instead of listing it as an act',
+  text => {
+    expect(parseLines('18:00 A', text).skippedRows).toMatchObject([
+      { line: 2, reason: 'missing_artist' },
+    ]);
+  },
+);
+
+it('asks for am or pm when only some times have them', () => {
+  expect(() => parseLines('12pm A', '1:30 B', '11pm C')).toThrow('am or pm');
 });
 
 it('counts the acts that have no day', () => {

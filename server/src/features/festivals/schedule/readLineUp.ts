@@ -9,11 +9,14 @@ const BILLING_HEADING =
 const NON_ACT =
   /^((\+|&|and|plus) ?(many |much |lots )?more\b|(many )?more (tba|tbc|to be announced)|(doors|gates)( open| close)?$|curfew$|changeover$|https?:\/\/|www\.|\d\d? ?[-–] ?\d\d? \p{L}+ \d{4}$|\p{L}+ \d\d? ?[-–] ?\d\d?,? \d{4}$)/iu;
 
+const FOUR_DIGIT_TIME =
+  /(?<=^|^\d{4} ?[-–] ?)([0-2]\d)([0-5][05])(?=[ \t:–-]+\S)/gm;
+
 /** Reads a line-up as people paste it: acts, with optional times, under day and stage headings. */
 export function readLineUp(text: string): ScheduleSource {
   const lines = joinSetLines(
     markStageHeadings(
-      text
+      addTimeColons(text)
         .split(/\r\n?|\n/)
         .flatMap((rawText, index) => parseLineUpLine(rawText, index + 1) ?? []),
     ),
@@ -45,26 +48,48 @@ export function readLineUp(text: string): ScheduleSource {
   return source;
 }
 
+/** One line that starts with "1800" is a name, such as "1200 Micrograms"; several are a running order. */
+function addTimeColons(text: string): string {
+  const matchCount = text.match(FOUR_DIGIT_TIME)?.length ?? 0;
+  return matchCount > 1 ? text.replace(FOUR_DIGIT_TIME, '$1:$2') : text;
+}
+
 /** In a running order, a name without a time that opens a block of timed sets is their stage. */
 function markStageHeadings(lines: LineUpLine[]): LineUpLine[] {
   return lines.map((line, index) => {
     const previous = lines[index - 1];
     const next = lines[index + 1];
-    const isBlockStart =
-      previous !== undefined &&
-      (getLineType(previous) === 'day' ||
-        (getLineType(previous) === 'set' && previous.line < line.line - 1));
     const isHeading =
-      isBlockStart &&
+      previous !== undefined &&
       next !== undefined &&
-      getLineType(next) === 'set' &&
       getLineType(line) === 'act' &&
+      getLineType(next) === 'set' &&
       line.date + line.stage === '' &&
-      splitActs(line.actText, false).length === 1;
+      splitActs(line.actText, false).length === 1 &&
+      isBlockStart(previous, line, next);
     return isHeading
       ? { ...line, stage: line.actText, actText: '', hasLeadingLabel: true }
       : line;
   });
+}
+
+/** A block starts under a day, after an empty line, or with capitals that the acts do not have. */
+function isBlockStart(
+  previous: LineUpLine,
+  line: LineUpLine,
+  next: LineUpLine,
+): boolean {
+  const hasLowerCase = ({ actText }: LineUpLine): boolean =>
+    /\p{Ll}/u.test(actText);
+  const isSetApart =
+    previous.line < line.line - 1 ||
+    (/\p{Lu}{5}| \p{Lu}{2}/u.test(line.actText) &&
+      !hasLowerCase(line) &&
+      hasLowerCase(next));
+  return (
+    getLineType(previous) === 'day' ||
+    (getLineType(previous) === 'set' && isSetApart)
+  );
 }
 
 function addActs(

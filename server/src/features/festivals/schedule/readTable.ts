@@ -1,5 +1,11 @@
 import type { TableRow } from '../../../files/table.ts';
-import { type Columns, findColumns, getCell, getColumnKey, isHeader } from './tableColumns.ts';
+import {
+  type Columns,
+  findColumns,
+  getCell,
+  getColumnKey,
+  isHeader,
+} from './tableColumns.ts';
 import type { ScheduleRow, ScheduleSource } from './types.ts';
 
 const MAX_HEADER_ROW_INDEX = 30;
@@ -38,27 +44,31 @@ export function readTable(rows: TableRow[]): ScheduleSource | null {
 }
 
 /** One set, or in a grid one for each stage that has an act. */
-  function readRow(row: TableRow, header: TableRow, columns: Columns): ScheduleRow[] {
-    const set = {
-      line: row.lineNumber,
-      artistName: getCell(row, columns.artist),
-      stage: getCell(row, columns.stage),
-      date: columns.date === undefined ? null : getCell(row, columns.date),
-      start: getTimeCell(header, row, columns.start),
-      end: getTimeCell(header, row, columns.end),
-      isCancelled: CANCELLED_STATUS.test(getCell(row, columns.status)),
-    };
-    if (columns.artist !== undefined) {
-      return [set];
-    }
-    return columns.otherIndexes
-      .filter(index => getCell(row, index) !== '')
-      .map(index => ({
-        ...set,
-        artistName: getCell(row, index),
-        stage: getCell(header, index),
-      }));
+function readRow(
+  row: TableRow,
+  header: TableRow,
+  columns: Columns,
+): ScheduleRow[] {
+  const set = {
+    line: row.lineNumber,
+    artistName: getCell(row, columns.artist),
+    stage: getCell(row, columns.stage),
+    date: columns.date === undefined ? null : getCell(row, columns.date),
+    start: getTimeCell(header, row, columns.start),
+    end: getTimeCell(header, row, columns.end),
+    isCancelled: CANCELLED_STATUS.test(getCell(row, columns.status)),
+  };
+  if (columns.artist !== undefined) {
+    return [set];
   }
+  return columns.otherIndexes
+    .filter(index => getCell(row, index) !== '')
+    .map(index => ({
+      ...set,
+      artistName: getCell(row, index),
+      stage: getCell(header, index),
+    }));
+}
 
 /** Adds the zone that a header such as "Start (UTC)" gives to its timestamps. */
 function getTimeCell(
@@ -72,4 +82,3 @@ function getTimeCell(
     ? `${cell} UTC`
     : cell;
 }
-

@@ -4,7 +4,11 @@ import {
   getInstantOnFestivalDay,
   getNextInstant,
 } from '../festivalDay.ts';
-import { isHalfDayAmbiguous, isTwentyFourHourClock } from './clockTimes.ts';
+import {
+  isHalfDayAmbiguous,
+  isTwentyFourHourClock,
+  suggestsTwelveHourClock,
+} from './clockTimes.ts';
 import { type DatedTime, inferDateKind } from './inferDateKind.ts';
 import { type ResolvedDay, resolveDates } from './resolveDates.ts';
 import { parseRowTime, type RowTime } from './rowTimes.ts';
@@ -109,9 +113,12 @@ function assertHalfDayIsKnown(rows: LocalRow[]): void {
   const clockRows = rows.filter(
     ({ time }) => time.startMinutes !== null && !time.isTimestamp,
   );
-  const ambiguous = clockRows.find(({ time }) => isHalfDayAmbiguous(time.clockText));
+  const ambiguous = clockRows.find(({ time }) =>
+    isHalfDayAmbiguous(time.clockText),
+  );
   if (
     ambiguous &&
+    clockRows.some(({ time }) => suggestsTwelveHourClock(time.clockText)) &&
     !clockRows.some(({ time }) => isTwentyFourHourClock(time.clockText))
   ) {
     throw new ScheduleError(

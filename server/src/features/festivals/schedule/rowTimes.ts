@@ -79,11 +79,7 @@ function joinRange(start: string, end: string): string {
 /** An unreadable end leaves the set without one; the start alone places it. */
 function parseEnd(text: string): Date | number | null {
   const clockText = splitTimestamp(text)?.clockText ?? text;
-  return (
-    parseInstant(text) ??
-    parseClockRange(clockText)?.startMinutes ??
-    null
-  );
+  return parseInstant(text) ?? parseClockRange(clockText)?.startMinutes ?? null;
 }
 
 function parseInstant(text: string): Date | null {

@@ -1,4 +1,5 @@
-const STAGE_SUFFIX = /(?:\b(?:stage|tent|arena|scène)|bühne|podium|zelt|scenen)$/i;
+const STAGE_SUFFIX =
+  /(?:\b(?:stage|tent|arena|scène)|bühne|podium|zelt|scenen)$/i;
 const STAGE_PREFIX = /^(?:stage \w+$|(?:escenario|palco|scène|bühne|podium) )/i;
 const MAX_STAGE_NAME_LENGTH = 60;
 

@@ -29,6 +29,8 @@ const COLUMN_NAMES = {
   ],
   status: ['status', 'statut', 'estado'],
 };
+/** "1:00" under such a name is no clock time. */
+const DURATION_NAME = /dur[aé]|length|dauer/i;
 const SAMPLE_ROW_COUNT = 50;
 
 type Column = keyof typeof COLUMN_NAMES;
@@ -58,14 +60,11 @@ function isGridHeader(row: TableRow): boolean {
 }
 
 /** A column under an unknown name is recognized by its values, so that no day or time is dropped silently. */
-export function findColumns(
-  header: TableRow,
-  rows: TableRow[],
-): Columns {
+export function findColumns(header: TableRow, rows: TableRow[]): Columns {
   const names = Object.keys(COLUMN_NAMES) as Column[];
   const namedIndexes = names.map(column => findColumn(header, column));
   const otherIndexes = [...header.cells.keys()].filter(
-    index => !namedIndexes.includes(index),
+    index => !namedIndexes.includes(index) && !DURATION_NAME.test(getCell(header, index)),
   );
   const findByValues = (isMatch: (cell: string) => boolean): number[] =>
     otherIndexes.filter(index => {
@@ -89,7 +88,7 @@ export function findColumns(
 }
 
 function isClockCell(cell: string): boolean {
-  return /\d[:h]\d|\d ?[ap]m/i.test(cell) && parseClockRange(cell) !== null;
+  return /\d[:h]|\d ?[ap]m/i.test(cell) && parseClockRange(cell) !== null;
 }
 
 /** A lone number or a decimal is a count or a price, though a date column can hold one. */
@@ -110,7 +109,10 @@ export function getColumnKey(cell: string): string {
   return normalizeName(cell).replace(/\([^()]*\)|[^a-z]/g, '');
 }
 
-export function getCell(row: TableRow, columnIndex: number | undefined): string {
+export function getCell(
+  row: TableRow,
+  columnIndex: number | undefined,
+): string {
   const cell = columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
   return cell.replace(/\s+/g, ' ').trim();
 }
