@@ -1,4 +1,6 @@
 import { DateTime, Info } from 'luxon';
+import { findMonth } from '../../imports/history/monthNames.ts';
+import { normalizeName } from '../../shows/names.ts';
 
 /** A day as a schedule names it, before the festival's dates resolve it. */
 export type DayLabel =
@@ -7,12 +9,8 @@ export type DayLabel =
   | { type: 'weekday'; weekday: number; dayOfMonth: number | null }
   | { type: 'dayNumber'; dayNumber: number };
 
-// English comes last, so that its abbreviations win ("mar" is Tuesday in Spanish).
+// English comes last, so that its abbreviations win.
 const LOCALES = ['da', 'nb', 'sv', 'nl', 'pt', 'it', 'es', 'de', 'fr', 'en'];
-const MONTHS = indexNames([
-  ...LOCALES.map(locale => Info.months('short', { locale })),
-  ...LOCALES.map(locale => Info.months('long', { locale })),
-]).set('sept', 9);
 const WEEKDAYS = indexNames([
   ...LOCALES.map(locale => Info.weekdays('short', { locale })),
   ...LOCALES.map(locale => Info.weekdays('long', { locale })),
@@ -23,7 +21,7 @@ const WEEKDAYS = indexNames([
   .set('thurs', 4);
 const FILLER_WORD =
   /^(st|nd|rd|th|er|of|the|de|feira|line|up|lineup|schedule|night)$/;
-const DAY_WORD = /^(day|jour|d[ií]a|tag|dag|giorno)$/;
+const DAY_WORD = /^(day|jour|dia|tag|dag|giorno)$/;
 const EAST_ASIAN_DATE =
   /^(?:(\d{4})年)?(\d\d?)月(\d\d?)日\s*(?:[(（].{1,3}[)）])?$/;
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
@@ -42,11 +40,12 @@ export function parseDayLabel(text: string): DayLabel | null {
       day: Number(day),
     };
   }
-  const tokens = (text.toLowerCase().match(/\p{L}+|\d+/gu) ?? []).filter(
+  const tokens = (normalizeName(text).match(/\p{L}+|\d+/gu) ?? []).filter(
     token => !FILLER_WORD.test(token),
   );
+  // "mar" is March, although it is Tuesday in several languages.
   const weekdayToken = tokens.find(
-    token => WEEKDAYS.has(token) && !MONTHS.has(token),
+    token => WEEKDAYS.has(token) && !findMonth(token),
   );
   const weekday = WEEKDAYS.get(weekdayToken ?? '');
   const rest = tokens.filter(token => token !== weekdayToken);
@@ -83,7 +82,7 @@ function parseDateTokens(tokens: string[]): DayLabel | null {
 }
 
 function parseNamedMonthDate(word: string, numbers: number[]): DayLabel | null {
-  const month = MONTHS.get(word);
+  const month = findMonth(word);
   const isYearFirst = (numbers[0] ?? 0) > 31;
   const [day, year] = isYearFirst ? numbers.toReversed() : numbers;
   return month && day && day <= 31 && numbers.length <= 2
@@ -132,7 +131,7 @@ function indexNames(nameLists: string[][]): Map<string, number> {
   return new Map(
     nameLists.flatMap(names =>
       names.map((name, index): [string, number] => [
-        name.toLowerCase().replace(/\.|-feira/, ''),
+        normalizeName(name).replace(/\.|-feira/, ''),
         index + 1,
       ]),
     ),
