@@ -642,20 +642,19 @@ const injectedRtkApi = api
         }),
         providesTags: ["Festivals", "Friends"],
       }),
-      createFestival: build.mutation<
-        CreateFestivalApiResponse,
-        CreateFestivalApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
-          body: queryArg.body,
-          headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
-          },
-        }),
-        invalidatesTags: ["Festivals"],
-      }),
+      saveFestival: build.mutation<SaveFestivalApiResponse, SaveFestivalApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PUT",
+            body: queryArg.body,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Festivals"],
+        },
+      ),
       shareFestival: build.mutation<
         ShareFestivalApiResponse,
         ShareFestivalApiArg
@@ -676,6 +675,19 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/festivals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Festivals"],
+      }),
+      removeFestivalSet: build.mutation<
+        RemoveFestivalSetApiResponse,
+        RemoveFestivalSetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/festivals/${encodeURIComponent(String(queryArg.id))}/sets/${encodeURIComponent(String(queryArg.setId))}`,
           method: "DELETE",
           headers: {
             "Idempotency-Key": queryArg["Idempotency-Key"],
@@ -1147,9 +1159,8 @@ export type ListFestivalFriendsApiResponse = /** status 200 Success */ {
 export type ListFestivalFriendsApiArg = {
   id: string;
 };
-export type CreateFestivalApiResponse =
-  /** status 200 Success */ FestivalEdition;
-export type CreateFestivalApiArg = {
+export type SaveFestivalApiResponse = /** status 200 Success */ FestivalEdition;
+export type SaveFestivalApiArg = {
   id: string;
   "Idempotency-Key"?: string;
   body: {
@@ -1173,6 +1184,12 @@ export type ShareFestivalApiArg = {
 export type RemoveFestivalApiResponse = unknown;
 export type RemoveFestivalApiArg = {
   id: string;
+  "Idempotency-Key"?: string;
+};
+export type RemoveFestivalSetApiResponse = unknown;
+export type RemoveFestivalSetApiArg = {
+  id: string;
+  setId: string;
   "Idempotency-Key"?: string;
 };
 export type PreviewPastedScheduleApiResponse =
@@ -1965,9 +1982,10 @@ export const {
   useAddFestivalSetsMutation,
   useListFestivalFriendsQuery,
   useLazyListFestivalFriendsQuery,
-  useCreateFestivalMutation,
+  useSaveFestivalMutation,
   useShareFestivalMutation,
   useRemoveFestivalMutation,
+  useRemoveFestivalSetMutation,
   usePreviewPastedScheduleMutation,
   usePreviewScheduleFileMutation,
   usePreviewSetlistLineUpMutation,

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { MAX_FILE_BYTES } from '../imports/limits.ts';
 import { findLineUp } from './findLineUp.ts';
 import {
   parsePastedSchedule,
@@ -14,8 +15,6 @@ import {
   timeZoneListSchema,
 } from './schemas.ts';
 import { toSetDraft } from './setDrafts.ts';
-
-const MAX_FILE_BYTES = 10 * 2 ** 20;
 
 const common = {
   authorization: 'user' as const,

@@ -64,7 +64,9 @@ export function findColumns(header: TableRow, rows: TableRow[]): Columns {
   const names = Object.keys(COLUMN_NAMES) as Column[];
   const namedIndexes = names.map(column => findColumn(header, column));
   const otherIndexes = [...header.cells.keys()].filter(
-    index => !namedIndexes.includes(index) && !DURATION_NAME.test(getCell(header, index)),
+    index =>
+      !namedIndexes.includes(index) &&
+      !DURATION_NAME.test(getCell(header, index)),
   );
   const findByValues = (isMatch: (cell: string) => boolean): number[] =>
     otherIndexes.filter(index => {
