@@ -22,6 +22,8 @@ export async function migrateDatabase(connectionString: string): Promise<void> {
   });
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrate'))`);
+    // drizzle-kit writes no extensions into a migration.
+    await client.query('create extension if not exists pg_trgm');
     await migrate(drizzle({ client }), {
       migrationsFolder: MIGRATIONS_DIRECTORY,
     });

@@ -37,7 +37,12 @@ export const festivalEditions = pgTable(
     isShared: boolean().notNull().default(false),
     createdAt: instant().notNull().defaultNow(),
   },
-  table => [index().on(table.authorId)],
+  table => [
+    index().on(table.authorId),
+    index('festival_editions_official_index')
+      .on(table.id)
+      .where(sql`is_official`),
+  ],
 );
 
 export const festivalSets = pgTable(
@@ -70,6 +75,10 @@ export const festivalSets = pgTable(
   },
   table => [
     index().on(table.editionId, table.isListed),
+    index('festival_sets_artist_search_index').using(
+      'gin',
+      table.normalizedArtistName.op('gin_trgm_ops'),
+    ),
     index()
       .on(table.authorId)
       .where(sql`author_id is not null`),

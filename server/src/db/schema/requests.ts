@@ -1,5 +1,6 @@
 import {
   bigint,
+  index,
   integer,
   json,
   pgTable,
@@ -22,7 +23,10 @@ export const idempotencyKeys = pgTable(
     response: json(),
     createdAt: instant().notNull().defaultNow(),
   },
-  table => [primaryKey({ columns: [table.userId, table.key] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index().on(table.createdAt),
+  ],
 );
 
 /** The layout that rate-limiter-flexible expects. */

@@ -79,6 +79,9 @@ export const shows = pgTable(
       .on(table.festivalEditionId, table.userId)
       .where(sql`festival_edition_id is not null`),
     index()
+      .on(table.userId, table.festivalEditionId)
+      .where(sql`festival_edition_id is not null`),
+    index()
       .on(table.photoKey)
       .where(sql`photo_key is not null`),
     index()

@@ -98,6 +98,20 @@ export function canViewEdition(
             and ${isTagInEffect('access_tag', 'access_ticket')}))))`;
 }
 
+/**
+ * A subquery whose ids include every edition for which `canViewEdition` holds,
+ * so that a list need not test the editions of all users.
+ */
+export function selectReachableEditionIds(viewerId: UserReference): SQL {
+  return sql`(
+    with people as (select ${viewerId}::uuid as id union all select followee_id from follows where follower_id = ${viewerId})
+    select id from festival_editions where is_official
+    union select id from festival_editions where author_id = any(array(select id from people))
+    union select festival_edition_id from shows
+      where user_id = any(array(select id from people)) and festival_edition_id is not null
+    union select festival_edition_id from show_mates join shows on shows.id = show_id where mate_user_id = ${viewerId})`;
+}
+
 /** A notification is suspended while either of its shows is unpublished, and ends with its tag. */
 export function canViewNotification(
   viewerId: UserReference,

@@ -1,7 +1,12 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { type Database, queryRows } from '../../db/database.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { canViewEdition, canViewShow, isFollowing } from '../access/rules.ts';
+import {
+  canViewEdition,
+  canViewShow,
+  isFollowing,
+  selectReachableEditionIds,
+} from '../access/rules.ts';
 import { normalizeName } from '../shows/names.ts';
 import { formatClockTime, getDayEnd, listDates } from './festivalDay.ts';
 import type {
@@ -60,6 +65,14 @@ export async function getEdition(
   return edition;
 }
 
+/** For the set `s`. The trigram index serves LIKE, and the subquery lets PostgreSQL keep one plan for all texts. */
+function containsArtistText(text: string): SQL {
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  return text === ''
+    ? sql`false`
+    : sql`s.normalized_artist_name like (select ${pattern}::text)`;
+}
+
 /** Lists the visible editions whose name, year, city or artists contain `query`. */
 export async function listEditions(
   db: Database,
@@ -69,15 +82,15 @@ export async function listEditions(
   const text = normalizeName(query);
   return queryRows<Edition & { matchedArtists: string[] }>(
     db,
-    sql`with matches as (
+    sql`with matches as materialized (
         select s.edition_id, (array_agg(distinct s.artist_name))[1:3] as artists from festival_sets s
-        where ${text !== ''} and strpos(s.normalized_artist_name, ${text}) > 0
-          and not s.is_cancelled and ${canViewSet(viewerId)}
+        where ${containsArtistText(text)} and not s.is_cancelled and ${canViewSet(viewerId)}
         group by s.edition_id
       )
       select ${selectEditionColumns(viewerId)}, coalesce(matches.artists, '{}') as "matchedArtists"
       from festival_editions e left join matches on matches.edition_id = e.id
-      where (strpos(e.search_text, ${text}) > 0 or matches.edition_id is not null)
+      where e.id = any(array${selectReachableEditionIds(viewerId)})
+        and (strpos(e.search_text, ${text}) > 0 or matches.edition_id is not null)
         and ${canViewEdition(viewerId, 'e')}
       order by e.author_id is distinct from ${viewerId},
         not exists (select from shows own where own.festival_edition_id = e.id and own.user_id = ${viewerId}),
