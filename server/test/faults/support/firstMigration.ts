@@ -17,6 +17,7 @@ export async function applyFirstMigration(client: pg.Client): Promise<void> {
     const journal = JSON.parse(await readFile(journalPath, 'utf8'));
     const entries = journal.entries.slice(0, 1);
     await writeFile(journalPath, JSON.stringify({ ...journal, entries }));
+    await client.query('create extension pg_trgm');
     await migrate(drizzle({ client }), { migrationsFolder: directory });
   } finally {
     await rm(directory, { recursive: true });
