@@ -301,7 +301,9 @@ ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_key_media_key_fk" FOREIGN KEY ("avatar_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "festival_editions_author_id_index" ON "festival_editions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "festival_editions_official_index" ON "festival_editions" USING btree ("id") WHERE is_official;--> statement-breakpoint
 CREATE INDEX "festival_sets_edition_id_is_listed_index" ON "festival_sets" USING btree ("edition_id","is_listed");--> statement-breakpoint
+CREATE INDEX "festival_sets_artist_search_index" ON "festival_sets" USING gin ("normalized_artist_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "festival_sets_author_id_index" ON "festival_sets" USING btree ("author_id") WHERE author_id is not null;--> statement-breakpoint
 CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_actor_id_user_id_type_ref_id_index" ON "notifications" USING btree ("actor_id","user_id","type","ref_id");--> statement-breakpoint
@@ -313,6 +315,7 @@ CREATE INDEX "notifications_actor_show_id_index" ON "notifications" USING btree 
 CREATE INDEX "push_deliveries_notification_id_index" ON "push_deliveries" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "provider_requests_scheduled_at_index" ON "provider_requests" USING btree ("scheduled_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "favorites_show_id_index" ON "favorites" USING btree ("show_id");--> statement-breakpoint
 CREATE INDEX "show_tombstones_user_id_revision_index" ON "show_tombstones" USING btree ("user_id","revision");--> statement-breakpoint
@@ -322,6 +325,7 @@ CREATE INDEX "shows_name_key_date_user_id_index" ON "shows" USING btree ("name_k
 CREATE UNIQUE INDEX "shows_setlist_id_user_id_index" ON "shows" USING btree ("setlist_id","user_id") WHERE setlist_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "shows_festival_set_id_user_id_index" ON "shows" USING btree ("festival_set_id","user_id") WHERE festival_set_id is not null;--> statement-breakpoint
 CREATE INDEX "shows_festival_edition_id_user_id_index" ON "shows" USING btree ("festival_edition_id","user_id") WHERE festival_edition_id is not null;--> statement-breakpoint
+CREATE INDEX "shows_user_id_festival_edition_id_index" ON "shows" USING btree ("user_id","festival_edition_id") WHERE festival_edition_id is not null;--> statement-breakpoint
 CREATE INDEX "shows_photo_key_index" ON "shows" USING btree ("photo_key") WHERE photo_key is not null;--> statement-breakpoint
 CREATE INDEX "shows_suggested_show_id_index" ON "shows" USING btree ("suggested_show_id") WHERE suggested_show_id is not null;--> statement-breakpoint
 CREATE INDEX "shows_import_id_index" ON "shows" USING btree ("import_id") WHERE import_id is not null;--> statement-breakpoint
