@@ -43,7 +43,7 @@ const REASON_LABELS: Record<RowReport['reason'], string> = {
   supporting_artists_truncated: 'Only the first 200 supporting artists fit',
   date_order_differs: 'Day and month read the other way round',
   photo_missing: 'The photo isn’t in the zip',
-  festival_missing: 'The festival is no longer listed',
+  festival_missing: 'Its festival isn’t available to you',
 };
 
 const MESSAGES_BY_CODE: Record<string, string> = {
@@ -57,6 +57,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'An import takes up to 20,000 rows. Split the list and import each part.',
   expansion_too_large:
     'Unpacked, that file is over the limit of 64 MB or 5 million cells. Save the sheet with your shows as CSV.',
+  file_too_complex:
+    'That file holds more than we can read at once. Save the sheet with your shows as CSV, without the columns you don’t need.',
   show_limit_reached:
     'This would take your archive past its limit of 20,000 shows.',
   no_attended_setlists:

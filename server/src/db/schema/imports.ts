@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
+import { festivalEditions } from './festivals.ts';
 import { users } from './users.ts';
 
 export const importSource = pgEnum('import_source', ['file', 'setlistfm']);
@@ -67,3 +68,15 @@ export const importPages = pgTable(
   },
   table => [primaryKey({ columns: [table.importId, table.page] })],
 );
+
+/**
+ * A secret of a user-added edition that appears only in its ticket holders'
+ * exports. It lets a new account restore those tickets; the edition's id would
+ * not do as proof, because people without access can know it.
+ */
+export const festivalRestoreKeys = pgTable('festival_restore_keys', {
+  editionId: uuid()
+    .primaryKey()
+    .references(() => festivalEditions.id, { onDelete: 'cascade' }),
+  key: uuid().notNull().defaultRandom(),
+});

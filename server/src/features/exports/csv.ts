@@ -23,6 +23,7 @@ const COLUMNS: { key: keyof ExportedShow; header: string; type: CellType }[] = [
   { key: 'artistMbid', header: 'Artist MBID', type: 'nullableText' },
   { key: 'festivalEditionId', header: 'Festival ID', type: 'nullableText' },
   { key: 'festivalSetId', header: 'Set ID', type: 'nullableText' },
+  { key: 'festivalKey', header: 'Festival key', type: 'nullableText' },
   { key: 'designSeed', header: 'Ticket design', type: 'number' },
   { key: 'createdAt', header: 'Logged at', type: 'text' },
   { key: 'updatedAt', header: 'Updated at', type: 'text' },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../../http/schemas.ts';
+import { idSchema, instantSchema } from '../../http/schemas.ts';
 import { FAVORITE_SLOT_COUNT } from '../favorites/schemas.ts';
 import { detailsSchema, eventSchema } from '../shows/schemas.ts';
 
@@ -13,6 +13,8 @@ export const CSV_FILE_NAME = 'shows.csv';
 export const exportedShowSchema = eventSchema.extend({
   ...detailsSchema.omit({ photoKey: true, taggedUserIds: true }).shape,
   designSeed: z.uint32(),
+  /** See festivalRestoreKeys. */
+  festivalKey: idSchema.nullable().default(null),
   favoriteSlot: z.int().min(1).max(FAVORITE_SLOT_COUNT).nullable(),
   /** The photo's path in the zip. */
   photoFile: z.string().nullable(),
@@ -20,7 +22,9 @@ export const exportedShowSchema = eventSchema.extend({
   updatedAt: instantSchema,
 });
 
-export type ExportedShow = z.output<typeof exportedShowSchema> & {
+export type RestorableShow = z.output<typeof exportedShowSchema>;
+
+export type ExportedShow = RestorableShow & {
   festivalName: string | null;
   stage: string | null;
   /** The handles of the tagged friends. */

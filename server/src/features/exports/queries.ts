@@ -35,6 +35,21 @@ export function findAccount(
   );
 }
 
+/** Gives a key to each user-added edition of the user's tickets that has none yet. */
+export async function createFestivalKeys(
+  db: Database,
+  userId: string,
+): Promise<void> {
+  await queryRows(
+    db,
+    sql`insert into festival_restore_keys (edition_id)
+        select id from festival_editions
+        where not is_official and id in (select festival_edition_id from shows where user_id = ${userId})
+        order by id
+        on conflict do nothing`,
+  );
+}
+
 /** One statement, so that the CSV, the JSON and the photos describe the same moment. */
 export function listShows(
   db: Database,
@@ -48,6 +63,7 @@ export function listShows(
           s.setlist_id as "setlistId", s.setlist_url as "setlistUrl",
           edition.name as "festivalName", festival_set.stage,
           s.festival_edition_id as "festivalEditionId", s.festival_set_id as "festivalSetId",
+          restore_key.key as "festivalKey",
           array(select handle from show_mates join users on users.id = mate_user_id
                 where show_id = s.id and not is_removed order by 1) as "showMates",
           favorite.slot as "favoriteSlot", s.design_seed::float8 as "designSeed",
@@ -55,6 +71,7 @@ export function listShows(
         from shows s
         left join festival_editions edition on edition.id = s.festival_edition_id
         left join festival_sets festival_set on festival_set.id = s.festival_set_id
+        left join festival_restore_keys restore_key on restore_key.edition_id = edition.id
         left join favorites favorite on favorite.show_id = s.id
         where s.user_id = ${userId}
         order by s.date desc, s.created_at desc, s.id`,

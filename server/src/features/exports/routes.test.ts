@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
+import { eq } from 'drizzle-orm';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -19,6 +20,7 @@ import {
   uploadPhoto,
 } from '../../../test/shows.ts';
 import { startTestServer } from '../../../test/testServer.ts';
+import { users } from '../../db/schema/users.ts';
 import { restorePhotosJob } from '../imports/restore/restorePhotosJob.ts';
 import { deletePhotoFiles } from '../media/storage.ts';
 
@@ -235,6 +237,42 @@ describe('a restore', () => {
       );
     },
   );
+
+  test('links a CSV ticket to the festival of an author who is gone', async () => {
+    const user = await server.createUser();
+    const set = await createFestivalSet(server, {
+      date: '2024-06-01',
+      authorId: user.id,
+    });
+    await createShow(user, { festivalSetId: set.id });
+    const { csv } = await downloadExport(user);
+    await server.context.db.delete(users).where(eq(users.id, user.id));
+    expect(await listShows(await restoreIntoNewAccount(csv))).toMatchObject([
+      { festivalEditionId: set.editionId, festivalSetId: set.id },
+    ]);
+  });
+
+  test.each([
+    ['set', set => ({ festivalSetId: set.id })],
+    ['edition', set => ({ festivalEditionId: set.editionId, festivalSetId: null })],
+  ])("gives no access to a stranger's %s by its id", async (_title, getIds) => {
+    const date = '2024-06-01';
+    const stranger = await server.createUser();
+    const strangerSet = await createFestivalSet(server, { date, authorId: stranger.id });
+    const user = await server.createUser();
+    const ownSet = await createFestivalSet(server, { date, authorId: user.id });
+    await createShow(user, { festivalSetId: ownSet.id });
+    const document = JSON.parse((await downloadExport(user)).files['houselights.json']);
+    Object.assign(document.shows[0], getIds(strangerSet));
+
+    const newUser = await restoreIntoNewAccount(
+      await createZip({ 'houselights.json': JSON.stringify(document) }),
+    );
+
+    expect(await listShows(newUser)).toMatchObject([
+      { festivalEditionId: null, festivalSetId: null },
+    ]);
+  });
 
   test('into the same account adds nothing, also for a partial date', async () => {
     const user = await server.createUser();

@@ -15,7 +15,7 @@ import {
   JSON_FILE_NAME,
   type ExportedShow,
 } from './format.ts';
-import { findAccount, listShows, type ShowWithPhotoKey } from './queries.ts';
+import { createFestivalKeys, findAccount, listShows, type ShowWithPhotoKey } from './queries.ts';
 
 const AVATAR_FILE_NAME = 'avatar.jpg';
 const MAX_SLUG_LENGTH = 40;
@@ -30,6 +30,7 @@ export async function writeExport(
   const photoKeysByFile = new Map(
     avatarKey ? [[AVATAR_FILE_NAME, avatarKey]] : [],
   );
+  await createFestivalKeys(context.db, userId);
   const rows = await listShows(context.db, userId);
   const shows = rows.map((row, index): ExportedShow => {
     const { photoKey, ...show } = row;

@@ -44,6 +44,7 @@ export interface RestoredFields {
   updatedAt: string;
   festivalEditionId: string | null;
   festivalSetId: string | null;
+  festivalKey: string | null;
   /** The photo's entry name in the zip. */
   photoFile: string | null;
   favoriteSlot: number | null;

@@ -172,3 +172,11 @@ test('drops a stray NUL from a text file', async () => {
   );
   expect(body.shows).toMatchObject([{ artistName: 'Low' }]);
 });
+
+test.each([
+  ['Konzerte%20f%C3%BCr%20mich.csv', 'Konzerte für mich.csv'],
+  ['100% live.csv', '100% live.csv'],
+])('reads the uploaded file name %s as %s', async (fileName, expected) => {
+  const { body } = await uploadFile(user, createCsv(1), fileName).expect(200);
+  expect(body.name).toBe(expected);
+});

@@ -2,20 +2,20 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { importPages } from '../../db/schema/imports.ts';
 import type { DraftShow } from './draftShow.ts';
-import {
-  NO_TABLE_DETAILS,
-  readImportFile,
-  type ParsedSource,
-} from './readFile.ts';
+import { FileReaderPool } from './FileReaderPool.ts';
+import { MAX_READER_HEAP_MEGABYTES } from './limits.ts';
+import { NO_TABLE_DETAILS, type ParsedSource } from './readFile.ts';
 import type { ImportRecord } from './records.ts';
 import { resolveFestivalLinks } from './restore/festivalLinks.ts';
 import type { ImportOptions } from './schemas.ts';
 import { getUploadPath } from './upload.ts';
 
+const fileReaders = new FileReaderPool(MAX_READER_HEAP_MEGABYTES);
+
 /** Reads an import's upload or its fetched pages. Preview and confirmation both start here. */
 export async function readSource(
   { config, db }: AppContext,
-  { id, source }: Pick<ImportRecord, 'id' | 'source'>,
+  { id, userId, source }: Pick<ImportRecord, 'id' | 'userId' | 'source'>,
   options: ImportOptions,
 ): Promise<ParsedSource> {
   if (source === 'setlistfm') {
@@ -33,12 +33,12 @@ export async function readSource(
       warnings: [],
     };
   }
-  const file = await readImportFile(
-    getUploadPath(config, id),
+  const file = await fileReaders.readFile({
+    path: getUploadPath(config, id),
     options,
-    new Date().getFullYear(),
-  );
-  await resolveFestivalLinks(db, file);
+    currentYear: new Date().getFullYear(),
+  });
+  await resolveFestivalLinks(db, userId, file);
   return file;
 }
 

@@ -1,5 +1,6 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
@@ -54,9 +55,9 @@ export async function receiveUpload(
   if (!request.file) {
     throw new ValidationError('file', 'is required, as multipart/form-data');
   }
-  return readCellLine(
-    request.file.originalname.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed(),
-  );
+  // React Native percent-encodes the name. unescape leaves a stray "%" as it is.
+  const name = querystring.unescape(request.file.originalname);
+  return readCellLine(name.slice(0, MAX_FILE_NAME_LENGTH).toWellFormed());
 }
 
 export async function deleteUpload(

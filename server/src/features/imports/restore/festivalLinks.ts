@@ -1,61 +1,62 @@
-import { inArray } from 'drizzle-orm';
-import type { Database } from '../../../db/database.ts';
-import {
-  festivalEditions,
-  festivalSets,
-} from '../../../db/schema/festivals.ts';
+import { sql } from 'drizzle-orm';
+import { queryRows, type Database } from '../../../db/database.ts';
+import { canViewEdition } from '../../access/rules.ts';
 import { createShowReport, type ParsedRows } from '../draftShow.ts';
 
+interface FestivalLink {
+  /** The position of the ticket in the query's input. */
+  index: number;
+  festivalEditionId: string;
+  /** Null for a ticket without a set. */
+  setDate: string | null;
+}
+
 /**
- * Gives each restored festival ticket its set's present date, and unlinks those
- * whose festival is not on this server. Holding the export stands for holding
- * the ticket, and a ticket's holder can read its festival.
+ * Gives each restored festival ticket its set's present date. A ticket gives
+ * read access to its edition, so it is unlinked unless userId can view the
+ * edition already, or the ticket has the key that only a holder's export has.
  */
 export async function resolveFestivalLinks(
   db: Database,
+  userId: string,
   rows: ParsedRows,
 ): Promise<void> {
-  const editionIds = [
-    ...new Set(
-      rows.shows.flatMap(show => show.restored?.festivalEditionId ?? []),
-    ),
-  ];
-  const setIds = rows.shows.flatMap(show => show.restored?.festivalSetId ?? []);
-  if (editionIds.length === 0 && setIds.length === 0) {
+  const tickets = rows.shows.flatMap(show =>
+    show.restored?.festivalEditionId || show.restored?.festivalSetId
+      ? { show, restored: show.restored }
+      : [],
+  );
+  if (tickets.length === 0) {
     return;
   }
-  const editions = await db
-    .select({ id: festivalEditions.id })
-    .from(festivalEditions)
-    .where(inArray(festivalEditions.id, editionIds));
-  const sets = await db
-    .select({
-      id: festivalSets.id,
-      editionId: festivalSets.editionId,
-      date: festivalSets.date,
-    })
-    .from(festivalSets)
-    .where(inArray(festivalSets.id, setIds));
-  const knownEditionIds = new Set(editions.map(edition => edition.id));
-  const setsById = new Map(sets.map(set => [set.id, set]));
+  const claims = tickets.map(({ restored }, index) => ({
+    index,
+    edition_id: restored.festivalEditionId,
+    set_id: restored.festivalSetId,
+    key: restored.festivalKey,
+  }));
+  const links = await queryRows<FestivalLink>(
+    db,
+    sql`select claim.index, edition.id as "festivalEditionId", festival_set.date as "setDate"
+        from json_to_recordset(${JSON.stringify(claims)})
+          as claim (index integer, edition_id uuid, set_id uuid, key uuid)
+        left join festival_sets festival_set on festival_set.id = claim.set_id
+        join festival_editions edition on edition.id =
+          case when claim.set_id is null then claim.edition_id else festival_set.edition_id end
+        left join festival_restore_keys restore_key on restore_key.edition_id = edition.id
+        where restore_key.key = claim.key or ${canViewEdition(userId, 'edition')}`,
+  );
+  const linksByIndex = new Map(links.map(link => [link.index, link]));
 
-  for (const show of rows.shows) {
-    const { restored } = show;
-    if (!restored?.festivalEditionId && !restored?.festivalSetId) {
-      continue;
-    }
-    const set = setsById.get(restored.festivalSetId ?? '');
-    if (set) {
-      show.date = set.date;
-      show.datePrecision = 'day';
-      restored.festivalEditionId = set.editionId;
-    } else if (
-      restored.festivalSetId ||
-      !knownEditionIds.has(restored.festivalEditionId ?? '')
-    ) {
+  tickets.forEach(({ show, restored }, index) => {
+    const link = linksByIndex.get(index);
+    restored.festivalEditionId = link?.festivalEditionId ?? null;
+    if (!link) {
       restored.festivalSetId = null;
-      restored.festivalEditionId = null;
       rows.warnings.push(createShowReport(show, 'festival_missing'));
+    } else if (link.setDate) {
+      show.date = link.setDate;
+      show.datePrecision = 'day';
     }
-  }
+  });
 }

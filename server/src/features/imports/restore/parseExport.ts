@@ -1,8 +1,8 @@
 import type { TableRow } from '../../../files/table.ts';
 import { createCsvRowReader } from '../../exports/csv.ts';
-import { exportedShowSchema } from '../../exports/format.ts';
+import { exportedShowSchema, type RestorableShow } from '../../exports/format.ts';
 import { truncateDate } from '../../shows/events.ts';
-import { formatSummary, shortenText, type ParsedRows } from '../draftShow.ts';
+import { formatSummary, shortenText, type DraftShow, type ParsedRows } from '../draftShow.ts';
 import {
   chooseDate,
   detectDateOrder,
@@ -45,36 +45,30 @@ export function parseExportedShows(records: ExportRecord[]): ParsedRows {
       });
       continue;
     }
-    const {
-      kind,
-      designSeed,
-      visibility,
-      createdAt,
-      updatedAt,
-      festivalEditionId,
-      festivalSetId,
-      photoFile,
-      favoriteSlot,
-      ...show
-    } = result.data;
-    rows.shows.push({
-      ...show,
-      date: truncateDate(result.data),
-      lineNumber,
-      restored: {
-        kind,
-        designSeed,
-        visibility,
-        createdAt,
-        updatedAt,
-        festivalEditionId,
-        festivalSetId,
-        photoFile,
-        favoriteSlot,
-      },
-    });
+    rows.shows.push(toDraftShow(result.data, lineNumber));
   }
   return rows;
+}
+
+function toDraftShow(
+  show: RestorableShow,
+  lineNumber: number | null,
+): DraftShow {
+  return {
+    lineNumber,
+    artistName: show.artistName,
+    artistMbid: show.artistMbid,
+    supportingArtists: show.supportingArtists,
+    venueName: show.venueName,
+    city: show.city,
+    date: truncateDate(show),
+    datePrecision: show.datePrecision,
+    setlistId: show.setlistId,
+    setlistUrl: show.setlistUrl,
+    stars: show.stars,
+    review: show.review,
+    restored: show,
+  };
 }
 
 /** Reads shows.csv. Its dates are read like any file's, because a spreadsheet rewrites them on saving. */
