@@ -25,19 +25,18 @@ export function DateOrderQuestion({
           Which day is {example.text}?
         </Text>
         <Text variant="detail" color="textSecondary">
-          The dates in this file read both ways. Your answer applies to all of
-          them.
+          The dates in this file read more than one way. Your answer applies to
+          all of them.
         </Text>
       </Column>
       <Column $gap="sm">
-        <Button
-          label={formatLongShowDate(example.dayFirst)}
-          onPress={() => onChange('day_first')}
-        />
-        <Button
-          label={formatLongShowDate(example.monthFirst)}
-          onPress={() => onChange('month_first')}
-        />
+        {example.readings.map(({ order, date }) => (
+          <Button
+            key={order}
+            label={formatLongShowDate(date)}
+            onPress={() => onChange(order)}
+          />
+        ))}
       </Column>
     </QuestionPanel>
   );
@@ -55,10 +54,10 @@ export function DateOrderSection({
       <SegmentedControl<ImportDateOrder>
         label="Date order"
         value={order}
-        options={[
-          { value: 'day_first', label: formatShowDate(example.dayFirst) },
-          { value: 'month_first', label: formatShowDate(example.monthFirst) },
-        ]}
+        options={example.readings.map(reading => ({
+          value: reading.order,
+          label: formatShowDate(reading.date),
+        }))}
         onChange={onChange}
       />
     </Column>

@@ -97,9 +97,15 @@ function describeShow(show: ImportPreviewShow): {
     show.venueName,
     show.city,
   ]);
-  const openers =
+  const extras = joinParts([
     show.supportingArtists.length > 0
-      ? `\nWith ${formatNameList(show.supportingArtists)}`
-      : '';
-  return { title: show.artistName, detail: event + openers };
+      ? `With ${formatNameList(show.supportingArtists)}`
+      : '',
+    show.stars ? formatCount(show.stars, 'star') : '',
+    show.review ? 'Review' : '',
+  ]);
+  return {
+    title: show.artistName,
+    detail: extras ? `${event}\n${extras}` : event,
+  };
 }

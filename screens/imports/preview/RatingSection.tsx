@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../../primitives/SegmentedControl';
 import { Stars } from '../../../primitives/Stars';
 import { Text } from '../../../primitives/Text';
 
-const SCALES: ImportRatingScale[] = [4, 5, 10, 100];
+const SCALES: ImportRatingScale[] = [4, 5, 10, 20, 100];
 
 interface RatingSectionProps {
   rating: NonNullable<ImportPreview['rating']>;

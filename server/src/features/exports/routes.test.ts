@@ -254,15 +254,23 @@ describe('a restore', () => {
 
   test.each([
     ['set', set => ({ festivalSetId: set.id })],
-    ['edition', set => ({ festivalEditionId: set.editionId, festivalSetId: null })],
+    [
+      'edition',
+      set => ({ festivalEditionId: set.editionId, festivalSetId: null }),
+    ],
   ])("gives no access to a stranger's %s by its id", async (_title, getIds) => {
     const date = '2024-06-01';
     const stranger = await server.createUser();
-    const strangerSet = await createFestivalSet(server, { date, authorId: stranger.id });
+    const strangerSet = await createFestivalSet(server, {
+      date,
+      authorId: stranger.id,
+    });
     const user = await server.createUser();
     const ownSet = await createFestivalSet(server, { date, authorId: user.id });
     await createShow(user, { festivalSetId: ownSet.id });
-    const document = JSON.parse((await downloadExport(user)).files['houselights.json']);
+    const document = JSON.parse(
+      (await downloadExport(user)).files['houselights.json'],
+    );
     Object.assign(document.shows[0], getIds(strangerSet));
 
     const newUser = await restoreIntoNewAccount(

@@ -15,7 +15,12 @@ import {
   JSON_FILE_NAME,
   type ExportedShow,
 } from './format.ts';
-import { createFestivalKeys, findAccount, listShows, type ShowWithPhotoKey } from './queries.ts';
+import {
+  createFestivalKeys,
+  findAccount,
+  listShows,
+  type ShowWithPhotoKey,
+} from './queries.ts';
 
 const AVATAR_FILE_NAME = 'avatar.jpg';
 const MAX_SLUG_LENGTH = 40;

@@ -1,30 +1,42 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFileSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
+import { createZip } from '../../../test/imports.ts';
 import { FileReaderPool } from './FileReaderPool.ts';
 
 const directory = await mkdtemp(path.join(tmpdir(), 'houselights-pool-'));
 afterAll(() => rm(directory, { recursive: true }));
 
 const pool = new FileReaderPool(64);
-const OVERSIZED_TEXT = `${'ab,'.repeat(200)}\n`.repeat(17_000);
+/** 60 MB of JSON that parse into 20 million objects. */
+const OVERSIZED_ZIP = await createZip({
+  'houselights.json': `[${'{},'.repeat(20_000_000)}{}]`,
+});
 
-async function readText(name, text) {
+function readContent(name, content) {
   const filePath = path.join(directory, name);
-  await writeFile(filePath, text);
+  writeFileSync(filePath, content);
   return pool.readFile({ path: filePath, options: {}, currentYear: 2027 });
 }
 
-test('refuses a file that exhausts the heap of its thread', async () => {
-  await expect(readText('large.csv', OVERSIZED_TEXT)).rejects.toMatchObject({
+test('refuses a file that exhausts the heap of its worker', async () => {
+  await expect(readContent('large.zip', OVERSIZED_ZIP)).rejects.toMatchObject({
     status: 413,
     code: 'file_too_complex',
   });
-}, 90_000);
+});
 
-test('reads a file in a new thread afterwards', async () => {
-  expect(await readText('small.csv', 'Artist,Date\nLow,2019')).toMatchObject({
-    shows: [{ artistName: 'Low' }],
-  });
+test('reads the files that were queued behind exhausted workers', async () => {
+  const results = await Promise.allSettled([
+    readContent('first.zip', OVERSIZED_ZIP),
+    readContent('second.zip', OVERSIZED_ZIP),
+    readContent('third.csv', 'Artist,Date\nLow,2019'),
+  ]);
+  expect(results.map(result => result.status)).toEqual([
+    'rejected',
+    'rejected',
+    'fulfilled',
+  ]);
 });

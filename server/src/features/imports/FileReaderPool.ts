@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
 import { ApiError } from '../../http/errors.ts';
 import type { ParsedSource } from './readFile.ts';
 import type { ReadResult, ReadTask } from './readFileWorker.ts';
@@ -9,36 +9,32 @@ const WORKER_PATH = path.join(
   import.meta.dirname,
   `readFileWorker${path.extname(import.meta.filename)}`,
 );
-const MAX_THREAD_COUNT = 2;
-/** Keeps a thread loaded from a file's preview to its confirmation. */
-const IDLE_TIMEOUT_MS = 600_000;
+const MAX_WORKER_COUNT = 2;
+const IDLE_TIMEOUT_MS = 60_000;
+/** Includes the wait for a free worker. */
+const TASK_TIMEOUT_MS = 120_000;
+/** tinypool's error for a worker's exit has no code. */
+const WORKER_EXIT_MESSAGE = 'Worker exited unexpectedly';
 
 /**
- * Reads import files in worker threads, because a large one takes seconds.
- * Threads start on demand, and an idle one does not keep the process alive.
+ * Reads import files off the event loop, because a large one takes seconds.
+ * The workers are processes: a thread that passes its heap limit inside a
+ * native call, such as JSON.parse, aborts the whole server. They start with
+ * the first file, and do not keep the server alive while idle.
  */
 export class FileReaderPool {
   readonly #maxHeapMegabytes: number;
-  readonly #threads: Piscina<ReadTask, ReadResult>;
+  #workers?: Tinypool;
 
   constructor(maxHeapMegabytes: number) {
     this.#maxHeapMegabytes = maxHeapMegabytes;
-    this.#threads = new Piscina({
-      filename: WORKER_PATH,
-      name: 'runReadTask',
-      minThreads: 0,
-      maxThreads: MAX_THREAD_COUNT,
-      idleTimeout: IDLE_TIMEOUT_MS,
-      // A thread that blocks between tasks would not close the last task's file.
-      atomics: 'disabled',
-      resourceLimits: { maxOldGenerationSizeMb: maxHeapMegabytes },
-    });
   }
 
   async readFile(task: ReadTask): Promise<ParsedSource> {
-    const result = await this.#threads
-      .run(task)
-      .catch(error => this.#throwThreadError(error));
+    this.#workers ??= this.#startWorkers();
+    const result: ReadResult = await this.#workers
+      .run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
+      .catch(error => this.#throwWorkerError(error));
     if ('refusal' in result) {
       const { status, code, message, details } = result.refusal;
       throw new ApiError(status, code, message, details);
@@ -46,8 +42,22 @@ export class FileReaderPool {
     return result.source;
   }
 
-  #throwThreadError(error: NodeJS.ErrnoException): never {
-    if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+  #startWorkers(): Tinypool {
+    const workers = new Tinypool({
+      runtime: 'child_process',
+      filename: WORKER_PATH,
+      name: 'runReadTask',
+      execArgv: [`--max-old-space-size=${this.#maxHeapMegabytes}`],
+      minThreads: 1,
+      maxThreads: MAX_WORKER_COUNT,
+      idleTimeout: IDLE_TIMEOUT_MS,
+    });
+    // An idle worker that exits fails no task, and the pool replaces it.
+    return workers.on('error', error => process.emitWarning(error));
+  }
+
+  #throwWorkerError(error: Error): never {
+    if (error.message === WORKER_EXIT_MESSAGE) {
       throw new ApiError(
         413,
         'file_too_complex',

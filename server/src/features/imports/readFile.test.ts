@@ -57,6 +57,29 @@ describe('a workbook', () => {
       sheets: { names: ['Totals', 'Shows'], index: 1 },
     });
   });
+
+  test('opens on the sheet with dates rather than on a summary with known headers', async () => {
+    const workbook = await createWorkbook({
+      Stats: [
+        ['Artist', 'Count', 'Venue'],
+        ['Low', 3, 'Metro'],
+      ],
+      Shows: [[new Date('2019-07-04'), 'Low', 'Metro']],
+    });
+    const { body } = await uploadFile(user, workbook, 'shows.xlsx').expect(200);
+    expect(body.sheets.index).toBe(1);
+  });
+
+  test("takes a missing year from the sheet's name", async () => {
+    const workbook = await createWorkbook({
+      'Gigs 2018': [
+        ['Artist', 'Date'],
+        ['Low', '4 Jul'],
+      ],
+    });
+    const { body } = await uploadFile(user, workbook, 'shows.xlsx').expect(200);
+    expect(body.shows).toMatchObject([{ date: '2018-07-04' }]);
+  });
 });
 
 describe('a refused file', () => {

@@ -16,10 +16,7 @@ import {
 import { ApiError } from '../../http/errors.ts';
 import { isExportHeader } from '../exports/csv.ts';
 import type { ParsedRows } from './draftShow.ts';
-import {
-  countKnownHeaders,
-  HEADER_SEARCH_ROW_COUNT,
-} from './history/layout.ts';
+import { HEADER_SEARCH_ROW_COUNT, scoreTable } from './history/layout.ts';
 import {
   parseHistory,
   type HistoryOptions,
@@ -160,6 +157,7 @@ function parseSheets(
     rows,
     options,
     currentYear,
+    usedSheets[index]?.name ?? '',
   );
   return {
     ...history,
@@ -169,12 +167,8 @@ function parseSheets(
 }
 
 function findHistorySheetIndex(sheets: Sheet[]): number {
-  const index = sheets.findIndex(({ rows }) =>
-    rows
-      .slice(0, HEADER_SEARCH_ROW_COUNT)
-      .some(row => countKnownHeaders(row) >= 2),
-  );
-  return Math.max(index, 0);
+  const scores = sheets.map(sheet => scoreTable(sheet.rows));
+  return scores.indexOf(Math.max(...scores));
 }
 
 function createUnsupportedFileError(): ApiError {

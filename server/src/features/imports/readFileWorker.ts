@@ -11,12 +11,12 @@ export interface ReadTask {
   currentYear: number;
 }
 
-/** An ApiError loses its class and fields between threads, so it is returned as data. */
+/** An ApiError loses its class and fields between processes, so it is returned as data. */
 export type ReadResult =
   | { source: ParsedSource }
   | { refusal: Pick<ApiError, 'status' | 'code' | 'message' | 'details'> };
 
-/** The task that a thread of FileReaderPool runs. */
+/** The task that a worker of FileReaderPool runs. */
 export async function runReadTask({
   path,
   options,

@@ -140,8 +140,9 @@ export const importPreviewSchema = z
           .describe('While null, confirming requires the option dateOrder.'),
         example: z.object({
           text: z.string(),
-          dayFirst: dateSchema,
-          monthFirst: dateSchema,
+          readings: z.array(
+            z.object({ order: dateOrderSchema, date: dateSchema }),
+          ),
         }),
       })
       .nullable()

@@ -1,5 +1,5 @@
 import { normalizeName } from '../../shows/names.ts';
-import { findMonth } from './monthNames.ts';
+import { findMonth } from './calendarNames.ts';
 
 export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -19,8 +19,14 @@ const TIME_PATTERN =
 /** "-/07/2022", "??.??.2019" and "2019-xx-xx". */
 const UNKNOWN_PART_PATTERN =
   /(?<![^/. ])-{1,2}(?=[/.])|\b[x_]{1,2}\b|\?+(?=[/.-])/g;
-/** The end of "24-26/06/2016" and of "24.-26.06.2016". */
-const DAY_RANGE_PATTERN = /^(\d{1,2})\.?-\d{1,2}(?=([/.])\d{1,2}\2\d)/;
+/** The time in "04.07.19 20.30" and in "4 Jul 19, 20 Uhr". */
+const DOTTED_TIME_PATTERN =
+  /\b\d{1,2}(?:\.\d\d)? ?(?:uhr|uur)\b|(?<=\d[/.-]\d\d?[/.-]\d{2,4},? )\d{1,2}\.\d\d$/g;
+/** "(day 2)" and "(2nd night)" after a date. */
+const REMARK_PATTERN = /(?<=\d) ?\((?![^)]*\d{4})[^)]*\)$/;
+/** The last day of "24-26/06/2016", "24./25.06.2016" and "24 y 25/06/2016". */
+const DAY_RANGE_PATTERN =
+  /^(\D*\d{1,2})(?:\.\/|\.? ?(?:[-+&]|\p{L}+) ?)\d{1,2}(?=([/.])\d{1,2}\2\d)/u;
 const MONTH_DAY_RANGE_PATTERN = /^(\d{1,2}\/\d{1,2})-\d{1,2}(?=\/\d)/;
 const YEARLESS_RANGE_PATTERN = /\p{L}\.? \d+ ?[-&] ?\d+$|\p{L}\.?$/u;
 /** In "mar. 4 juil." and "mar, 4 de julio", "mar" is Tuesday and not March. */
@@ -45,7 +51,9 @@ export function readDateText(text: string): DateReadings | null {
     .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1/$2/$3')
     .replace(TUESDAY_PATTERN, '')
+    .replace(REMARK_PATTERN, '')
     .replace(TIME_PATTERN, ' ')
+    .replace(DOTTED_TIME_PATTERN, ' ')
     .replace(UNKNOWN_PART_PATTERN, '0')
     .replace(DAY_RANGE_PATTERN, '$1')
     .replace(MONTH_DAY_RANGE_PATTERN, '$1');
@@ -69,6 +77,22 @@ export function readDateText(text: string): DateReadings | null {
     return null;
   }
   return readNumbers(numbers);
+}
+
+/** Stricter than readDateText, which also finds a year in "The 1975". */
+export function isDateLike(cell: string): boolean {
+  const text = cell.trim();
+  return /^(?:19|20)\d\d$/.test(text) || isFullDate(text);
+}
+
+/** Whether text names at least a month and a year. */
+export function isFullDate(text: string): boolean {
+  if (!/\d/.test(text) || /^\d+[.,]\d+$/.test(text)) {
+    return false;
+  }
+  const readings = readDateText(text);
+  const parts = readings?.any ?? readings?.day_first;
+  return Boolean(parts?.year && parts.month);
 }
 
 /** A date cell that lost its format shows the days since the spreadsheet epoch. */
@@ -123,24 +147,31 @@ function readNumbers(numbers: string[]): DateReadings | null {
   if (isFullYear(second) || (third === undefined && Number(second) > 31)) {
     return { any: createParts(second, first) };
   }
-  const year = findRangeYear(numbers);
   const canStartWithYear = first.length === 2 && third?.length === 2;
   return {
-    day_first: createParts(year, second, first),
-    month_first: createParts(year, first, second),
+    day_first: createParts(findStartYear(numbers, 1), second, first),
+    month_first: createParts(findStartYear(numbers, 0), first, second),
     ...(canStartWithYear && {
       year_first: createParts(first, second, third),
     }),
   };
 }
 
-/** "24/06 - 26/06/2016" has its year only at the end, and "24/06 - 26/06" has none. */
-function findRangeYear(numbers: string[]): string | undefined {
-  const fullYear = numbers.find(isFullYear);
-  if (fullYear ?? numbers.length === 4) {
-    return fullYear;
+/**
+ * "24/06 - 26/06/2016" has its year only at the end, and "24/06 - 26/06" has
+ * none. monthIndex is the position of the first month in numbers.
+ */
+function findStartYear(
+  numbers: string[],
+  monthIndex: 0 | 1,
+): string | undefined {
+  const [, , third = '', , fifth] = numbers;
+  if (numbers.length !== 5 || isFullYear(third)) {
+    return numbers.find(isFullYear) ?? (numbers.length === 4 ? '' : third);
   }
-  return numbers.length === 5 ? numbers[4] : numbers[2];
+  const endsInNextYear =
+    Number(numbers[monthIndex]) === 12 && Number(numbers[monthIndex + 2]) === 1;
+  return endsInNextYear ? String(Number(fifth) - 1).padStart(2, '0') : fifth;
 }
 
 function isFullYear(digits: string): boolean {

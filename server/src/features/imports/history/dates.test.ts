@@ -27,6 +27,12 @@ test.each([
   '4.7.2019',
   '04/07/19',
   '04/07/2019 8:00 PM',
+  '04/07/19 20.30',
+  '4 Jul 19, 20 Uhr',
+  '04/07/19 (day 2)',
+  '4./5.07.2019',
+  '4 - 6/07/2019',
+  'Thu 4 & 5/07/19',
   'Thu 04/07/2019',
   '4-Jul-19',
   '04JUL2019',
@@ -71,6 +77,7 @@ test.each([
   ['2019-07-xx', '2019-07'],
   ['July 2019', '2019-07'],
   ["Jul '19", '2019-07'],
+  ['July 2019 (day 2)', '2019-07'],
   ['Jul-98', '1998-07'],
 ])('keeps only what %s knows', (text, expected) => {
   expect(readDate(text)).toBe(expected);
@@ -91,6 +98,13 @@ test.each([
   [`2019${'?'.repeat(100)}`, 'invalid_date'],
 ])('reports "%s" as %s', (text, expected) => {
   expect(readDate(text)).toBe(expected);
+});
+
+test.each([
+  ['30.12.-01.01.2020', 'day_first'],
+  ['12/30 - 1/1/20', 'month_first'],
+])('starts the New Year range %s in the year before', (text, order) => {
+  expect(readDate(text, {}, order)).toBe('2019-12-30');
 });
 
 test('takes a missing year from the year column', () => {

@@ -6,7 +6,7 @@ import {
   type DateParts,
   type DateReadings,
 } from './dateText.ts';
-import { findMonth } from './monthNames.ts';
+import { findMonth } from './calendarNames.ts';
 
 export interface ShowDate {
   date: string;
@@ -29,8 +29,6 @@ export type DateCandidates = Partial<Record<DateOrder | 'any', ShowDate>>;
 const MIN_YEAR = 1900;
 /** A two-digit year up to this far ahead is a booked show, not one of the last century. */
 const MAX_YEARS_AHEAD = 3;
-/** One mistyped date in a long file does not unsettle its order. */
-const MAX_DISSENTING_SHARE = 0.05;
 
 export function readDateCandidates(
   cells: DateCells,
@@ -71,53 +69,6 @@ export function chooseDate(
     throw new Error('candidates must hold at least one date');
   }
   return showDate;
-}
-
-export function isAmbiguousDate({
-  day_first,
-  month_first,
-}: DateCandidates): boolean {
-  return Boolean(
-    day_first &&
-    month_first &&
-    day_first.date !== month_first.date &&
-    day_first.datePrecision === month_first.datePrecision,
-  );
-}
-
-/** Returns the order that the rows with one valid reading agree on, or null. */
-export function detectDateOrder(rows: DateCandidates[]): DateOrder | null {
-  const votes = rows.flatMap(getOrderVote);
-  const winner = [...Map.groupBy(votes, vote => vote)].find(
-    ([, group]) => group.length >= votes.length * (1 - MAX_DISSENTING_SHARE),
-  );
-  if (winner) {
-    return winner[0];
-  }
-  // "22-09-25" also reads as day first, so one "98-05-01" has to settle it.
-  const isYearFirst =
-    votes.includes('year_first') &&
-    rows.every(row => row.any ?? row.year_first);
-  return isYearFirst ? 'year_first' : null;
-}
-
-/** Reads the order from a header such as "Date (dd/mm/yyyy)". */
-export function findHeaderDateOrder(header: string): DateOrder | null {
-  if (/\b(?:dd?|jj|tt|gg)\W?mm?\W?[yaj]{2}/i.test(header)) {
-    return 'day_first';
-  }
-  return /\bmm?\W?dd?\W?yy/i.test(header) ? 'month_first' : null;
-}
-
-function getOrderVote(candidates: DateCandidates): DateOrder[] {
-  const { day_first, month_first, year_first } = candidates;
-  if (day_first && month_first) {
-    return [];
-  }
-  if (day_first ?? month_first) {
-    return [day_first ? 'day_first' : 'month_first'];
-  }
-  return year_first ? ['year_first'] : [];
 }
 
 /** The year, month and day columns supply only what the date column leaves open. */

@@ -34,23 +34,23 @@ const LINEUP_HEADERS =
 
 /** Normalized headers, best first. */
 const HEADERS_BY_MEANING: Record<HeaderMeaning, string> = {
-  artist: `headliner,headliners,headline,artist,band,act,performer,group,musician,${LINEUP_HEADERS},artiste,tete affiche,groupe,kunstler,kunstlerin,interpret,interpreten,hauptact,gruppe,artista,grupo,banda,cantante,gruppo,artiest,groep,kunstner,artisti,esiintyja,artysta,wykonawca,zespol,kapela,исполнитель,артист,группа`,
+  artist: `headliner,headliners,headline,artist,band,act,performer,group,musician,${LINEUP_HEADERS},artiste,tete affiche,groupe,kunstler,kunstlerin,interpret,interpreten,hauptact,gruppe,artista,grupo,banda,cantante,gruppo,artiest,groep,kunstner,artisti,esiintyja,artysta,wykonawca,zespol,kapela,who,qui,wer,quien,chi,wie,исполнитель,артист,группа`,
   supportingArtists:
     'supporting,supporting artist,supporting artists,supporting act,supporting acts,supporting band,supporting bands,support,supports,support act,support acts,support band,support bands,opener,openers,opening,opening act,opening acts,opening band,opening bands,other bands,other acts,other artists,special guests,premiere partie,premieres parties,1ere partie,vorband,vorbands,vorgruppe,vorgruppen,telonero,teloneros,apertura,gruppo spalla,abertura,voorprogramma,forband',
-  date: 'date,start date,date time,datetime,full date,dates,when,datum,wann,quand,fecha,data,datas,dato,paivamaara,дата',
+  date: 'date,start date,date time,datetime,full date,dates,when,datum,wann,quand,fecha,cuando,quando,wanneer,data,datas,dato,paivamaara,дата',
   year: 'year,annee,jahr,ano,anno,jaar,ar,vuosi,rok,год',
   month: 'month,mois,monat,mes,mese,maand,manad,miesiac,месяц',
   day: 'day,jour,tag,dia,giorno,dag,dzien,день',
   venue:
     'venue,venues,club,hall,arena,salle,veranstaltungsort,spielstatte,halle,sala,recinto,locale,zaal,podium,lokal,spillested,klub,paikka,площадка',
   location:
-    'location,place,where,lieu,ort,wo,lugar,luogo,local,locatie,plats,sted,miejsce,место',
-  city: 'city,venue city,town,ville,stadt,ciudad,localidad,citta,cidade,stad,plaats,by,kaupunki,miasto,mesto,город',
+    'place,where,location,lieu,wo,ort,lugar,donde,luogo,dove,local,waar,locatie,plats,sted,miejsce,место',
+  city: 'city,venue city,town,ville,stadt,ciudad,localidad,citta,localita,cidade,stad,plaats,by,kaupunki,miasto,mesto,город',
   festival: 'festival,festivals,фестиваль',
   rating:
-    'rating,stars,star rating,score,grade,etoiles,bewertung,sterne,wertung,valoracion,puntuacion,calificacion,estrellas,voto,valutazione,stelle,avaliacao,beoordeling,cijfer,sterren,betyg,ocena,оценка',
+    'rating,stars,star rating,score,grade,etoiles,bewertung,sterne,wertung,valoracion,puntuacion,calificacion,estrellas,voto,punteggio,valutazione,stelle,avaliacao,beoordeling,waardering,cijfer,sterren,betyg,ocena,оценка',
   review:
-    'review,reviews,notes,note,comments,comment,thoughts,memories,remarks,avis,commentaire,commentaires,remarques,notizen,notiz,kommentar,kommentare,bemerkung,bemerkungen,anmerkungen,notas,nota,comentario,comentarios,resena,observaciones,commento,commenti,recensione,observacoes,notities,opmerking,opmerkingen,anteckningar,uwagi,notatki,заметки,комментарий',
+    'review,reviews,notes,note,comments,comment,thoughts,memories,remarks,avis,commentaire,commentaires,remarques,notizen,notiz,kommentar,kommentare,bemerkung,bemerkungen,anmerkung,anmerkungen,fazit,notas,nota,comentario,comentarios,resena,opinion,observaciones,commento,commenti,recensione,observacoes,recensie,notities,opmerking,opmerkingen,anteckningar,uwagi,notatki,заметки,комментарий',
   status: 'status,statut,estado,stato',
   setlist: 'setlist,setlist url,setlist link,setlist fm',
 };

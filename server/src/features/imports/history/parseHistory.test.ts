@@ -160,14 +160,17 @@ describe('date order', () => {
       order: null,
       example: {
         text: '04/07/2019',
-        dayFirst: '2019-07-04',
-        monthFirst: '2019-04-07',
+        readings: [
+          { order: 'day_first', date: '2019-07-04' },
+          { order: 'month_first', date: '2019-04-07' },
+        ],
       },
     });
   });
 
   test.each([
     ['another row', ['Artist,Date', 'Low,04/07/2019', 'Wilco,25/07/2019']],
+    ['a year-first header', ['Artist,Date (yy-mm-dd)', 'Low,19-07-04']],
     ['the header', ['Artist,Date (dd/mm/yyyy)', 'Low,04/07/2019']],
     [
       'a two-digit year that starts another row',
@@ -186,6 +189,22 @@ describe('date order', () => {
         'Beck,07/25/2019',
       ]).dateOrder.order,
     ).toBeNull();
+  });
+
+  test('is unanswered when the rows are chronological only with the year first', () => {
+    const dates = ['15-03-21', '16-07-04', '16-12-17', '18-02-09'];
+    expect(
+      parseLines(['Artist,Date', ...dates.map(date => `Low,${date}`)])
+        .dateOrder,
+    ).toMatchObject({
+      order: null,
+      example: {
+        readings: [
+          { order: 'day_first', date: '2021-03-15' },
+          { order: 'year_first', date: '2015-03-21' },
+        ],
+      },
+    });
   });
 
   test('is not asked for when both readings are the same', () => {

@@ -1,12 +1,11 @@
 import type { TableRow } from '../../../files/table.ts';
 import type { ParsedRows } from '../draftShow.ts';
 import {
-  detectDateOrder,
   findHeaderDateOrder,
-  isAmbiguousDate,
-  readDateCandidates,
-  type DateCandidates,
-} from './dates.ts';
+  resolveDateOrder,
+  type DateOrderInfo,
+} from './dateOrder.ts';
+import { readDateCandidates } from './dates.ts';
 import type { DateOrder } from './dateText.ts';
 import { isConcertArchivesHeader, type ColumnField } from './headers.ts';
 import { detectLayout, type Column } from './layout.ts';
@@ -27,13 +26,6 @@ export interface HistoryOptions {
   ratingScale?: RatingScale;
 }
 
-export interface DateOrderInfo {
-  /** Null until the user answers; the shows are then provisional. */
-  order: DateOrder | null;
-  /** A date of the file that reads both ways, and its two readings. */
-  example: { text: string; dayFirst: string; monthFirst: string };
-}
-
 export interface ParsedHistory extends ParsedRows {
   isConcertArchives: boolean;
   columns: Column[];
@@ -48,6 +40,7 @@ export function parseHistory(
   table: TableRow[],
   options: HistoryOptions,
   currentYear: number,
+  sheetName = '',
 ): ParsedHistory {
   const layout = detectLayout(table);
   const columns = applyColumnChoices(layout.columns, options.columns);
@@ -57,37 +50,34 @@ export function parseHistory(
   const rows = applyYearHeadings(
     readRowValues(layout.dataRows, columns, isConcertArchives),
     layout.dataRows,
+    sheetName,
   );
 
   const datedRows = rows.map(row => ({
     row,
+    text: row.dateCells.date,
     candidates: readDateCandidates(row.dateCells, currentYear),
   }));
-  const dates = datedRows.flatMap(({ row, candidates }) =>
-    typeof candidates === 'string'
-      ? []
-      : { text: row.dateCells.date, candidates },
-  );
-  const order =
-    options.dateOrder ??
-    detectDateOrder(dates.map(date => date.candidates)) ??
-    findHeaderDateOrder(getHeader(columns, 'date')) ??
-    (isConcertArchives ? 'month_first' : null);
+  const dateOrder = resolveDateOrder(datedRows, {
+    chosenOrder: options.dateOrder,
+    declaredOrder: isConcertArchives
+      ? 'month_first'
+      : findHeaderDateOrder(getHeader(columns, 'date')),
+  });
 
   const ratingTexts = rows.map(row => row.rating).filter(Boolean);
   const ratingScale =
     options.ratingScale ??
     detectRatingScale(getHeader(columns, 'rating'), ratingTexts);
 
-  const settings = { dateOrder: order ?? 'month_first', ratingScale };
+  const settings = { dateOrder: dateOrder.order, ratingScale };
   const results = datedRows.map(({ row, candidates }) =>
     parseRow(row, candidates, settings),
   );
-  const example = findAmbiguousExample(dates);
   return {
     isConcertArchives,
     columns,
-    dateOrder: example && { order, example },
+    dateOrder: dateOrder.info,
     rating:
       ratingTexts.length > 0
         ? {
@@ -117,12 +107,13 @@ function applyColumnChoices(
   }));
 }
 
-/** A row that holds nothing but a year is a heading, and dates the rows below it that lack one. */
+/** A row that holds nothing but a year is a heading, and dates the rows below it that lack one. So does a sheet's name. */
 function applyYearHeadings(
   rows: RowValues[],
   tableRows: TableRow[],
+  sheetName: string,
 ): RowValues[] {
-  let headingYear = '';
+  let headingYear = /^\D*((?:19|20)\d\d)\D*$/.exec(sheetName)?.[1] ?? '';
   return rows.flatMap((row, index) => {
     const text = row.venueName
       ? ''
@@ -135,20 +126,6 @@ function applyYearHeadings(
       ? { ...row, dateCells: { ...row.dateCells, year: headingYear } }
       : row;
   });
-}
-
-export function findAmbiguousExample(
-  dates: { text: string; candidates: DateCandidates }[],
-): DateOrderInfo['example'] | null {
-  const example = dates.find(({ candidates }) => isAmbiguousDate(candidates));
-  const { day_first, month_first } = example?.candidates ?? {};
-  return example && day_first && month_first
-    ? {
-        text: example.text,
-        dayFirst: day_first.date,
-        monthFirst: month_first.date,
-      }
-    : null;
 }
 
 function getHeader(columns: Column[], field: ColumnField): string {

@@ -3,7 +3,6 @@ import {
   MAX_REVIEW_LENGTH,
   MAX_SUPPORTING_ARTIST_COUNT,
 } from '../../shows/schemas.ts';
-import { normalizeName } from '../../shows/names.ts';
 import {
   createShowReport,
   formatSummary,
@@ -24,9 +23,6 @@ export interface RowSettings {
   ratingScale: RatingScale;
 }
 
-const NOT_ATTENDED_PATTERN =
-  /cancel|reschedul|postpon|missed|skipped|(?:not|n't) (?:attend|go)|annul|\breporte\b|abgesagt|verschoben|verpasst|aplazad|rinviat|adiad|afgelast|installd/;
-
 /** Returns the row as one show with its warnings, or as one skipped row. */
 export function parseRow(
   row: RowValues,
@@ -34,8 +30,8 @@ export function parseRow(
   { dateOrder, ratingScale }: RowSettings,
 ): ParsedRows {
   const [artistName, ...supportingArtists] = row.acts;
-  if (row.status && NOT_ATTENDED_PATTERN.test(normalizeName(row.status))) {
-    return skipRow(row, 'not_attended', row.status);
+  if (row.absence) {
+    return skipRow(row, 'not_attended', row.absence);
   }
   if (!artistName) {
     return skipRow(row, 'missing_artist', '');

@@ -3,6 +3,7 @@ import {
   convertToStars,
   detectRatingScale,
   listRatingMappings,
+  restorePercentages,
 } from './ratings.ts';
 
 test.each([
@@ -11,6 +12,8 @@ test.each([
   ['Rating', ['2', '5'], 5],
   ['Rating', ['3', '7'], 10],
   ['Rating', ['8', '9', '11'], 10],
+  ['Note', ['12', '18'], 20],
+  ['Rating', ['9/10', '🌟🌟🌟🌟🌟'], 5],
   ['Rating', ['65', '90'], 100],
   ['Rating (1-10)', ['3', '4'], 10],
 ])('detects the scale of "%s" with %j as %i', (header, texts, expected) => {
@@ -39,4 +42,21 @@ test('lists the range of ratings behind each number of stars', () => {
     { stars: 4, lowest: '9', highest: '10' },
     { stars: 3, lowest: '7', highest: '8' },
   ]);
+});
+
+test.each([
+  [
+    ['0.85', '', '1'],
+    ['85%', '', '100%'],
+  ],
+  [
+    ['0.5', '1'],
+    ['0.5', '1'],
+  ],
+  [
+    ['0.75', '4'],
+    ['0.75', '4'],
+  ],
+])('reads the workbook values %j as %j', (texts, expected) => {
+  expect(restorePercentages(texts)).toEqual(expected);
 });

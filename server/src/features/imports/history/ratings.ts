@@ -1,4 +1,4 @@
-export const RATING_SCALES = [4, 5, 10, 100] as const;
+export const RATING_SCALES = [4, 5, 10, 20, 100] as const;
 export type RatingScale = (typeof RATING_SCALES)[number];
 
 interface Rating {
@@ -9,8 +9,9 @@ interface Rating {
 
 const MAX_STARS = 4;
 const MAX_RATING_LENGTH = 40;
+const STARS_PATTERN = /^(?:[★⭐🌟*☆½ ]\ufe0f?)+$/u;
 const NUMBER_PATTERN =
-  /^(\d+(?:[.,]\d+)?) ?(½)? ?(?:(%)|(?:\/|out of|of|sur|von|de|su) ?(\d+))? ?(?:stars?|[★⭐*])?$/iu;
+  /^(\d+(?:[.,]\d+)?) ?(½)? ?(?:(%)|(?:\/|out of|of|sur|von|de|su|van) ?(\d+))? ?(?:stars?|sterne?|ster(?:ren)?|[eé]toiles?|estrell?as?|stell[ae]|[★⭐*])?$/iu;
 
 /** Returns null when text is no rating. */
 export function readRating(text: string): Rating | null {
@@ -18,9 +19,9 @@ export function readRating(text: string): Rating | null {
     return null;
   }
   const compactText = text.replace(/\ufe0f/g, '');
-  if (/^[★⭐*☆½ ]+$/u.test(compactText)) {
+  if (STARS_PATTERN.test(compactText)) {
     const value =
-      countMatches(compactText, /[★⭐*]/gu) +
+      countMatches(compactText, /[★⭐🌟*]/gu) +
       countMatches(compactText, /½/g) / 2;
     const emptyStarCount = countMatches(compactText, /☆/g);
     return {
@@ -39,6 +40,17 @@ export function readRating(text: string): Rating | null {
   };
 }
 
+/** A workbook stores 85% as 0.85. Returns such a column as percentages, and any other unchanged. */
+export function restorePercentages(texts: string[]): string[] {
+  const values = texts.filter(Boolean).map(Number);
+  const holdsShares =
+    values.every(value => value <= 1) &&
+    values.some(value => value % 0.5 !== 0);
+  return holdsShares
+    ? texts.map(text => text && `${Math.round(Number(text) * 100)}%`)
+    : texts;
+}
+
 /**
  * The scale that the header names, as in "Rating (1-10)", or else the smallest
  * that holds nearly all ratings, so that one "11" does not make it 100.
@@ -48,7 +60,9 @@ export function detectRatingScale(
   texts: string[],
 ): RatingScale {
   const headerNumber = Number(header.match(/\d+/g)?.at(-1));
-  const values = texts
+  // "★★★" beside "9/10" is not out of 10.
+  const hasStars = texts.some(text => STARS_PATTERN.test(text));
+  const values = (hasStars ? texts.filter(text => !text.includes('/')) : texts)
     .flatMap(text => readRating(text) ?? [])
     .map(rating => rating.scale ?? rating.value);
   const highValueCount = values.filter(value => value > 10).length;

@@ -4,6 +4,7 @@ import {
   hasActSeparator,
   removeRepeatedActs,
 } from './acts.ts';
+import { describeAbsence } from './attendance.ts';
 import { readCellLine, readCellText } from './cells.ts';
 import type { DateCells } from './dates.ts';
 import {
@@ -12,6 +13,7 @@ import {
   type ColumnField,
 } from './headers.ts';
 import type { Column } from './layout.ts';
+import { restorePercentages } from './ratings.ts';
 
 /** A row's text by meaning; '' where the table has no such column. */
 export interface RowValues {
@@ -23,7 +25,8 @@ export interface RowValues {
   dateCells: DateCells;
   rating: string;
   review: string;
-  status: string;
+  /** The status that says the show was not seen. */
+  absence: string;
   setlist: string;
 }
 
@@ -60,7 +63,15 @@ export function readRowValues(
     return removeRepeatedActs([...mainActs, ...supportingActs]);
   };
 
-  return rows.map(row => ({
+  const readAbsence = (row: TableRow): string =>
+    (columnsByField.get('status') ?? [])
+      .map(({ index, header }) =>
+        describeAbsence(header, readCellLine(row.cells[index])),
+      )
+      .find(Boolean) ?? '';
+  const ratings = restorePercentages(rows.map(row => readLine(row, 'rating')));
+
+  return rows.map((row, rowIndex) => ({
     lineNumber: row.lineNumber,
     acts: readActs(row),
     ...readLocation(
@@ -73,9 +84,9 @@ export function readRowValues(
       month: readLine(row, 'month'),
       day: readLine(row, 'day'),
     },
-    rating: readLine(row, 'rating'),
+    rating: ratings[rowIndex] ?? '',
     review: readCellText(getCell(row, 'review')),
-    status: readLine(row, 'status'),
+    absence: readAbsence(row),
     setlist: readLine(row, 'setlist'),
   }));
 }

@@ -1,18 +1,19 @@
 import type { TableRow } from '../../../files/table.ts';
 import { createCsvRowReader } from '../../exports/csv.ts';
-import { exportedShowSchema, type RestorableShow } from '../../exports/format.ts';
+import {
+  exportedShowSchema,
+  type RestorableShow,
+} from '../../exports/format.ts';
 import { truncateDate } from '../../shows/events.ts';
-import { formatSummary, shortenText, type DraftShow, type ParsedRows } from '../draftShow.ts';
 import {
-  chooseDate,
-  detectDateOrder,
-  readDateCandidates,
-} from '../history/dates.ts';
+  formatSummary,
+  shortenText,
+  type DraftShow,
+  type ParsedRows,
+} from '../draftShow.ts';
+import { resolveDateOrder, type DateOrderInfo } from '../history/dateOrder.ts';
+import { chooseDate, readDateCandidates } from '../history/dates.ts';
 import type { DateOrder } from '../history/dateText.ts';
-import {
-  findAmbiguousExample,
-  type DateOrderInfo,
-} from '../history/parseHistory.ts';
 
 interface ExportRecord {
   lineNumber: number | null;
@@ -88,12 +89,7 @@ export function parseExportCsv(
     );
     return { lineNumber, value, text, candidates };
   });
-  const dates = records.flatMap(({ text, candidates }) =>
-    typeof candidates === 'string' ? [] : { text, candidates },
-  );
-  const order =
-    chosenOrder ?? detectDateOrder(dates.map(date => date.candidates));
-  const example = findAmbiguousExample(dates);
+  const { order, info } = resolveDateOrder(records, { chosenOrder });
   const parsedRows = parseExportedShows(
     records.map(({ lineNumber, value, text, candidates }) => ({
       lineNumber,
@@ -102,10 +98,10 @@ export function parseExportCsv(
         date:
           typeof candidates === 'string'
             ? text
-            : chooseDate(candidates, order ?? 'month_first').date,
+            : chooseDate(candidates, order).date,
         photoFile: null,
       },
     })),
   );
-  return { ...parsedRows, dateOrder: example && { order, example } };
+  return { ...parsedRows, dateOrder: info };
 }

@@ -6,6 +6,12 @@ const MIN_ABBREVIATION_LENGTH = 3;
 /** Names and abbreviations to month numbers, without those that fit two months. */
 const MONTHS_BY_NAME = createMonthTable();
 
+const WEEKDAY_NAMES = new Set(LOCALES.flatMap(listWeekdayNames));
+
+export function isWeekdayName(text: string): boolean {
+  return WEEKDAY_NAMES.has(normalizeWeekdayName(text));
+}
+
 /** word must be normalized. */
 export function findMonth(word: string): number | undefined {
   return MONTHS_BY_NAME.get(word);
@@ -50,4 +56,17 @@ function listSpellings(locale: string): { name: string; month: number }[] {
       ])
       .map(name => ({ name, month: monthIndex + 1 })),
   ).flat();
+}
+
+function listWeekdayNames(locale: string): string[] {
+  return (['long', 'short'] as const).flatMap(weekday => {
+    const format = new Intl.DateTimeFormat(locale, { weekday });
+    return Array.from({ length: 7 }, (_, dayIndex) =>
+      normalizeWeekdayName(format.format(new Date(2001, 0, dayIndex + 1))),
+    );
+  });
+}
+
+function normalizeWeekdayName(text: string): string {
+  return normalizeName(text).replace(/\.$/, '');
 }
