@@ -1806,7 +1806,7 @@ export type ImportColumn = {
   field: ImportColumnField | null;
 };
 export type ImportDateOrder = "day_first" | "month_first" | "year_first";
-export type ImportRatingScale = 4 | 5 | 10 | 100;
+export type ImportRatingScale = 4 | 5 | 10 | 20 | 100;
 export type ImportPreview = {
   importId: string;
   name: string;
@@ -1826,8 +1826,10 @@ export type ImportPreview = {
     order: ImportDateOrder | null;
     example: {
       text: string;
-      dayFirst: string;
-      monthFirst: string;
+      readings: {
+        order: ImportDateOrder;
+        date: string;
+      }[];
     };
   } | null;
   rating: {

@@ -1,5 +1,5 @@
 import { DateTime, Info } from 'luxon';
-import { findMonth } from '../../imports/history/monthNames.ts';
+import { findMonth } from '../../imports/history/calendarNames.ts';
 import { normalizeName } from '../../shows/names.ts';
 
 /** A day as a schedule names it, before the festival's dates resolve it. */
