@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../platform/keyValueStorage';
-import { getAccountPrefix } from './accountStorage';
+import { getAccountPrefix, getKeysWithPrefix } from './accountStorage';
 import { parseStoredJson } from './storedJson';
 
 // Android cannot read back a value above 1 MB, so a long one is split. The u
@@ -48,4 +48,14 @@ export async function writeCachedValue(
     ),
   });
   await storage.removeMany(previousKeys.slice(chunks.length));
+}
+
+export async function removeCachedValues(
+  storage: KeyValueStorage,
+  userId: string,
+  cacheKeyPrefix: string,
+): Promise<void> {
+  await storage.removeMany(
+    await getKeysWithPrefix(storage, getCountKey(userId, cacheKeyPrefix)),
+  );
 }

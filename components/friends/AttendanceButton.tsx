@@ -23,7 +23,7 @@ export function AttendanceButton({
 }: AttendanceButtonProps): ReactElement {
   const navigation = useNavigation();
   const showId = useAppSelector(state =>
-    selectOwnShowId(state, show, ownShowId),
+    selectOwnShowId(state, show, { friendShowId: show.id, ownShowId }),
   );
   if (showId === undefined) {
     return (

@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 import type { UserSummary } from '../../api/generated';
 import { formatError } from '../../formatters/errors';
+import { MAX_TAG_COUNT } from '../../model/friends/mates';
 import { normalizeHandle } from '../../model/handle';
 import { Banner } from '../../primitives/Banner';
 import { Icon } from '../../primitives/Icon';
@@ -23,6 +24,8 @@ interface FriendChecklistProps {
   header: ReactElement;
   selectedIds: string[];
   onToggle: (userId: string) => void;
+  /** Tags that the show has besides selectedIds. They count towards the limit. */
+  existingTagCount?: number;
   /** Friends who cannot be selected, each with the reason. */
   notesById?: Record<string, string>;
 }
@@ -32,6 +35,7 @@ export function FriendChecklist({
   header,
   selectedIds,
   onToggle,
+  existingTagCount = 0,
   notesById = {},
 }: FriendChecklistProps): ReactElement {
   const { data, isLoading, error, refetch } = useTaggableFriends();
@@ -40,6 +44,7 @@ export function FriendChecklist({
 
   const friends = data?.items ?? [];
   const handlePart = normalizeHandle(query);
+  const isFull = existingTagCount + selectedIds.length >= MAX_TAG_COUNT;
 
   function renderEmptyState(): ReactElement {
     if (isLoading) {
@@ -64,37 +69,47 @@ export function FriendChecklist({
   }
 
   return (
-    <FlatList
-      data={friends.filter(({ handle }) => handle.includes(handlePart))}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <Header $gap="md">
-          {header}
-          {friends.length > MAX_COUNT_WITHOUT_SEARCH && (
-            <SearchField
-              label="Search your friends"
-              value={query}
-              onChangeText={setQuery}
-            />
-          )}
-        </Header>
-      }
-      ListEmptyComponent={renderEmptyState()}
-      renderItem={({ item }) => (
-        <FriendOption
-          friend={item}
-          isSelected={selectedIds.includes(item.id)}
-          note={notesById[item.id]}
-          onPress={() => onToggle(item.id)}
+    <>
+      <FlatList
+        data={friends.filter(({ handle }) => handle.includes(handlePart))}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <Header $gap="md">
+            {header}
+            {friends.length > MAX_COUNT_WITHOUT_SEARCH && (
+              <SearchField
+                label="Search your friends"
+                value={query}
+                onChangeText={setQuery}
+              />
+            )}
+          </Header>
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderItem={({ item }) => (
+          <FriendOption
+            friend={item}
+            isSelected={selectedIds.includes(item.id)}
+            canSelect={!isFull}
+            note={notesById[item.id]}
+            onPress={() => onToggle(item.id)}
+          />
+        )}
+      />
+      {isFull && (
+        <Banner
+          icon="information-outline"
+          message={`A show can have up to ${MAX_TAG_COUNT} tags.`}
         />
       )}
-    />
+    </>
   );
 }
 
 interface FriendOptionProps {
   friend: UserSummary;
   isSelected: boolean;
+  canSelect: boolean;
   note: string | undefined;
   onPress: () => void;
 }
@@ -102,6 +117,7 @@ interface FriendOptionProps {
 function FriendOption({
   friend,
   isSelected,
+  canSelect,
   note,
   onPress,
 }: FriendOptionProps): ReactElement {
@@ -109,7 +125,7 @@ function FriendOption({
     <Option
       role="checkbox"
       aria-checked={isSelected}
-      disabled={note !== undefined}
+      disabled={note !== undefined || !(isSelected || canSelect)}
       onPress={onPress}
     >
       <Avatar user={friend} size={40} />

@@ -30,6 +30,7 @@ export function SuggestTile({ showId }: { showId: string }): ReactElement {
       <Sheet {...sheet} isScrollable={false} title="Suggest to a friend">
         <SuggestForm
           showId={showId}
+          existingTagCount={show?.taggedUserIds.length}
           delayMessage={delayMessage}
           onClose={sheet.onClose}
         />
@@ -56,12 +57,14 @@ function getDelayMessage(
 
 interface SuggestFormProps {
   showId: string;
+  existingTagCount: number | undefined;
   delayMessage: string | undefined;
   onClose: () => void;
 }
 
 function SuggestForm({
   showId,
+  existingTagCount,
   delayMessage,
   onClose,
 }: SuggestFormProps): ReactElement {
@@ -106,6 +109,7 @@ function SuggestForm({
           </Column>
         }
         selectedIds={selectedIds}
+        existingTagCount={existingTagCount}
         notesById={notesById}
         onToggle={userId => setSelectedIds(toggleUserId(selectedIds, userId))}
       />

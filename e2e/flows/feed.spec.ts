@@ -107,6 +107,23 @@ test('"I was there too" also links a show that has only a month', async ({
   await expect(getFeedCard(page, 'You were both there')).toBeVisible();
 });
 
+test('"I was there too" cannot log a show that has only a month twice offline', async ({
+  openPhone,
+}) => {
+  await createShow(friend, { date: '2009-06-01', datePrecision: 'month' });
+  const phone = await openPhone(account);
+  const { page } = phone;
+  await openTab(page, 'Feed');
+  await expect(getButton(page, 'I was there too')).toBeVisible();
+  await phone.goOffline();
+
+  await pressButton(page, 'I was there too');
+  await pressButton(page, 'Save ticket');
+
+  await openTab(page, 'Feed');
+  await expect(getFeedCard(page, 'You were both there')).toBeVisible();
+});
+
 test('renders a review with HTML and SQL as text', async ({ openPhone }) => {
   const review = `<img src=x onerror="alert(1)"><b>loud</b>'); DROP TABLE shows;--`;
   await createShow(friend, { artistName: 'Wilco', review });

@@ -144,6 +144,50 @@ test.describe('following', () => {
     await pressButton(page, `Unblock ${handle}`);
     await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   });
+
+  test('hides a loaded archive when the server withholds it', async ({
+    createAccount,
+    openPhone,
+  }) => {
+    const [account, other] = [await createAccount(), await createAccount()];
+    await followUser(account, other);
+    await createShow(other, { artistName: 'Wilco' });
+    const { page } = await openPhone(account);
+    await openFriends(page);
+    await openUserProfile(page, getHandle(other));
+    await getTicket(page, 'Wilco').click();
+
+    await page.route('**/api/users/*/shows*', route =>
+      route.fulfill({ status: 404 }),
+    );
+    await pressButton(page, 'Back');
+
+    await expect(page.getByText('No tickets to show')).toBeVisible();
+  });
+});
+
+test('reports a user from their profile', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const other = await createAccount();
+  const handle = getHandle(other);
+  const { page } = await openPhone(await createAccount());
+  await openFriends(page);
+  await openUserProfile(page, handle);
+  await pressButton(page, `More about ${handle}`);
+  await page.getByRole('button', { name: `Report ${handle}` }).click();
+  await page.getByRole('radio', { name: 'Harassment or hate' }).click();
+
+  const request = page.waitForRequest('**/api/reports');
+  await pressButton(page, 'Send report');
+
+  await expect(page.getByText('Report sent.')).toBeVisible();
+  expect((await request).postDataJSON()).toEqual({
+    userId: other.user.id,
+    reason: 'harassment',
+    comment: null,
+  });
 });
 
 test.describe('tags', () => {

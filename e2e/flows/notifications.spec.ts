@@ -102,6 +102,35 @@ test('lists a new notification when system notifications are denied', async ({
   ).toBeVisible();
 });
 
+test('shows a notification as new when it arrived while a row was open', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const [user, first, second] = [
+    await createAccount(),
+    await createAccount(),
+    await createAccount(),
+  ];
+  await followUser(first, user);
+  const { page } = await openPhone(user);
+  await page.route('**/api/push-tokens/**', route => route.abort());
+  await getBell(page).click();
+  await getNotificationRow(page, `${getHandle(first)} started`).click();
+  await expect.poll(() => countUnread(user)).toBe(0);
+
+  await followUser(second, user);
+  // Lets a request to mark the list overtake its reload.
+  await page.route(/\/api\/notifications(\?|$)/, async route => {
+    await page.waitForTimeout(500);
+    await route.continue();
+  });
+  await pressButton(page, 'Back');
+
+  await expect(
+    getNotificationRow(page, `New: ${getHandle(second)} started`),
+  ).toBeVisible();
+});
+
 test('clears the badge once the list has been seen', async ({
   createAccount,
   openPhone,

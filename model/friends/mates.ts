@@ -1,5 +1,8 @@
 import type { ShowMate, UserSummary } from '../../api/generated';
 
+/** The server refuses a show with more tags. */
+export const MAX_TAG_COUNT = 100;
+
 /**
  * Returns the mates of an own show. The phone's taggedUserIds override the
  * server's suggestions, because they include edits that are not synced yet.

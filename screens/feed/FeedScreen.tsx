@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFeedInfiniteQuery } from '../../api/friends';
 import type { FeedItem } from '../../api/generated';
 import { SavedCopyBanner } from '../../components/states/SavedCopyBanner';
 import { LoadMore } from '../../components/friends/LoadMore';
@@ -12,20 +13,22 @@ import { IconButton } from '../../primitives/IconButton';
 import { Fill } from '../../primitives/layout';
 import { Screen, ScrollContent } from '../../primitives/Screen';
 import { Text } from '../../primitives/Text';
-import type { PagedList } from '../../store/friends/usePagedList';
+import {
+  useSavedPagedList,
+  type SavedPagedList,
+} from '../../store/friends/useSavedPagedList';
 import { spacing } from '../../theme/tokens';
 import type { TabScreenProps } from '../routeParams';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedCard } from './FeedCard';
 import { FeedSkeleton } from './FeedSkeleton';
-import { useFeed } from './useFeed';
 
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 100 };
 
 export function FeedScreen({
   navigation,
 }: TabScreenProps<'Feed'>): ReactElement {
-  const feed = useFeed();
+  const feed = useSavedPagedList('feed', useFeedInfiniteQuery());
   const { items, error, refresh } = feed;
   return (
     <Screen>
@@ -63,7 +66,7 @@ export function FeedScreen({
 }
 
 interface FeedListProps {
-  feed: PagedList<FeedItem>;
+  feed: SavedPagedList<FeedItem>;
   items: FeedItem[];
 }
 
@@ -91,12 +94,12 @@ function FeedList({ feed, items }: FeedListProps): ReactElement {
 function FeedFooter({
   feed,
 }: {
-  feed: PagedList<FeedItem>;
+  feed: SavedPagedList<FeedItem>;
 }): ReactElement | null {
   if (feed.hasMore) {
     return <LoadMore list={feed} />;
   }
-  return feed.items?.length && !feed.error ? (
+  return feed.items?.length && !feed.isSavedCopy && !feed.error ? (
     <Text variant="fieldLabel" align="center">
       You’re all caught up
     </Text>

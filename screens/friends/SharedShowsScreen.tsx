@@ -78,7 +78,7 @@ function SharedTicket({
 }: SharedTicketProps): ReactElement {
   const navigation = useNavigation();
   const ownShowId = useAppSelector(state =>
-    selectOwnShowId(state, show, showId),
+    selectOwnShowId(state, show, { friendShowId: showId, ownShowId: showId }),
   );
   if (ownShowId !== undefined) {
     return <ShowTicket showId={ownShowId} width={width} />;

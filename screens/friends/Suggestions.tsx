@@ -29,7 +29,10 @@ export function Suggestions(): ReactElement | null {
   // The server still lists a suggestion whose ticket has not been synced.
   const suggestions = useAppSelector(
     state =>
-      (list.items ?? []).filter(({ show }) => !selectOwnShowId(state, show)),
+      (list.items ?? []).filter(
+        ({ show, showId }) =>
+          !selectOwnShowId(state, show, { friendShowId: showId }),
+      ),
     shallowEqual,
   );
   if (suggestions.length === 0) {

@@ -23,7 +23,9 @@ export function ClaimResult({
   const navigation = useNavigation();
   // After a sign-in the diary may still be loading, so the server's answer counts too.
   const ownShowId =
-    useAppSelector(state => selectOwnShowId(state, show)) ?? invite.ownShowId;
+    useAppSelector(state =>
+      selectOwnShowId(state, show, { friendShowId: showId }),
+    ) ?? invite.ownShowId;
 
   function openEditor(): void {
     navigation.dispatch(

@@ -74,7 +74,8 @@ export function NotificationRow({
         )}
       </Summary>
       {type === 'new_follower' && (
-        <Actions>
+        // The key keeps a recycled row from inheriting another user's request.
+        <Actions key={actor.id}>
           {isFollowRequest(notification) ? (
             <RequestButtons user={actor} />
           ) : (

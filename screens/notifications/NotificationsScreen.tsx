@@ -36,7 +36,7 @@ export function NotificationsScreen({
       <Fill $gap="xs">
         {items && (
           <SavedCopyBanner
-            query={{ data: items, isLoading: false, error, refetch: refresh }}
+            query={{ error, refetch: refresh }}
             message="Showing your saved notifications."
           />
         )}

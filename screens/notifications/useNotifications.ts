@@ -3,10 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 import type { Notification } from '../../api/generated';
 import { useNotificationListInfiniteQuery } from '../../api/notifications';
 import { usePlatform } from '../../platform/PlatformContext';
-import { usePagedList, type PagedList } from '../../store/friends/usePagedList';
+import type { PagedList } from '../../store/friends/usePagedList';
+import { useSavedPagedList } from '../../store/friends/useSavedPagedList';
 import { useAppDispatch } from '../../store/hooks';
 import { markNotificationsRead } from '../../store/push/notificationThunks';
-import { useOfflineCopyState } from '../../store/useOfflineCopy';
 
 function getUnreadIds(notifications: Notification[] = []): string[] {
   return notifications.filter(({ read }) => !read).map(({ id }) => id);
@@ -20,30 +20,30 @@ export function useNotifications(): PagedList<Notification> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { localNotifications } = usePlatform();
-  const query = useNotificationListInfiniteQuery();
-  const list = usePagedList(query);
-  const copy = useOfflineCopyState(
+  const list = useSavedPagedList(
     'notifications',
-    query.currentData?.pages[0]?.items,
+    useNotificationListInfiniteQuery(),
   );
+  const freshItems = list.isSavedCopy ? undefined : list.items;
   const [markedIds, setMarkedIds] = useState<string[]>([]);
 
+  // Marking reaches every notification, also one that has not loaded yet, so
+  // only a newly loaded unread item may cause it.
   useEffect(() => {
-    const unreadIds = getUnreadIds(list.items);
-    if (isFocused && unreadIds.length > 0) {
-      setMarkedIds(ids => [...ids, ...unreadIds]);
+    const newIds = getUnreadIds(freshItems).filter(
+      id => !markedIds.includes(id),
+    );
+    if (isFocused && newIds.length > 0) {
+      setMarkedIds([...markedIds, ...newIds]);
       dispatch(markNotificationsRead());
       localNotifications.cancelAll();
     }
-  }, [dispatch, isFocused, list.items, localNotifications]);
+  }, [dispatch, isFocused, freshItems, localNotifications, markedIds]);
 
   const items = useMemo(() => {
-    const newIds = new Set([...markedIds, ...getUnreadIds(list.items)]);
-    return (list.items ?? copy.value)?.map(item => ({
-      ...item,
-      read: !newIds.has(item.id),
-    }));
-  }, [copy.value, list.items, markedIds]);
+    const newIds = new Set([...markedIds, ...getUnreadIds(freshItems)]);
+    return list.items?.map(item => ({ ...item, read: !newIds.has(item.id) }));
+  }, [freshItems, list.items, markedIds]);
 
-  return { ...list, items, error: copy.isLoading ? undefined : list.error };
+  return { ...list, items };
 }

@@ -8,6 +8,7 @@ import {
   type FestivalSet,
 } from '../../api/generated';
 import { getTicketSet } from '../../model/festivals/circledSets';
+import { FESTIVAL_FRIENDS_PREFIX } from '../friends/savedLists';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { saveOfflineCopy, useOfflineCopy } from '../useOfflineCopy';
 import { selectEditionTickets } from './selectors';
@@ -66,7 +67,7 @@ export function useFriendsBySetId(
 ): Map<string, FestivalFriend[]> {
   const query = useListFestivalFriendsQuery({ id: editionId }, REFRESH_OPTIONS);
   const friends = useOfflineCopy(
-    `festivals/${editionId}/friends`,
+    `${FESTIVAL_FRIENDS_PREFIX}${editionId}`,
     query.currentData,
   )?.friends;
   return useMemo(() => {

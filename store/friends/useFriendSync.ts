@@ -1,30 +1,11 @@
 import { useEffect } from 'react';
-import { generatedApi } from '../../api/generated';
-import { syncSucceeded } from '../actions';
 import { useAppDispatch } from '../hooks';
-import { addAppListener } from '../listeners';
+import { addFriendListeners } from './addFriendListeners';
 import { useTaggableFriends } from './useTaggableFriends';
 
-/**
- * Mount once while signed in. It saves the taggable friends before they are
- * needed offline, and reloads the social lists after each sync, whose requests
- * bypass RTK Query's tags.
- */
+/** Mount once while signed in. It also saves the taggable friends before they are needed offline. */
 export function useFriendSync(): void {
   const dispatch = useAppDispatch();
   useTaggableFriends();
-  useEffect(
-    () =>
-      dispatch(
-        addAppListener({
-          actionCreator: syncSucceeded,
-          effect: () => {
-            dispatch(
-              generatedApi.util.invalidateTags(['Feed', 'Friends', 'Mates']),
-            );
-          },
-        }),
-      ),
-    [dispatch],
-  );
+  useEffect(() => addFriendListeners(dispatch), [dispatch]);
 }

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { Page } from '../../api/friends';
+import { isNotFound } from '../../model/friends/isNotFound';
 
-interface InfiniteQuery<Item> {
+export interface InfiniteQuery<Item> {
   currentData?: { pages: Page<Item>[] };
   error?: unknown;
   isFetching: boolean;
@@ -28,11 +29,14 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   query: InfiniteQuery<Item>,
 ): PagedList<Item> {
-  const { currentData, isFetching, hasNextPage, refetch } = query;
+  const { currentData, isFetching, refetch } = query;
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // RTK Query keeps the previous pages after a failure, also when access to them has ended.
+  const isWithheld = isNotFound(query.error);
+  const hasNextPage = query.hasNextPage && !isWithheld;
   const items = useMemo(
-    () => currentData?.pages.flatMap(page => page.items),
-    [currentData],
+    () => (isWithheld ? [] : currentData?.pages.flatMap(page => page.items)),
+    [currentData, isWithheld],
   );
 
   // Reloading a long list would cost a request a page, each time a detail closes.

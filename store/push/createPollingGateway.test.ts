@@ -3,9 +3,10 @@ import { buildNotification } from '../../test/support/buildNotification';
 import {
   createErrorResponse,
   createTestStore,
+  TEST_USER,
 } from '../../test/support/createTestStore';
 import { syncSucceeded } from '../actions';
-import { signOut } from '../session';
+import { confirmCode, signOut } from '../session';
 import { createPollingGateway, POLL_INTERVAL_MS } from './createPollingGateway';
 import { pollOnce } from './pollOnce';
 import { startPush } from './startPush';
@@ -159,6 +160,31 @@ it('leaves the token unregistered after sign-out', async () => {
   await advanceToNextPoll();
 
   expect(server.isRegistered).toBe(false);
+});
+
+it("does not display a late response's message to the next account", async () => {
+  let resolvePoll;
+  const pollResponse = new Promise(resolve => (resolvePoll = resolve));
+  const nextUser = { ...TEST_USER, id: 'next-user-id' };
+  const { store, platform } = await createTestStore({
+    handleRequest: ({ url }) =>
+      url.endsWith('/notifications')
+        ? pollResponse
+        : { body: { token: 'next-token', user: nextUser } },
+  });
+  const display = jest.spyOn(
+    platform.localNotifications,
+    'displayNotification',
+  );
+  const poll = store.dispatch(pollOnce());
+  await flushPromises();
+  await store.dispatch(signOut());
+  await store.dispatch(confirmCode({ email: nextUser.email, code: '123456' }));
+
+  resolvePoll({ body: { items: [buildNotification()] } });
+
+  await expect(poll).rejects.toMatchObject({ code: 'session_ended' });
+  expect(display).not.toHaveBeenCalled();
 });
 
 it('displays a message from the headless task after the app has closed', async () => {
