@@ -47,6 +47,18 @@ function getRenderedShows() {
   return jest.mocked(getTicketContent).mock.calls.map(([show]) => show);
 }
 
+it("passes the theme's status bar style to the native screen", async () => {
+  await render(
+    <App platform={await createOfflinePlatform()} config={TEST_CONFIG} />,
+  );
+  await screen.findByRole('button', { name: /Wilco/ });
+
+  const [nativeScreen] = screen.container.queryAll(
+    ({ type }) => type === 'RNSScreen',
+  );
+  expect(nativeScreen.props.statusBarStyle).toBe('light');
+});
+
 it('renders no saved ticket while a review is typed', async () => {
   await openEditor(/Wilco/);
 

@@ -43,7 +43,13 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={handleReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // On iOS a screen overrides <StatusBar>, by default with the phone's appearance.
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
+        }}
+      >
         {status === 'signedOut' && (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
