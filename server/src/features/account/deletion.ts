@@ -8,10 +8,11 @@ import {
   runInTransaction,
 } from '../../db/database.ts';
 import { imports } from '../../db/schema/imports.ts';
-import { invites } from '../../db/schema/social.ts';
+import { invites, showMates } from '../../db/schema/social.ts';
 import { emailCodes, users } from '../../db/schema/users.ts';
 import { deleteUpload } from '../imports/upload.ts';
 import { getUserMediaDirectory } from '../media/storage.ts';
+import { touchShows } from '../shows/revision.ts';
 
 /** Removes everything of the user's, and leaves an anonymous `deleted` row under the same id. */
 export async function deleteAccount(
@@ -84,18 +85,13 @@ export async function deleteAccountRows(
 
 /** Handles the references that no foreign key covers. */
 async function detachFromFriends(db: Database, userId: string): Promise<void> {
-  // A new revision makes the friends' phones pull these shows without the tag.
-  await queryRows(
+  const tags = await db
+    .select({ showId: showMates.showId })
+    .from(showMates)
+    .where(eq(showMates.mateUserId, userId));
+  await touchShows(
     db,
-    sql`with tagged as (
-          select shows.id, shows.user_id from show_mates join shows on shows.id = show_id
-          where mate_user_id = ${userId}
-        ), owners as (
-          update users set revision = revision + 1 where id in (select user_id from tagged)
-          returning id, revision
-        )
-        update shows set revision = owners.revision from owners
-        where shows.user_id = owners.id and shows.id in (select id from tagged)`,
+    tags.map(({ showId }) => showId),
   );
   await queryRows(
     db,
