@@ -14,7 +14,11 @@ export function renderArchiveScreens(): ReactElement {
       <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
       <Stack.Group screenOptions={MODAL_OPTIONS}>
         <Stack.Screen name="ShowEditor" component={ShowEditorScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen
+          name="Photo"
+          component={PhotoScreen}
+          options={{ statusBarStyle: 'light' }}
+        />
       </Stack.Group>
     </>
   );
