@@ -102,6 +102,16 @@ test('returns to Welcome on a 401 and sends the unsynced edit after the next sig
   await expect.poll(() => listShows(account)).toMatchObject([{ stars: 3 }]);
 });
 
+test('keeps the email field in view with large text above a keyboard', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone(undefined, { fontScale: 2 });
+
+  await page.setViewportSize({ width: 320, height: 260 });
+
+  await expect(page.getByLabel('Email address')).toBeInViewport({ ratio: 1 });
+});
+
 test('keeps the code form in view in the space above a keyboard', async ({
   openPhone,
 }) => {

@@ -1,11 +1,12 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
-  type ScrollViewInstance,
+  View,
 } from 'react-native';
 import styled from 'styled-components/native';
+import { useSectionScroll } from '../../components/fields/useSectionScroll';
 import { PasteInviteLink } from '../../components/friends/PasteInviteLink';
 import { PendingInviteCard } from '../../components/friends/PendingInviteCard';
 import { WelcomeTickets } from '../../components/ticket/illustrations';
@@ -32,20 +33,15 @@ export function WelcomeScreen({
   const heroRatio = useAppSelector(selectPendingInviteToken) ? 0.36 : 0.47;
   const hasExpired = session.status === 'signedOut' && session.hasExpired;
 
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  // The form is last, and stays in view when the keyboard opens or an error appears.
-  const scrollToForm = (): void =>
-    scrollViewRef.current?.scrollToEnd({ animated: false });
+  const formScroll = useSectionScroll({ isPinned: true });
 
   return (
     <Screen>
       {' '}
       <ScrollView
-        ref={scrollViewRef}
+        {...formScroll.scrollViewProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={scrollToForm}
-        onContentSizeChange={scrollToForm}
       >
         <Hero $gap="md">
           <WelcomeTickets width={Math.min(width, height * heroRatio)} />
@@ -59,16 +55,18 @@ export function WelcomeScreen({
         <InviteArea>
           <PendingInviteCard />
         </InviteArea>
-        <Footer>
-          {hasExpired && (
-            <Banner
-              icon="lock-outline"
-              message="You were signed out. Sign in again and your shows will be waiting."
-            />
-          )}
-          <EmailForm />
-          <PasteInviteLink />
-        </Footer>
+        <View onLayout={formScroll.measureSection}>
+          <Footer>
+            {hasExpired && (
+              <Banner
+                icon="lock-outline"
+                message="You were signed out. Sign in again and your shows will be waiting."
+              />
+            )}
+            <EmailForm />
+            <PasteInviteLink />
+          </Footer>
+        </View>
       </ScrollView>
       {route.params?.email && route.params.code ? (
         <LinkSignInSheet
