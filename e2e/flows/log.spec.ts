@@ -46,7 +46,7 @@ async function pickRedRocksShow(page: Page) {
 }
 
 test.describe('typed line', () => {
-  test('logs the chosen result as one ticket', async ({
+  test('acceptance check 2: logs the chosen result as one ticket', async ({
     account,
     phone: { page },
   }) => {
@@ -66,7 +66,7 @@ test.describe('typed line', () => {
       ]);
   });
 
-  test('saves an unmatched show when nothing matches', async ({
+  test('acceptance check 3: saves an unmatched show when nothing matches', async ({
     account,
     phone: { page },
   }) => {
@@ -89,7 +89,7 @@ test.describe('typed line', () => {
       ]);
   });
 
-  test('offers the existing ticket for a setlist that is already logged', async ({
+  test('acceptance check 6: offers the existing ticket for a setlist that is already logged', async ({
     phone: { page },
   }) => {
     await pickRedRocksShow(page);
