@@ -66,6 +66,10 @@ export function getExpandedByteCount(archive: ZipArchive): number {
     .reduce((sum, entry) => sum + entry.uncompressedSize, 0);
 }
 
+/** An error with a syscall is the disk's, not the archive's, and is rethrown. */
 export function throwCorruptZipError(cause: unknown): never {
+  if (cause instanceof Error && 'syscall' in cause) {
+    throw cause;
+  }
   throw new CorruptZipError(cause);
 }

@@ -130,6 +130,8 @@ test.each(['zip', 'csv'])(
       { seed: 7, numRuns: 15 },
     );
   },
+  // The first upload also starts the file reader's process.
+  90_000,
 );
 
 describe('the CSV', () => {

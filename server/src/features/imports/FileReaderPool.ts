@@ -19,8 +19,8 @@ const WORKER_EXIT_MESSAGE = 'Worker exited unexpectedly';
 /**
  * Reads import files off the event loop, because a large one takes seconds.
  * The workers are processes: a thread that passes its heap limit inside a
- * native call, such as JSON.parse, aborts the whole server. They start with
- * the first file, and do not keep the server alive while idle.
+ * native call, such as JSON.parse, aborts the whole server. An idle
+ * worker does not keep the server alive.
  */
 export class FileReaderPool {
   readonly #maxHeapMegabytes: number;
@@ -30,9 +30,13 @@ export class FileReaderPool {
     this.#maxHeapMegabytes = maxHeapMegabytes;
   }
 
+  /** Loads a worker now, so that the first file does not wait for one. */
+  start(): void {
+    this.#getWorkers();
+  }
+
   async readFile(task: ReadTask): Promise<ParsedSource> {
-    this.#workers ??= this.#startWorkers();
-    const result: ReadResult = await this.#workers
+    const result: ReadResult = await this.#getWorkers()
       .run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
       .catch(error => this.#throwWorkerError(error));
     if ('refusal' in result) {
@@ -42,8 +46,8 @@ export class FileReaderPool {
     return result.source;
   }
 
-  #startWorkers(): Tinypool {
-    const workers = new Tinypool({
+  #getWorkers(): Tinypool {
+    this.#workers ??= new Tinypool({
       runtime: 'child_process',
       filename: WORKER_PATH,
       name: 'runReadTask',
@@ -51,9 +55,10 @@ export class FileReaderPool {
       minThreads: 1,
       maxThreads: MAX_WORKER_COUNT,
       idleTimeout: IDLE_TIMEOUT_MS,
-    });
-    // An idle worker that exits fails no task, and the pool replaces it.
-    return workers.on('error', error => process.emitWarning(error));
+    })
+      // An idle worker that exits fails no task, and the pool replaces it.
+      .on('error', error => process.emitWarning(error));
+    return this.#workers;
   }
 
   #throwWorkerError(error: Error): never {

@@ -11,15 +11,6 @@ export const MAX_ROW_COUNT = 20_000;
 /** The heap of one worker that reads a file. */
 export const MAX_READER_HEAP_MEGABYTES = 768;
 
-export function createFileSizeError(maxBytes: number): ApiError {
-  return new ApiError(
-    413,
-    'file_too_large',
-    `file must be at most ${maxBytes / MEGABYTE} MB`,
-    { maxBytes },
-  );
-}
-
 export function createRowLimitError(): ApiError {
   return new ApiError(
     413,

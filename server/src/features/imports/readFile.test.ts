@@ -63,8 +63,12 @@ describe('a workbook', () => {
       Stats: [
         ['Artist', 'Count', 'Venue'],
         ['Low', 3, 'Metro'],
+        ['Updated', '2020-01-01'],
       ],
-      Shows: [[new Date('2019-07-04'), 'Low', 'Metro']],
+      Shows: [
+        [new Date('2019-07-04'), 'Low', 'Metro'],
+        [new Date('2019-07-05'), 'Low', 'Vic'],
+      ],
     });
     const { body } = await uploadFile(user, workbook, 'shows.xlsx').expect(200);
     expect(body.sheets.index).toBe(1);

@@ -14,6 +14,7 @@ import {
   hasZipSignature,
 } from '../../files/zip.ts';
 import { ApiError } from '../../http/errors.ts';
+import { createFileSizeError } from '../../http/upload.ts';
 import { isExportHeader } from '../exports/csv.ts';
 import type { ParsedRows } from './draftShow.ts';
 import { HEADER_SEARCH_ROW_COUNT, scoreTable } from './history/layout.ts';
@@ -23,7 +24,6 @@ import {
   type ParsedHistory,
 } from './history/parseHistory.ts';
 import {
-  createFileSizeError,
   createRowLimitError,
   MAX_EXPANDED_BYTES,
   MAX_FILE_BYTES,

@@ -10,7 +10,7 @@ import { resolveFestivalLinks } from './restore/festivalLinks.ts';
 import type { ImportOptions } from './schemas.ts';
 import { getUploadPath } from './upload.ts';
 
-const fileReaders = new FileReaderPool(MAX_READER_HEAP_MEGABYTES);
+export const fileReaders = new FileReaderPool(MAX_READER_HEAP_MEGABYTES);
 
 /** Reads an import's upload or its fetched pages. Preview and confirmation both start here. */
 export async function readSource(

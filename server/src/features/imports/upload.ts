@@ -6,12 +6,9 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import type { Config } from '../../config.ts';
 import { ApiError, ValidationError } from '../../http/errors.ts';
+import { createFileSizeError } from '../../http/upload.ts';
 import { readCellLine } from './history/cells.ts';
-import {
-  createFileSizeError,
-  MAX_EXPORT_ZIP_BYTES,
-  MAX_FILE_BYTES,
-} from './limits.ts';
+import { MAX_EXPORT_ZIP_BYTES, MAX_FILE_BYTES } from './limits.ts';
 
 /** What the multipart envelope adds to the file's size. */
 const MAX_ENVELOPE_BYTES = 16_384;

@@ -53,12 +53,12 @@ function hasValue(row: TableRow): boolean {
   return row.cells.some(cell => !/^\s*(?:FALSE\s*)?$/i.test(cell));
 }
 
-/** Higher for a table that is more likely to list shows. Dates count more than known headers. */
+/** Higher for a table that is more likely to list shows. Known headers break a tie of dated rows. */
 export function scoreTable(table: TableRow[]): number {
   const firstRows = table.slice(0, HEADER_SEARCH_ROW_COUNT).map(clipRow);
-  const hasDates = firstRows.some(row => row.cells.some(isDateLike));
+  const datedRows = firstRows.filter(row => row.cells.some(isDateLike));
   const hasHeader = firstRows.some(row => countKnownHeaders(row) >= 2);
-  return Number(hasDates) * 2 + Number(hasHeader);
+  return datedRows.length * 2 + Number(hasHeader);
 }
 
 function countKnownHeaders(row: TableRow): number {

@@ -8,6 +8,7 @@ import {
   type ZipArchive,
 } from '../../../files/zip.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { createFileSizeError } from '../../../http/upload.ts';
 import {
   EXPORT_VERSION,
   exportDocumentSchema,
@@ -16,7 +17,6 @@ import {
 import { MAX_PHOTO_BYTES } from '../../media/storage.ts';
 import { createShowReport, type ParsedRows } from '../draftShow.ts';
 import {
-  createFileSizeError,
   createRowLimitError,
   MAX_EXPANDED_BYTES,
   MAX_EXPORT_ZIP_BYTES,

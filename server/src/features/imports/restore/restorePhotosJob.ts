@@ -23,8 +23,11 @@ export const restorePhotosJob: Job<{
 }> = {
   name: 'restore-export-photos',
   queueOptions: {
-    retryLimit: 5,
+    // About an hour in all, which outlasts a restart of the database or the volume.
+    retryLimit: 16,
     retryDelay: 5,
+    retryBackoff: true,
+    retryDelayMax: 300,
     expireInSeconds: 3600,
     heartbeatSeconds: 30,
   },
