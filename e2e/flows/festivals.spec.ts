@@ -214,7 +214,7 @@ test("setlist.fm supplies a past festival's line-up", async ({
   await expect(page.getByText('1 set circled')).toBeVisible();
 });
 
-test('a set that two phones circle offline ends as one ticket', async ({
+test('a set that two phones circle offline is stored and counted once', async ({
   stack,
   createAccount,
   openPhone,

@@ -25,3 +25,7 @@ it("uses the schedule's spelling of a stage", () => {
 it('refuses a time that it cannot read', () => {
   expect(readSetDraft({ ...DRAFT, startTime: 'late' }, []).set).toBeNull();
 });
+
+it('refuses a time that can be the morning or the evening', () => {
+  expect(readSetDraft({ ...DRAFT, startTime: '9:30' }, []).set).toBeNull();
+});

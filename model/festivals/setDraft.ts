@@ -19,10 +19,7 @@ export function readSetDraft(
   const errors = {
     artistName: artistName ? getNameError(artistName) : 'Enter the artist.',
     stage: getNameError(draft.stage),
-    startTime:
-      draft.startTime.trim() && !startTime
-        ? 'Enter a time such as 21:30 or 9:30 pm.'
-        : undefined,
+    startTime: getTimeError(draft.startTime.trim()),
   };
   const knownStage = stages.find(
     stage => normalizeName(stage) === normalizeName(draft.stage),
@@ -34,4 +31,12 @@ export function readSetDraft(
     startTime,
   };
   return { set: Object.values(errors).some(Boolean) ? null : set, errors };
+}
+
+/** "9:30" is refused, because it would be read as the morning and most likely means the evening. */
+function getTimeError(text: string): string | undefined {
+  const isAmbiguous = /^[1-9]([:.]?\d\d)?$/.test(text);
+  return text && (isAmbiguous || !parseClockTime(text))
+    ? 'Enter a time such as 21:30 or 9:30 pm.'
+    : undefined;
 }

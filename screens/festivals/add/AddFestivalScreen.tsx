@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollViewInstance } from 'react-native';
 import uuid from 'react-native-uuid';
 import type { FestivalPreview, FestivalSetDraft } from '../../../api/generated';
@@ -73,6 +73,13 @@ export function AddFestivalScreen({
       });
     }
   });
+
+  // A refusal names a line of the line-up, whose field the message would otherwise cover.
+  useEffect(() => {
+    if (previewing.error) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [previewing.error]);
 
   const saving = useAsyncAction(async ({ preview }: PendingLineUp) => {
     if (!edition) {

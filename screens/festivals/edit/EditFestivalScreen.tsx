@@ -14,6 +14,8 @@ import { Footer, Screen, ScrollContent } from '../../../primitives/Screen';
 import { Text } from '../../../primitives/Text';
 import { useAsyncAction } from '../../../primitives/useAsyncAction';
 import { useDiscardGuard } from '../../../primitives/useDiscardGuard';
+import { useAppDispatch } from '../../../store/hooks';
+import { syncNow } from '../../../store/sync/syncNow';
 import type { StackScreenProps } from '../../routeParams';
 import { FestivalFields } from '../add/FestivalFields';
 
@@ -29,6 +31,7 @@ export function EditFestivalScreen({
   navigation,
 }: StackScreenProps<'EditFestival'>): ReactElement {
   const { edition } = route.params;
+  const dispatch = useAppDispatch();
   const [saveFestival] = useSaveFestivalMutation();
   const [initialDraft] = useState<FestivalDraft>({
     ...EMPTY_FESTIVAL_DRAFT,
@@ -45,6 +48,8 @@ export function EditFestivalScreen({
       id: edition.id,
       body: { name, city, venueName, startDate, endDate, timeZone },
     }).unwrap();
+    // The server has corrected the tickets too.
+    await dispatch(syncNow());
     guard.allowLeaving();
     navigation.goBack();
   });

@@ -112,7 +112,7 @@ export function useScheduleFilter(
     query: foundSets ? query : '',
     grouping,
     items,
-    circledCount: circledIds.length,
+    circledCount: mySets.length,
     clashes,
   };
 }

@@ -5,7 +5,11 @@ type LineType = 'day' | 'stage' | 'time' | 'act' | 'set';
 /** Text copied from a festival's site has a set's act, time and stage on separate lines, in any fixed order. */
 export function joinSetLines(lines: LineUpLine[]): LineUpLine[] {
   return mapSections(lines, 'day', dayLines => {
-    const sets = joinRepeatingLines(dayLines, ['act', 'time', 'stage']);
+    const sets = joinRepeatingLines(markStages(dayLines), [
+      'act',
+      'time',
+      'stage',
+    ]);
     return (
       sets ??
       mapSections(
@@ -26,6 +30,16 @@ export function getLineType(line: LineUpLine): LineType {
     return 'act';
   }
   return line.date ? 'day' : 'stage';
+}
+
+/** Among sets of three lines, one "Pier Stage" shows which line is the stage, also where it reads "The Barn". */
+function markStages(lines: LineUpLine[]): LineUpLine[] {
+  const stageIndex = lines.findIndex(line => getLineType(line) === 'stage');
+  return lines.map((line, index) =>
+    index % 3 === stageIndex % 3 && getLineType(line) === 'act'
+      ? { ...line, stage: line.actText, actText: '' }
+      : line,
+  );
 }
 
 /** Transforms each run of lines between the headings of `headingType`. */

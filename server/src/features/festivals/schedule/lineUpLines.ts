@@ -29,7 +29,7 @@ const INNER_TIME = new RegExp(
 const MAX_TIMED_LINE_LENGTH = 600;
 
 const BULLET =
-  /^(?:[-–—=*#>•·▪●★\s\p{Extended_Pictographic}\uFE0F]+|\d{1,2}[.)] )/u;
+  /^(?:[-–—=>•·▪●★\s\p{Extended_Pictographic}\uFE0F]+|[*#]+ |\d{1,2}[.)] )/u;
 const TRAILING_DECORATION = /(?<= )[-–—=*#]+$/;
 const EDGE_SEPARATORS = /^[\s\-–—|:,@]+|(?<![\s\-–—|:,@])[\s\-–—|:,@]+$/g;
 const FIELD_SEPARATOR = /( [-–—|@] |: | \()/;
@@ -61,6 +61,9 @@ export function parseLineUpLine(
 
   const before = trimSeparators(text.slice(0, time.index));
   const after = trimSeparators(text.slice(time.index + time[0].length));
+  if (after === '' && isDay(before)) {
+    return { ...empty, date: before, start: time[1], hasLeadingLabel: true };
+  }
   const fields = splitLabels(
     [before, after].filter(Boolean).join(' | '),
     FIELD_SEPARATOR_OR_COMMA,

@@ -1,6 +1,7 @@
 import { decodeText } from '../../../files/decodeText.ts';
 import { parseDelimitedText } from '../../../files/parseDelimitedText.ts';
 import { RowLimitError, UnclosedQuoteError } from '../../../files/table.ts';
+import { MAX_ROW_COUNT } from '../../imports/limits.ts';
 import { buildSchedule } from './buildSchedule.ts';
 import { readClashfinderJson } from './readClashfinderJson.ts';
 import { readICalendar } from './readICalendar.ts';
@@ -8,8 +9,6 @@ import { readLineUp } from './readLineUp.ts';
 import { readTable } from './readTable.ts';
 import { ScheduleError } from './ScheduleError.ts';
 import type { Schedule, ScheduleOptions, ScheduleSource } from './types.ts';
-
-const MAX_ROW_COUNT = 20_000;
 
 /** Reads Clashfinder JSON or CSV, iCalendar, a table with a header, or a line-up saved as .txt. */
 export function parseScheduleFile(

@@ -62,6 +62,8 @@ it.each([
   '1200 Micrograms',
   'Florence + the Machine',
   'Sam',
+  '*NSYNC',
+  '#1 Dads',
   'The Doors',
   'Low Tide (DJ set)',
   '宇多田ヒカル',
@@ -101,11 +103,11 @@ it('gives each act the time and stage on the lines below it', () => {
     'Main Stage',
     'B',
     '19:00',
-    'Pier Stage',
+    'The Barn',
   );
   expect(describeSets(schedule)).toEqual([
     '2026-07-17 | 18:00 | Main Stage | A',
-    '2026-07-17 | 19:00 | Pier Stage | B',
+    '2026-07-17 | 19:00 | The Barn | B',
   ]);
 });
 
@@ -145,6 +147,13 @@ it.each(['+ many more', 'Doors 17:00', '17-19 July 2026', 'www.example.com'])(
     ]);
   },
 );
+
+it('takes the day from a heading with opening hours', () => {
+  expect(describeSets(parseLines('Sunday 12:00 - 23:00', 'A', 'B'))).toEqual([
+    '2026-07-19 | A',
+    '2026-07-19 | B',
+  ]);
+});
 
 it('asks for am or pm when only some times have them', () => {
   expect(() => parseLines('12pm A', '1:30 B', '11pm C')).toThrow('am or pm');
