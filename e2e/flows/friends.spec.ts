@@ -264,6 +264,23 @@ test.describe('tags', () => {
     await expect(getButton(page, 'Add it: Wilco')).toBeHidden();
   });
 
+  test('offers a retry when the suggestions fail to load', async ({
+    openPhone,
+  }) => {
+    await createShow(friend, { taggedUserIds: [account.user.id] });
+    const { page } = await openPhone(account);
+    await page.route('**/api/suggestions*', route =>
+      route.fulfill({ status: 503 }),
+    );
+    await openFriends(page);
+    await expect(page.getByText('having trouble right now')).toBeVisible();
+
+    await page.unroute('**/api/suggestions*');
+    await pressButton(page, 'Retry');
+
+    await expect(getButton(page, 'Add it: Big Thief')).toBeVisible();
+  });
+
   test('dismisses a suggestion for good', async ({ openPhone }) => {
     await createShow(friend, { taggedUserIds: [account.user.id] });
     const { page } = await openPhone(account);

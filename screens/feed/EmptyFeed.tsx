@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { WelcomeTickets } from '../../components/ticket/illustrations';
 import { Button } from '../../primitives/Button';
 import { EmptyState } from '../../primitives/EmptyState';
 import { useTaggableFriends } from '../../store/friends/useTaggableFriends';
-import { spacing } from '../../theme/tokens';
 
 export function EmptyFeed(): ReactElement {
   const navigation = useNavigation();
@@ -15,9 +14,9 @@ export function EmptyFeed(): ReactElement {
   return (
     <EmptyState
       illustration={
-        <Illustration aria-hidden>
+        <View aria-hidden>
           <WelcomeTickets width={250} />
-        </Illustration>
+        </View>
       }
       title="Follow friends to fill your feed."
       message={
@@ -35,7 +34,3 @@ export function EmptyFeed(): ReactElement {
     </EmptyState>
   );
 }
-
-const Illustration = styled.View`
-  margin-top: ${spacing.xxl}px;
-`;

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useFeedInfiniteQuery } from '../../api/friends';
 import type { FeedItem } from '../../api/generated';
 import { SavedCopyBanner } from '../../components/states/SavedCopyBanner';
@@ -41,12 +41,25 @@ export function FeedScreen({
         <NotificationBell />
       </TabHeader>
       {items ? (
-        <Fill $gap="xs">
+        <Fill $gap="sm">
           <SavedCopyBanner
             query={{ error, refetch: refresh }}
             message="Showing your saved feed."
           />
-          <FeedList feed={feed} items={items} />
+          {items.length > 0 || feed.hasMore ? (
+            <FeedList feed={feed} items={items} />
+          ) : (
+            <ScrollContent
+              refreshControl={
+                <RefreshControl
+                  refreshing={feed.isRefreshing}
+                  onRefresh={refresh}
+                />
+              }
+            >
+              <EmptyFeed />
+            </ScrollContent>
+          )}
         </Fill>
       ) : (
         <ScrollContent>
@@ -82,7 +95,6 @@ function FeedList({ feed, items }: FeedListProps): ReactElement {
       renderItem={({ item }) => <FeedCard item={item} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={<EmptyFeed />}
       ListFooterComponent={<FeedFooter feed={feed} />}
       onEndReached={feed.loadMore}
       refreshing={feed.isRefreshing}
@@ -99,7 +111,7 @@ function FeedFooter({
   if (feed.hasMore) {
     return <LoadMore list={feed} />;
   }
-  return feed.items?.length && !feed.isSavedCopy && !feed.error ? (
+  return !feed.isSavedCopy && !feed.error ? (
     <Text variant="fieldLabel" align="center">
       You’re all caught up
     </Text>

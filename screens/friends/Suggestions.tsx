@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
-import { useSuggestionsInfiniteQuery } from '../../api/friends';
 import {
   useDismissSuggestionMutation,
   type Suggestion,
@@ -18,14 +17,17 @@ import { SectionHeader } from '../../primitives/headers';
 import { Column, Fill, Panel, WrappingRow } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
 import { selectOwnShowId } from '../../store/friends/selectors';
-import { usePagedList } from '../../store/friends/usePagedList';
+import type { PagedList } from '../../store/friends/usePagedList';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 
 const TICKET_WIDTH = 86;
 
-export function Suggestions(): ReactElement | null {
-  const list = usePagedList(useSuggestionsInfiniteQuery());
+export function Suggestions({
+  list,
+}: {
+  list: PagedList<Suggestion>;
+}): ReactElement | null {
   // The server still lists a suggestion whose ticket has not been synced.
   const suggestions = useAppSelector(
     state =>

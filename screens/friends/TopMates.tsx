@@ -1,38 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useListTopMatesQuery, type TopMate } from '../../api/generated';
+import type { TopMate, TopMateList } from '../../api/generated';
 import { FollowButton } from '../../components/friends/FollowButton';
 import { UserRow, UserRowsSkeleton } from '../../components/friends/UserRow';
 import { formatCount } from '../../formatters/counts';
-import { formatError } from '../../formatters/errors';
-import { Banner } from '../../primitives/Banner';
 import { Button } from '../../primitives/Button';
 import { SectionHeader } from '../../primitives/headers';
 import { Column, Panel } from '../../primitives/layout';
 import { Text } from '../../primitives/Text';
-import { useSavedQuery } from '../../store/useSavedQuery';
-import { useRefetchOnFocus } from '../../store/friends/useRefetchOnFocus';
+import type { SavedQuery } from '../../store/useSavedQuery';
 
 const COLLAPSED_MATE_COUNT = 5;
 
-export function TopMates(): ReactElement {
-  const { data, isLoading, error, refetch } = useSavedQuery(
-    'topMates',
-    useListTopMatesQuery({}),
-  );
-  useRefetchOnFocus(refetch);
+export function TopMates({
+  query: { data, isLoading },
+}: {
+  query: SavedQuery<TopMateList>;
+}): ReactElement | null {
+  if (!data && !isLoading) {
+    return null;
+  }
   return (
     <Column $gap="sm">
       <SectionHeader title="Top show mates" />
-      {isLoading && <UserRowsSkeleton />}
-      {!isLoading && Boolean(error) && (
-        <Banner
-          icon="cloud-off-outline"
-          message={formatError(error)}
-          action={{ label: 'Retry', onPress: () => refetch() }}
-        />
-      )}
-      {data && <MateRanking mates={data.items} />}
+      {data ? <MateRanking mates={data.items} /> : <UserRowsSkeleton />}
     </Column>
   );
 }

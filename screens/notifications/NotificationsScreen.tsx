@@ -33,7 +33,7 @@ export function NotificationsScreen({
   return (
     <Screen>
       <StackHeader title="Notifications" />
-      <Fill $gap="xs">
+      <Fill $gap="sm">
         {items && (
           <SavedCopyBanner
             query={{ error, refetch: refresh }}
