@@ -120,6 +120,9 @@ test('empty, loading and failed', async ({ createAccount, openPhone }) => {
   await searchHandle(page, 'rail');
   await expect(page.getByText('Couldn’t search')).toBeVisible();
   await captureScreen(page, 'friends-search-offline');
+  await searchHandle(page, '');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'friends-offline');
 });
 
 test('requests, long names and blocks', async ({
