@@ -1,7 +1,7 @@
 import { hash, randomInt, randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import { runInTransaction } from '../../db/database.ts';
+import { queryRows, runInTransaction } from '../../db/database.ts';
 import { emailCodes, users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
@@ -75,22 +75,16 @@ export async function requestEmailCode(
   await assertCooldownElapsed(context, email, purpose);
   await consumeRateLimit(context, CODE_REQUEST_EMAIL_LIMIT, email);
 
-  const values = {
-    id: randomUUID(),
-    codeHash: null,
-    attemptCount: 0,
-    requestedAt: new Date(),
-    expiresAt: getExpiryTime(),
-  };
+  const codeId = randomUUID();
   await runInTransaction(context.pool, async db => {
-    await db
-      .insert(emailCodes)
-      .values({ ...values, email, purpose })
-      .onConflictDoUpdate({
-        target: [emailCodes.email, emailCodes.purpose],
-        set: values,
-      });
-    await enqueueJob(context, db, sendCodeMailJob, { codeId: values.id });
+    await queryRows(
+      db,
+      sql`insert into email_codes (id, email, purpose, requested_at, expires_at)
+          values (${codeId}, ${email}, ${purpose}, ${new Date()}, ${getExpiryTime()})
+          on conflict (email, purpose) do update set id = excluded.id, code_hash = null, attempt_count = 0,
+            requested_at = excluded.requested_at, expires_at = excluded.expires_at`,
+    );
+    await enqueueJob(context, db, sendCodeMailJob, { codeId });
   });
 }
 
@@ -148,12 +142,12 @@ async function assertCooldownElapsed(
   email: string,
   purpose: CodePurpose,
 ): Promise<void> {
-  const [previous] = await db
-    .select()
-    .from(emailCodes)
-    .where(and(eq(emailCodes.email, email), eq(emailCodes.purpose, purpose)));
+  const [previous] = await queryRows<{ requestedAt: string }>(
+    db,
+    sql`select requested_at as "requestedAt" from email_codes where email = ${email} and purpose = ${purpose}`,
+  );
   const elapsedSeconds = previous
-    ? (Date.now() - previous.requestedAt.getTime()) / 1000
+    ? (Date.now() - Date.parse(previous.requestedAt)) / 1000
     : Infinity;
   if (elapsedSeconds < RESEND_COOLDOWN_SECONDS) {
     throw new ApiError(

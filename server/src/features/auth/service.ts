@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { AppContext } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
+import { type Database, queryRows } from '../../db/database.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/errors.ts';
 import { getAccount } from '../users/account.ts';
@@ -9,6 +9,8 @@ import { generateHandle } from '../users/handles.ts';
 import { consumeEmailCode, requestEmailCode } from './codes.ts';
 import type { sessionSchema } from './schemas.ts';
 import { createSession } from './sessions.ts';
+
+type User = Pick<typeof users.$inferSelect, 'id' | 'status'>;
 
 export async function startSignIn(
   context: AppContext,
@@ -41,15 +43,15 @@ export async function confirmSignIn(
   };
 }
 
-async function findOrCreateUser(
-  db: Database,
-  email: string,
-): Promise<typeof users.$inferSelect> {
-  await db
-    .insert(users)
-    .values({ email, handle: generateHandle() })
-    .onConflictDoNothing();
-  const [user] = await db.select().from(users).where(eq(users.email, email));
+async function findOrCreateUser(db: Database, email: string): Promise<User> {
+  await queryRows(
+    db,
+    sql`insert into users (email, handle) values (${email}, ${generateHandle()}) on conflict do nothing`,
+  );
+  const [user] = await queryRows<User>(
+    db,
+    sql`select id, status from users where email = ${email}`,
+  );
   // No row means that the generated handle was taken.
   return user ?? findOrCreateUser(db, email);
 }

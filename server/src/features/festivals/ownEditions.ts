@@ -26,10 +26,14 @@ export async function saveEdition(
   input: EditionInput,
 ): Promise<Edition> {
   const row = buildEditionRow(input);
-  await db
+  const insertedRows = await db
     .insert(festivalEditions)
     .values({ ...row, id: editionId, authorId: userId })
-    .onConflictDoNothing();
+    .onConflictDoNothing()
+    .returning({ id: festivalEditions.id });
+  if (insertedRows.length > 0) {
+    return getEdition(db, userId, editionId);
+  }
   const previous = await lockOwnEdition(db, userId, editionId);
   const edition = { ...previous, ...row };
   await db

@@ -1,6 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { type Database, queryRows } from '../../db/database.ts';
-import { festivalEditions, festivalSets } from '../../db/schema/festivals.ts';
+import {
+  festivalEditions,
+  type festivalSets,
+} from '../../db/schema/festivals.ts';
 import { normalizeName } from '../shows/names.ts';
 import { addDays, getDayEnd } from './festivalDay.ts';
 import type { ScheduledSet } from './schedule/types.ts';
@@ -9,9 +12,6 @@ import type { EditionInput } from './schemas.ts';
 export type EditionRow = typeof festivalEditions.$inferSelect;
 export type SetRow = typeof festivalSets.$inferSelect;
 export type NewSetRow = typeof festivalSets.$inferInsert;
-
-/** Keeps one statement below PostgreSQL's 65,535 parameters. */
-const WRITE_BATCH_SIZE = 1000;
 
 export function buildEditionRow(
   input: EditionInput,
@@ -45,26 +45,23 @@ export async function writeSets(
   db: Database,
   rows: NewSetRow[],
 ): Promise<void> {
-  for (let index = 0; index < rows.length; index += WRITE_BATCH_SIZE) {
-    await db
-      .insert(festivalSets)
-      .values(rows.slice(index, index + WRITE_BATCH_SIZE))
-      .onConflictDoUpdate({
-        target: festivalSets.id,
-        set: {
-          artistName: sql`excluded.artist_name`,
-          normalizedArtistName: sql`excluded.normalized_artist_name`,
-          artistMbid: sql`coalesce(excluded.artist_mbid, festival_sets.artist_mbid)`,
-          stage: sql`excluded.stage`,
-          date: sql`excluded.date`,
-          startsAt: sql`excluded.starts_at`,
-          endsAt: sql`excluded.ends_at`,
-          dayEndsAt: sql`excluded.day_ends_at`,
-          position: sql`excluded.position`,
-          isCancelled: sql`excluded.is_cancelled`,
-        },
-      });
-  }
+  await queryRows(
+    db,
+    sql`insert into festival_sets (id, edition_id, artist_name, normalized_artist_name, artist_mbid, stage, date,
+        starts_at, ends_at, day_ends_at, position, setlist_id, setlist_url, author_id, is_listed, is_cancelled)
+      select coalesce(id, gen_random_uuid()), "editionId", "artistName", "normalizedArtistName", "artistMbid", stage, date,
+        "startsAt", "endsAt", "dayEndsAt", position, "setlistId", "setlistUrl", "authorId",
+        coalesce("isListed", true), coalesce("isCancelled", false)
+      from json_to_recordset(${JSON.stringify(rows)}) as input (id uuid, "editionId" uuid, "artistName" text,
+        "normalizedArtistName" text, "artistMbid" text, stage text, date date, "startsAt" timestamptz,
+        "endsAt" timestamptz, "dayEndsAt" timestamptz, position int, "setlistId" text, "setlistUrl" text,
+        "authorId" uuid, "isListed" boolean, "isCancelled" boolean)
+      on conflict (id) do update set artist_name = excluded.artist_name,
+        normalized_artist_name = excluded.normalized_artist_name,
+        artist_mbid = coalesce(excluded.artist_mbid, festival_sets.artist_mbid),
+        stage = excluded.stage, date = excluded.date, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
+        day_ends_at = excluded.day_ends_at, position = excluded.position, is_cancelled = excluded.is_cancelled`,
+  );
 }
 
 export async function lockEdition(
