@@ -322,6 +322,7 @@ CREATE INDEX "push_deliveries_notification_id_index" ON "push_deliveries" USING 
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "provider_requests_scheduled_at_index" ON "provider_requests" USING btree ("scheduled_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "favorites_show_id_index" ON "favorites" USING btree ("show_id");--> statement-breakpoint
 CREATE INDEX "show_tombstones_user_id_revision_index" ON "show_tombstones" USING btree ("user_id","revision");--> statement-breakpoint
