@@ -1,5 +1,6 @@
 import type { Show, UploadedPhoto } from '../../api/generated';
 import { getUploadRequest } from '../../api/uploadRequest';
+import { isRedundantCircle } from '../../model/festivals/redundantCircle';
 import {
   type MutationStamp,
   type ShowMutation,
@@ -15,8 +16,9 @@ import {
 } from '../../model/showRecordSync';
 import { sendAsAccount, type Account } from '../account';
 import type { DiaryState } from '../shows/diaryReducer';
+import { selectFavoriteIds, selectShowById } from '../shows/selectors';
 import { updateDiary } from '../shows/updateDiary';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { getMutationRequest } from './mutationRequests';
 import { pullChanges } from './pullChanges';
 import { applyRefusal, isRefusal } from './refusals';
@@ -131,12 +133,25 @@ function sendMutation(account: Account, queued: QueuedMutation): AppThunk {
   };
 }
 
+/** Another phone circled the same set, and this phone's ticket has nothing to merge. */
+function isCircledElsewhere(
+  state: RootState,
+  record: ShowRecord,
+  existingShowId: unknown,
+): boolean {
+  return (
+    typeof existingShowId === 'string' &&
+    !selectFavoriteIds(state).includes(record.base.id) &&
+    isRedundantCircle(record, selectShowById(state, existingShowId))
+  );
+}
+
 /** Rejects when the mutation is worth retrying later. */
 export function pushMutation(
   account: Account,
   queued: QueuedMutation,
 ): AppThunk<Promise<'sent' | 'refused'>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     try {
       await dispatch(
         needsUpload(queued.mutation)
@@ -150,7 +165,9 @@ export function pushMutation(
       }
       await dispatch(
         updateRecord(account, queued, (record, mutation, stamp) =>
-          applyRefusal(record, mutation, error, stamp),
+          isCircledElsewhere(getState(), record, error.details?.existingShowId)
+            ? null
+            : applyRefusal(record, mutation, error, stamp),
         ),
       );
       return 'refused';
