@@ -1,4 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -36,6 +42,12 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  // A link or a notification can open another screen, which the Modal would cover.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
   const content = (
     <Content $gap="lg" $paddingBottom={Math.max(insets.bottom, spacing.lg)}>
       <Column $gap="xs">

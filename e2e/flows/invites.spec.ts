@@ -119,6 +119,23 @@ test('opens the existing ticket of an invitee who has logged the show', async ({
   await expect(phone.page.getByText('Front row.')).toBeVisible();
 });
 
+test('closes an open sheet when a link opens another screen', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const { url } = await createInvite(await createAccount());
+  const invitee = await createAccount();
+  await createShow(invitee, { artistName: 'Wilco' });
+  const phone = await openPhone(invitee);
+  await getTicket(phone.page, 'Wilco').click();
+  await pressButton(phone.page, 'Suggest');
+
+  await phone.openLink(url);
+
+  await expect(getButton(phone.page, 'Add to my archive')).toBeVisible();
+  await expect(getHeading(phone.page, 'Suggest to a friend')).toBeHidden();
+});
+
 test('claims an invite that was opened offline at the next launch', async ({
   createAccount,
   openPhone,
