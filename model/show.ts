@@ -4,7 +4,6 @@ import { normalizeName } from './names';
 export type { Show };
 export type ShowKind = Show['kind'];
 export type DatePrecision = Show['datePrecision'];
-export type ShowVisibility = Show['visibility'];
 
 /** What took place. Sync treats these properties as one field. */
 export type ShowEvent = Pick<

@@ -1,9 +1,9 @@
+import { MAX_TAG_COUNT } from './friends/mates';
 import { countCodePoints, MAX_REVIEW_LENGTH, type ShowFields } from './show';
 
 // The server refuses a show that exceeds one of these.
 export const MAX_NAME_LENGTH = 500;
 export const MAX_SUPPORTING_ARTIST_COUNT = 200;
-export const MAX_TAG_COUNT = 100;
 
 export type ShowProblem =
   | 'missingArtist'

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useAppSelector } from '../store/hooks';
 import { selectThemePreference } from '../store/settings';
@@ -12,10 +12,5 @@ export function AppThemeProvider({
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'light' ? lightTheme : darkTheme;
-  return (
-    <ThemeProvider theme={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeProvider>
-  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

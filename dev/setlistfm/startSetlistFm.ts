@@ -56,14 +56,12 @@ function matchesFilters(
 }
 
 function sendError(response: Response, code: number, status: string): void {
-  response
-    .status(code)
-    .json({
-      code,
-      status,
-      message: status.toLowerCase(),
-      timestamp: new Date().toISOString(),
-    });
+  response.status(code).json({
+    code,
+    status,
+    message: status.toLowerCase(),
+    timestamp: new Date().toISOString(),
+  });
 }
 
 function sendPage(

@@ -97,7 +97,6 @@ export const ORDER_DATE_LABEL = matchWholeLine(
   'bestelldatum',
   'kaufdatum',
 );
-export const TIME = /\d[:.]\d\d(?![.\d])|\d ?(?:[ap]\.?m\b|uhr)/;
 export const PRICE =
   /(?:[$€£]|\b(?:eur|usd|gbp|chf) ?)\d+(?:[.,]\d+)*|(?<![\d.])\d+[.,]\d\d ?(?:[$€£]|eur\b)/gi;
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StatusBar } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { ErrorState } from '../../components/states/ErrorState';
 import { StackHeader } from '../../primitives/headers';
@@ -18,7 +18,6 @@ export function PhotoScreen({
   const [attemptCount, setAttemptCount] = useState(0);
   return (
     <ThemeProvider theme={darkTheme}>
-      <StatusBar barStyle="light-content" />
       <Screen>
         <StackHeader isModal />
         <FullPhoto

@@ -28,7 +28,7 @@ export function useFileUpload(
 
   const { run, error, isRunning } = useAsyncAction(async () => {
     setUpload(null);
-    const document = await documentPicker.pickDocument('history');
+    const document = await documentPicker.pickDocument();
     if (document === null) {
       return;
     }

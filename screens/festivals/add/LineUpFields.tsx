@@ -40,7 +40,7 @@ export function LineUpFields({
   const changeLineUp: typeof onChange = changes =>
     onChange({ ...changes, dateKind: undefined, dateOrder: undefined });
   const picking = useAsyncAction(async () => {
-    const file = await documentPicker.pickDocument('schedule');
+    const file = await documentPicker.pickDocument();
     if (file) {
       changeLineUp({ file });
     }

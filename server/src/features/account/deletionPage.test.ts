@@ -72,11 +72,9 @@ it('returns the form with an invalid address escaped', async () => {
 });
 
 it("returns the operator's configured links, and null for the others", async () => {
-  await server.api
-    .get('/links')
-    .expect(200, {
-      privacyUrl: 'https://houselights.test/privacy',
-      termsUrl: null,
-      contactUrl: null,
-    });
+  await server.api.get('/links').expect(200, {
+    privacyUrl: 'https://houselights.test/privacy',
+    termsUrl: null,
+    contactUrl: null,
+  });
 });

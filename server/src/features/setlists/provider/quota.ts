@@ -107,12 +107,10 @@ function scheduleRequest(
         Math.ceil(delayMs / 1000),
       );
     }
-    await db
-      .insert(providerRequests)
-      .values({
-        priority,
-        scheduledAt: sql`clock_timestamp() + make_interval(secs => ${delayMs / 1000})`,
-      });
+    await db.insert(providerRequests).values({
+      priority,
+      scheduledAt: sql`clock_timestamp() + make_interval(secs => ${delayMs / 1000})`,
+    });
     return delayMs;
   });
 }
