@@ -6,10 +6,10 @@ import { DeleteShowSheet } from '../../components/archive/DeleteShowSheet';
 import { DuplicateShowSheet } from '../../components/archive/DuplicateShowSheet';
 import { useSectionScroll } from '../../components/fields/useSectionScroll';
 import { STORAGE_ERROR_MESSAGE } from '../../formatters/errors';
+import { MAX_TAG_COUNT } from '../../model/friends/mates';
 import type { DiaryShow } from '../../model/show';
 import {
   MAX_SUPPORTING_ARTIST_COUNT,
-  MAX_TAG_COUNT,
   type ShowProblem,
 } from '../../model/showValidation';
 import { usePlatform } from '../../platform/PlatformContext';
