@@ -212,12 +212,10 @@ describe('undo', () => {
     [
       'pinned',
       (user, show) =>
-        user.api
-          .put('/favorites')
-          .send({
-            showIds: [show.id, null, null, null],
-            updatedAt: new Date(),
-          }),
+        user.api.put('/favorites').send({
+          showIds: [show.id, null, null, null],
+          updatedAt: new Date(),
+        }),
     ],
     [
       'tagged',
