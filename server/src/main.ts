@@ -5,7 +5,7 @@ import { createApp } from './app.ts';
 import { runCommand } from './cli/runCommand.ts';
 import { parseConfig } from './config.ts';
 import { closeContext, openContext } from './context.ts';
-import { fileReaders } from './features/imports/source.ts';
+import { workerPool } from './workers/WorkerPool.ts';
 import { startWorkers } from './jobs/job.ts';
 import { createLogger } from './logger.ts';
 import { jobs, routes } from './registry.ts';
@@ -20,7 +20,7 @@ await runCommand(async () => {
   await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
   const context = await openContext(config, logger);
   await startWorkers(context, jobs);
-  fileReaders.start();
+  workerPool.start();
 
   const server = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS },

@@ -32,3 +32,9 @@ export const dateSchema = z.iso
   );
 
 export const instantSchema = z.iso.datetime({ offset: true });
+
+/** Other users open this link, so it must lead to the provider. */
+export const setlistUrlSchema = createTextSchema(2000).regex(
+  /^https?:\/\/(www\.)?setlist\.fm\//,
+  'must be a setlist.fm address',
+);

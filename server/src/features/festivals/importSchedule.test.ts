@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { circleSet, getSets, importRows } from '../../../test/festivals.ts';
+import { followUser, getNotifications } from '../../../test/friends.ts';
+import { createShow } from '../../../test/shows.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 
 const server = await startTestServer();
@@ -85,6 +87,20 @@ it("sends a moved set's ticket with its new date in the next pull", async () => 
   ]);
   const { shows } = (await user.api.get('/shows').query({ cursor })).body;
   expect(shows).toMatchObject([{ id: ticket.id, date: '2020-07-18' }]);
+});
+
+it("notifies a friend whose show a moved set's ticket now matches", async () => {
+  const { name, user, sets } = await setUpFestival();
+  const friend = await server.createUser();
+  await followUser(friend, user);
+  const { artistName, venueName } = await circleSet(user, sets[0]);
+  await createShow(friend, { artistName, venueName, date: '2020-07-18' });
+  await importRows(server, name, [
+    'Low Tide,Pier,2020-07-18 18:00',
+    ROWS[1],
+    ROWS[2],
+  ]);
+  expect(await getNotifications(friend, 'shared_show')).toHaveLength(1);
 });
 
 it('cancels a missing set and keeps its ticket', async () => {

@@ -1,12 +1,8 @@
-import type { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { workerPool } from '../../workers/WorkerPool.ts';
 import { MAX_FILE_BYTES } from '../imports/limits.ts';
 import { findLineUp } from './findLineUp.ts';
-import {
-  parsePastedSchedule,
-  parseScheduleFile,
-} from './schedule/parseSchedule.ts';
-import type { Schedule } from './schedule/types.ts';
+import { toPreview } from './preview.ts';
 import {
   editionInputSchema,
   pastedScheduleSchema,
@@ -14,7 +10,6 @@ import {
   scheduleOptionsSchema,
   timeZoneListSchema,
 } from './schemas.ts';
-import { toSetDraft } from './setDrafts.ts';
 
 const common = {
   authorization: 'user' as const,
@@ -38,7 +33,7 @@ export const previewRoutes: Route[] = [
     summary: 'Read a pasted line-up',
     body: pastedScheduleSchema,
     handle: ({ body: { text, ...options } }) =>
-      toPreview(parsePastedSchedule(text, options)),
+      workerPool.runTask('previewPastedSchedule', text, options),
   }),
   defineRoute({
     ...common,
@@ -48,8 +43,10 @@ export const previewRoutes: Route[] = [
     upload: { maxBytes: MAX_FILE_BYTES },
     body: scheduleOptionsSchema,
     handle: ({ file, body }) =>
-      toPreview(
-        parseScheduleFile({ name: file.name, bytes: file.buffer }, body),
+      workerPool.runTask(
+        'previewScheduleFile',
+        { name: file.name, bytes: file.buffer },
+        body,
       ),
   }),
   defineRoute({
@@ -74,18 +71,3 @@ export const previewRoutes: Route[] = [
     handle: () => ({ timeZones: Intl.supportedValuesOf('timeZone') }),
   }),
 ];
-
-function toPreview(schedule: Schedule): z.output<typeof previewSchema> {
-  const { name, timeZone, startDate, endDate, undatedSetCount, skippedRows } =
-    schedule;
-  const sets = schedule.sets.map(set => toSetDraft(set, timeZone));
-  return {
-    name,
-    timeZone,
-    startDate,
-    endDate,
-    sets,
-    undatedSetCount,
-    skippedRows,
-  };
-}

@@ -7,6 +7,7 @@ import {
   instantSchema,
   nameSchema,
   optionalNameSchema,
+  setlistUrlSchema,
 } from '../../http/schemas.ts';
 import { countDaysBetween } from './festivalDay.ts';
 import {
@@ -133,10 +134,7 @@ const setDraftShape = {
   date: dateSchema,
   endTime: clockTimeSchema.nullable(),
   setlistId: createTextSchema(64).min(1).nullable(),
-  setlistUrl: z
-    .url({ protocol: /^https?$/, hostname: /^(www\.)?setlist\.fm$/ })
-    .max(2000)
-    .nullable(),
+  setlistUrl: setlistUrlSchema.nullable(),
 };
 export const setDraftListSchema = z.object({
   sets: z.array(z.object(setDraftShape)).max(MAX_SET_COUNT),

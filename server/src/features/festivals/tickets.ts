@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { anyOf, type Database, queryRows } from '../../db/database.ts';
+import { notifySharedShows } from '../mates/sharedShows.ts';
 import { getNameKey } from '../shows/names.ts';
 import { incrementRevision } from '../shows/revision.ts';
 import type { EditionRow } from './rows.ts';
@@ -51,10 +52,8 @@ export async function updateTickets(
   const tickets = (await listTickets(db, edition.id)).filter(
     ticket => hasEditionChanged || changedSetIds.has(ticket.setId ?? ''),
   );
-  for (const [userId, ownTickets] of Map.groupBy(
-    tickets,
-    ticket => ticket.userId,
-  )) {
+  const ticketsByOwner = Map.groupBy(tickets, ticket => ticket.userId);
+  for (const [userId, ownTickets] of ticketsByOwner) {
     const revision = await incrementRevision(db, userId);
     const showIds = ownTickets.map(ticket => ticket.id);
     // A set that moves into the future says again where its owner will be.
@@ -67,6 +66,14 @@ export async function updateTickets(
         where s.id = shows.festival_set_id and shows.id = ${anyOf(showIds)}`,
     );
     await renameVenue(db, ownTickets, previous, edition);
+  }
+  // After every owner's update, because detection holds its locks until the commit.
+  for (const [userId, ownTickets] of ticketsByOwner) {
+    await notifySharedShows(
+      db,
+      userId,
+      ownTickets.map(ticket => ticket.id),
+    );
   }
   return tickets.length;
 }

@@ -8,8 +8,6 @@ export const MAX_EXPORT_ZIP_BYTES = 2048 * MEGABYTE;
 export const MAX_EXPANDED_BYTES = 64 * MEGABYTE;
 export const MAX_WORKBOOK_CELL_COUNT = 5_000_000;
 export const MAX_ROW_COUNT = 20_000;
-/** The heap of one worker that reads a file. */
-export const MAX_READER_HEAP_MEGABYTES = 768;
 
 export function createRowLimitError(): ApiError {
   return new ApiError(

@@ -1,16 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { importPages } from '../../db/schema/imports.ts';
+import { workerPool } from '../../workers/WorkerPool.ts';
 import type { DraftShow } from './draftShow.ts';
-import { FileReaderPool } from './FileReaderPool.ts';
-import { MAX_READER_HEAP_MEGABYTES } from './limits.ts';
 import { NO_TABLE_DETAILS, type ParsedSource } from './readFile.ts';
 import type { ImportRecord } from './records.ts';
 import { resolveFestivalLinks } from './restore/festivalLinks.ts';
 import type { ImportOptions } from './schemas.ts';
 import { getUploadPath } from './upload.ts';
-
-export const fileReaders = new FileReaderPool(MAX_READER_HEAP_MEGABYTES);
 
 /** Reads an import's upload or its fetched pages. Preview and confirmation both start here. */
 export async function readSource(
@@ -33,11 +30,12 @@ export async function readSource(
       warnings: [],
     };
   }
-  const file = await fileReaders.readFile({
-    path: getUploadPath(config, id),
+  const file = await workerPool.runTask(
+    'readImportFile',
+    getUploadPath(config, id),
     options,
-    currentYear: new Date().getFullYear(),
-  });
+    new Date().getFullYear(),
+  );
   await resolveFestivalLinks(db, userId, file);
   return file;
 }

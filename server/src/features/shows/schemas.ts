@@ -11,6 +11,7 @@ import {
   instantSchema,
   nameSchema,
   optionalNameSchema,
+  setlistUrlSchema,
 } from '../../http/schemas.ts';
 import { favoritesSchema } from '../favorites/schemas.ts';
 import { unlistedSetSchema } from '../festivals/schemas.ts';
@@ -30,9 +31,7 @@ export const eventSchema = z.object({
   datePrecision: z.enum(datePrecision.enumValues).meta({ id: 'DatePrecision' }),
   setlistId: createTextSchema(64).min(1).nullable(),
   // Followers open this link, so it must not lead anywhere else.
-  setlistUrl: createTextSchema(2000)
-    .regex(/^https?:\/\/(www\.)?setlist\.fm\//, 'must be a setlist.fm address')
-    .nullable(),
+  setlistUrl: setlistUrlSchema.nullable(),
   festivalEditionId: idSchema.nullable(),
   festivalSetId: idSchema.nullable(),
 });

@@ -3,13 +3,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { createZip } from '../../../test/imports.ts';
-import { FileReaderPool } from './FileReaderPool.ts';
+import { createZip } from '../../test/imports.ts';
+import { WorkerPool } from './WorkerPool.ts';
 
 const directory = await mkdtemp(path.join(tmpdir(), 'houselights-pool-'));
 afterAll(() => rm(directory, { recursive: true }));
 
-const pool = new FileReaderPool(64);
+const pool = new WorkerPool(64);
 /** 60 MB of JSON that parse into 20 million objects. */
 const OVERSIZED_ZIP = await createZip({
   'houselights.json': `[${'{},'.repeat(20_000_000)}{}]`,
@@ -18,7 +18,7 @@ const OVERSIZED_ZIP = await createZip({
 function readContent(name, content) {
   const filePath = path.join(directory, name);
   writeFileSync(filePath, content);
-  return pool.readFile({ path: filePath, options: {}, currentYear: 2027 });
+  return pool.runTask('readImportFile', filePath, {}, 2027);
 }
 
 test('refuses a file that exhausts the heap of its worker', async () => {

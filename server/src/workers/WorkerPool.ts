@@ -1,28 +1,30 @@
 import path from 'node:path';
 import { Tinypool } from 'tinypool';
-import { ApiError } from '../../http/errors.ts';
-import type { ParsedSource } from './readFile.ts';
-import type { ReadResult, ReadTask } from './readFileWorker.ts';
+import { ApiError } from '../http/errors.ts';
+import type { TaskOutcome, TaskRequest, Tasks } from './worker.ts';
 
 /** The extension is .ts in src/ and .js in dist/. */
 const WORKER_PATH = path.join(
   import.meta.dirname,
-  `readFileWorker${path.extname(import.meta.filename)}`,
+  `worker${path.extname(import.meta.filename)}`,
 );
 const MAX_WORKER_COUNT = 2;
+const MAX_HEAP_MEGABYTES = 768;
 const IDLE_TIMEOUT_MS = 60_000;
 /** Includes the wait for a free worker. */
 const TASK_TIMEOUT_MS = 120_000;
 /** tinypool's error for a worker's exit has no code. */
 const WORKER_EXIT_MESSAGE = 'Worker exited unexpectedly';
 
+type TaskValue<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
+
 /**
- * Reads import files off the event loop, because a large one takes seconds.
+ * Parses users' files off the event loop, because a large one takes seconds.
  * The workers are processes: a thread that passes its heap limit inside a
  * native call, such as JSON.parse, aborts the whole server. An idle
  * worker does not keep the server alive.
  */
-export class FileReaderPool {
+export class WorkerPool {
   readonly #maxHeapMegabytes: number;
   #workers?: Tinypool;
 
@@ -35,22 +37,29 @@ export class FileReaderPool {
     this.#getWorkers();
   }
 
-  async readFile(task: ReadTask): Promise<ParsedSource> {
-    const result: ReadResult = await this.#getWorkers()
-      .run(task, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
+  /** Calls a function of worker.ts in a worker, and rethrows its ApiError here. */
+  async runTask<Name extends keyof Tasks>(
+    taskName: Name,
+    ...args: Parameters<Tasks[Name]>
+  ): Promise<TaskValue<Name>> {
+    const request: TaskRequest = { taskName, args };
+    const outcome: TaskOutcome<TaskValue<Name>> = await this.#getWorkers()
+      .run(request, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) })
       .catch(error => this.#throwWorkerError(error));
-    if ('refusal' in result) {
-      const { status, code, message, details } = result.refusal;
+    if ('refusal' in outcome) {
+      const { status, code, message, details } = outcome.refusal;
       throw new ApiError(status, code, message, details);
     }
-    return result.source;
+    return outcome.value;
   }
 
   #getWorkers(): Tinypool {
     this.#workers ??= new Tinypool({
       runtime: 'child_process',
       filename: WORKER_PATH,
-      name: 'runReadTask',
+      name: 'executeTask',
+      // The default, JSON, would turn a Buffer into an array of numbers.
+      serialization: 'advanced',
       execArgv: [`--max-old-space-size=${this.#maxHeapMegabytes}`],
       minThreads: 1,
       maxThreads: MAX_WORKER_COUNT,
@@ -72,3 +81,5 @@ export class FileReaderPool {
     throw error;
   }
 }
+
+export const workerPool = new WorkerPool(MAX_HEAP_MEGABYTES);
