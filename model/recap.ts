@@ -39,8 +39,7 @@ export function getYearRecap(
   const earlierArtistKeys = collectArtistKeys(
     allShows.filter(show => show.date < `${year}-01-01`),
   );
-  // Ranking in this order gives a tie to the better-rated night.
-  const venues = rankVenues(showsByRating, 1);
+  const venues = rankVenues(showsByRating, 1, compareBestFirst);
   return {
     year,
     showCount: yearShows.length,
@@ -48,7 +47,7 @@ export function getYearRecap(
     newArtistCount: [...collectArtistKeys(yearShows)].filter(
       key => !earlierArtistKeys.has(key),
     ).length,
-    topArtist: rankArtists(showsByRating, 1).entries[0],
+    topArtist: rankArtists(showsByRating, 1, compareBestFirst).entries[0],
     topVenue: venues.entries[0],
     bestShow: showsByRating.find(show => show.stars !== null),
     showsByRating,

@@ -1,7 +1,9 @@
-import { compareNewestFirst, type DiaryShow } from '../show';
+import type { DiaryShow } from '../show';
 
 /** Shows by key. Keys and shows keep the order in which they were added. */
 export type ShowGroups<Key = string> = Map<Key, DiaryShow[]>;
+
+export type ShowOrder = (left: DiaryShow, right: DiaryShow) => number;
 
 export function addToGroup<Key>(
   groups: ShowGroups<Key>,
@@ -16,19 +18,24 @@ export function addToGroup<Key>(
   }
 }
 
-/** Orders groups by size, and then by their first show, which is the newest. */
-function compareGroups(left: DiaryShow[], right: DiaryShow[]): number {
+/** Orders groups by size, and then by their first show. */
+function compareGroups(
+  left: DiaryShow[],
+  right: DiaryShow[],
+  order: ShowOrder,
+): number {
   const [leftShow, rightShow] = [left[0], right[0]];
   const areComparable = leftShow && rightShow && leftShow !== rightShow;
   return (
     right.length - left.length ||
-    (areComparable ? compareNewestFirst(leftShow, rightShow) : 0)
+    (areComparable ? order(leftShow, rightShow) : 0)
   );
 }
 
 export function selectLargestGroups<Key>(
   groups: ShowGroups<Key>,
   limit: number,
+  order: ShowOrder,
 ): [Key, DiaryShow[]][] {
   // Sorting thousands of artists to keep ten costs more than the rest of Stats.
   let largest: [Key, DiaryShow[]][] = [];
@@ -36,11 +43,12 @@ export function selectLargestGroups<Key>(
   groups.forEach((shows, key) => {
     if (
       lastKept === undefined ||
-      (shows.length >= lastKept.length && compareGroups(shows, lastKept) < 0)
+      (shows.length >= lastKept.length &&
+        compareGroups(shows, lastKept, order) < 0)
     ) {
       largest.push([key, shows]);
       largest = largest
-        .sort((left, right) => compareGroups(left[1], right[1]))
+        .sort((left, right) => compareGroups(left[1], right[1], order))
         .slice(0, limit);
       lastKept = largest[limit - 1]?.[1];
     }

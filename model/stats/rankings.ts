@@ -1,10 +1,11 @@
-import type { DiaryShow } from '../show';
+import { compareNewestFirst, type DiaryShow } from '../show';
 import { formatFestivalTitle } from '../ticket/ticketFacts';
 import {
   addToGroup,
   findMostFrequent,
   selectLargestGroups,
   type ShowGroups,
+  type ShowOrder,
 } from './groups';
 
 export interface RankedEntry {
@@ -18,7 +19,7 @@ export interface RankedEntry {
 export interface Ranking {
   /** Counts every artist, venue or festival, also those below the limit. */
   distinctCount: number;
-  /** Most shows first. With shows sorted newest first, the one seen last wins a tie. */
+  /** Most shows first. The order in which the shows are sorted decides a tie. */
   entries: RankedEntry[];
 }
 
@@ -27,11 +28,12 @@ type EntryLabel = Pick<RankedEntry, 'name' | 'city'>;
 function rankGroups(
   groups: ShowGroups,
   limit: number,
+  order: ShowOrder,
   getLabel: (shows: DiaryShow[], key: string) => EntryLabel,
 ): Ranking {
   return {
     distinctCount: groups.size,
-    entries: selectLargestGroups(groups, limit).map(([key, shows]) => ({
+    entries: selectLargestGroups(groups, limit, order).map(([key, shows]) => ({
       key,
       shows,
       ...getLabel(shows, key),
@@ -48,6 +50,7 @@ function getArtistSpelling(show: DiaryShow, artistKey: string): string {
 export function rankArtists(
   shows: readonly DiaryShow[],
   limit: number,
+  order: ShowOrder = compareNewestFirst,
 ): Ranking {
   const groups: ShowGroups = new Map();
   shows.forEach(show => {
@@ -56,7 +59,7 @@ export function rankArtists(
       show.supportingArtistKeys.forEach(key => addToGroup(groups, key, show));
     }
   });
-  return rankGroups(groups, limit, (artistShows, key) => ({
+  return rankGroups(groups, limit, order, (artistShows, key) => ({
     name: findMostFrequent(
       artistShows.map(show => getArtistSpelling(show, key)),
     ),
@@ -73,6 +76,7 @@ function hasSeveralCities(shows: DiaryShow[]): boolean {
 export function rankVenues(
   shows: readonly DiaryShow[],
   limit: number,
+  order: ShowOrder = compareNewestFirst,
 ): Ranking {
   const groups: ShowGroups = new Map();
   shows.forEach(show => addToGroup(groups, show.venueKey, show));
@@ -92,7 +96,7 @@ export function rankVenues(
       );
     groups.delete(venueKey);
   }
-  return rankGroups(groups, limit, venueShows => ({
+  return rankGroups(groups, limit, order, venueShows => ({
     name: findMostFrequent(venueShows.map(show => show.venueName)),
     city: findMostFrequent(venueShows.map(show => show.city).filter(Boolean)),
   }));
@@ -109,7 +113,7 @@ export function rankFestivals(
       addToGroup(groups, show.festivalEditionId, show);
     }
   });
-  return rankGroups(groups, limit, ([set]) => ({
+  return rankGroups(groups, limit, compareNewestFirst, ([set]) => ({
     name: set?.festival ? formatFestivalTitle(set.festival) : '',
     city: set?.festival?.city ?? '',
   }));
