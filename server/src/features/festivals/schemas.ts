@@ -125,7 +125,6 @@ export const unlistedSetSchema = z.object({
   stage: nameSchema.nullable(),
   startTime: clockTimeSchema.nullable(),
 });
-export type UnlistedSet = z.output<typeof unlistedSetSchema>;
 
 const setDraftShape = {
   ...unlistedSetSchema.shape,
