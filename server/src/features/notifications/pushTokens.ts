@@ -50,10 +50,11 @@ export async function listUndelivered(
   token: string,
 ): Promise<Notification[]> {
   const signedInAt = await getSignInTime(db, userId, token);
+  // Without the subquery, PostgreSQL plans the statement anew for each signedInAt.
   return findNotifications(
     db,
     userId,
-    sql`not item.read and item.created_at >= ${signedInAt}
+    sql`not item.read and item.created_at >= (select ${signedInAt}::timestamptz)
         and not exists (select from push_deliveries where token = ${token} and notification_id = item.id)`,
   );
 }
