@@ -25,11 +25,12 @@ export function MenuSheet({
 
   function selectAction(action: MenuAction): void {
     sheetProps.onClose();
-    // iOS refuses to present a view controller while another is being dismissed.
-    if (Platform.OS === 'ios') {
-      deferredAction.current = action;
-    } else {
+    // A closing sheet still holds the focus, and iOS refuses to present anything
+    // over it. Android closes it at once and never calls onDismiss.
+    if (Platform.OS === 'android') {
       action.onPress();
+    } else {
+      deferredAction.current = action;
     }
   }
 

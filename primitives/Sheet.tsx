@@ -27,7 +27,7 @@ export interface SheetProps {
   message?: string;
   /** False when the children scroll by themselves, as a virtualized list does. */
   isScrollable?: boolean;
-  /** iOS only: called when the sheet has left the screen. */
+  /** Called when the sheet has left the screen, except on Android. */
   onDismiss?: () => void;
 }
 
