@@ -25,12 +25,11 @@ export function MenuSheet({
 
   function selectAction(action: MenuAction): void {
     sheetProps.onClose();
-    // A closing sheet still holds the focus, and iOS refuses to present anything
-    // over it. Android closes it at once and never calls onDismiss.
-    if (Platform.OS === 'android') {
-      action.onPress();
-    } else {
+    // iOS refuses to present a view controller while another is being dismissed.
+    if (Platform.OS === 'ios') {
       deferredAction.current = action;
+    } else {
+      action.onPress();
     }
   }
 

@@ -27,7 +27,7 @@ export interface SheetProps {
   message?: string;
   /** False when the children scroll by themselves, as a virtualized list does. */
   isScrollable?: boolean;
-  /** Called when the sheet has left the screen, except on Android. */
+  /** iOS only: called when the sheet has left the screen. */
   onDismiss?: () => void;
 }
 

@@ -151,3 +151,8 @@ body > [style*='safe-area-inset-top'] {
 * {
   text-rendering: geometricPrecision;
 }
+
+/* A phone takes no touch behind a sheet that is closing. react-native-web lets it through, and then moves the focus back. */
+body > div:not(#root) > div:has([aria-modal='true']) {
+  pointer-events: auto !important;
+}
