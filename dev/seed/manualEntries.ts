@@ -3,7 +3,7 @@ import type { ManualEntry } from './diaryEntry';
 /** Dated relative to today, so that the diary always has recent shows and an anniversary. */
 export const MANUAL_ENTRIES: ManualEntry[] = [
   {
-    artistName: 'Mannequin Pussy',
+    artistName: 'Wet Leg',
     venueName: 'Bowery Ballroom',
     city: 'New York',
     age: [4, 'day'],
