@@ -55,6 +55,13 @@ const GLOBALS_MISSING_FROM_HERMES = ['Buffer', 'crypto', 'structuredClone'].map(
   name => ({ name, message: 'Hermes does not implement it.' }),
 );
 
+// A browser renders a string anywhere, but a phone only inside a Text.
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    "JSXElement[openingElement.name.name!=/Text/] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A space must be inside a Text.',
+};
+
 module.exports = [
   {
     ignores: [
@@ -100,6 +107,7 @@ module.exports = [
         'error',
         { zones: [...layerZones, entryPointZone] },
       ],
+      'no-restricted-syntax': ['error', SPACE_OUTSIDE_TEXT],
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_FROM_HERMES],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES],
     },

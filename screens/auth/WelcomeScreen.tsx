@@ -37,7 +37,6 @@ export function WelcomeScreen({
 
   return (
     <Screen>
-      {' '}
       <ScrollView
         {...formScroll.scrollViewProps}
         keyboardShouldPersistTaps="handled"
