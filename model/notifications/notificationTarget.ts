@@ -5,7 +5,7 @@ type TargetRoute =
   | { name: 'ShowDetail'; params: { showId: string } }
   | { name: 'UserProfile'; params: { userId: string } }
   | { name: 'FollowList'; params: { list: 'requests' } }
-  | { name: 'Friends' };
+  | { name: 'Friends'; params?: undefined };
 
 /** One screen, as a row of the list and as a link name it. */
 interface NotificationTarget {

@@ -50,7 +50,9 @@ export function NotificationRow({
           [read ? null : 'New:', subject, predicate, elapsedTime],
           ' ',
         )}
-        onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+        onPress={() =>
+          navigation.dispatch(CommonActions.navigate(route.name, route.params))
+        }
       >
         <View>
           <Avatar user={actor} size={AVATAR_SIZE} />
