@@ -4,11 +4,11 @@ import {
   findBiggestYear,
   findDefaultYear,
   groupByMonth,
-  groupByYear,
+  listYears,
 } from './calendar';
 
 function groupYears(...years: number[]) {
-  return groupByYear(years.map(year => buildShow({ date: `${year}-01-01` })));
+  return listYears(years.map(year => buildShow({ date: `${year}-01-01` })));
 }
 
 it('keeps a year-only show out of January', () => {

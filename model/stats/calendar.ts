@@ -1,3 +1,4 @@
+import { groupByYear } from '../archive/years';
 import type { DiaryShow } from '../show';
 
 export interface YearGroup {
@@ -19,19 +20,11 @@ const EARLY_MONTH_COUNT = 2;
 // Dates are read as text, so no time zone can move a show into another month or year.
 
 /** Returns the years that have shows, newest first. shows must be sorted newest first. */
-export function groupByYear(shows: readonly DiaryShow[]): YearGroup[] {
-  const groups: YearGroup[] = [];
-  let yearText = '';
-  let yearShows: DiaryShow[] = [];
-  shows.forEach(show => {
-    if (groups.length === 0 || show.date < yearText) {
-      yearText = show.date.slice(0, 4);
-      yearShows = [];
-      groups.push({ year: Number(yearText), shows: yearShows });
-    }
-    yearShows.push(show);
-  });
-  return groups;
+export function listYears(shows: readonly DiaryShow[]): YearGroup[] {
+  return groupByYear(shows).map(({ year, yearShows }) => ({
+    year: Number(year),
+    shows: yearShows,
+  }));
 }
 
 export function groupByMonth(yearShows: readonly DiaryShow[]): MonthGroups {

@@ -1,5 +1,5 @@
 import { isUpcoming, type DiaryShow } from '../show';
-import { groupByYear, type YearGroup } from './calendar';
+import { listYears, type YearGroup } from './calendar';
 import {
   rankArtists,
   rankFestivals,
@@ -49,7 +49,7 @@ export function computeStats(shows: readonly DiaryShow[], now: Date): Stats {
   const attendedShows = filterAttended(shows, now);
   return {
     showCount: attendedShows.length,
-    years: groupByYear(attendedShows),
+    years: listYears(attendedShows),
     artists: rankArtists(attendedShows, TOP_ARTIST_COUNT),
     venues: rankVenues(attendedShows, TOP_VENUE_COUNT),
     festivals: rankFestivals(attendedShows, TOP_FESTIVAL_COUNT),
