@@ -21,30 +21,37 @@ async function startManualEntry(page: Page, artistName: string) {
     .fill(artistName);
 }
 
-/** Resolves the ticket's colors, typefaces, outline and motif, which is all of it but the stars. */
+/** Resolves the ticket's colors, typeface, outline and motif. */
 function getTicketLook(page: Page, artistName: string) {
-  return getTicket(page, artistName).evaluate(ticket => {
+  return getTicket(page, artistName).evaluate((ticket, name) => {
+    const title = [...ticket.querySelectorAll('*')].findLast(
+      element =>
+        element.textContent.trim().toLowerCase() === name.toLowerCase(),
+    );
     const readAll = (selector: string, attribute: string) =>
       [...ticket.querySelectorAll(selector)].map(element =>
         element.getAttribute(attribute),
       );
     return {
       colors: [...new Set(readAll('[fill^="#"]', 'fill'))].sort(),
-      typefaces: [...new Set(readAll('text', 'font-family'))].sort(),
-      outlineAndMotif: readAll('path', 'd').slice(0, 4),
+      typeface: getComputedStyle(title).fontFamily,
+      outline: readAll('clipPath path, path[fill-rule]', 'd'),
+      motif: readAll('[clip-path] path', 'd'),
     };
-  });
+  }, artistName);
 }
 
 test('acceptance check 4: a ticket keeps its look when its rating and review change', async ({
   createAccount,
   openPhone,
 }) => {
-  const { page } = await openPhone(await createAccount());
-  await startManualEntry(page, 'Wilco');
-  await pressButton(page, 'Last night');
-  await page.getByRole('radio', { name: '1 star' }).click();
-  await pressButton(page, 'Save ticket');
+  const account = await createAccount();
+  await createShow(account, {
+    artistName: 'Wilco',
+    stars: 1,
+    designSeed: 11842,
+  });
+  const { page } = await openPhone(account);
   const originalLook = await getTicketLook(page, 'Wilco');
 
   await openEditor(page, 'Wilco');
@@ -55,6 +62,11 @@ test('acceptance check 4: a ticket keeps its look when its rating and review cha
 
   await expect(getTicket(page, '3 of 4 stars')).toBeVisible();
   expect(originalLook.colors.length).toBeGreaterThan(2);
+  expect(originalLook.outline.length).toBeGreaterThan(1);
+  expect(originalLook.motif).not.toEqual([]);
+  expect(originalLook.typeface).toMatch(
+    /Anton|Archivo|DMSerif|Unbounded|AlfaSlab|Playfair/,
+  );
   expect(await getTicketLook(page, 'Wilco')).toEqual(originalLook);
 });
 
